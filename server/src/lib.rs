@@ -1,0 +1,1 @@
+//! The Fondmap HTTP API and its background jobs.
