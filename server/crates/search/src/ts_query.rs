@@ -1,0 +1,89 @@
+//! Values for PostgreSQL's `tsvector` and `tsquery` types that bypass its text parser.
+
+use std::collections::BTreeSet;
+
+/// Longer lexemes are cut to this many characters, in documents and queries alike, which keeps
+/// them under PostgreSQL's limit of 2,046 bytes.
+const MAX_LEXEME_LENGTH: usize = 64;
+
+/// The lexemes of one document. Bind [`Lexemes::to_sql`] as `$1::text::tsvector`.
+#[derive(Clone, Debug, Default, PartialEq, Eq)]
+pub struct Lexemes(BTreeSet<String>);
+
+impl Lexemes {
+    pub fn insert(&mut self, lexeme: &str) {
+        if !lexeme.is_empty() {
+            self.0.insert(quote(lexeme));
+        }
+    }
+
+    pub fn to_sql(&self) -> String {
+        Vec::from_iter(self.0.iter().map(String::as_str)).join(" ")
+    }
+}
+
+/// A text search condition. Bind [`TsQuery::as_sql`] as `$1::text::tsquery`.
+///
+/// Every lexeme is quoted, so text cannot be read as an operator.
+#[derive(Clone, Debug, PartialEq, Eq, Hash)]
+pub struct TsQuery(String);
+
+impl TsQuery {
+    /// Matches documents that contain `lexeme`.
+    pub fn exact(lexeme: &str) -> Self {
+        if lexeme.is_empty() {
+            return Self::nothing();
+        }
+        Self(quote(lexeme))
+    }
+
+    /// Matches documents with a lexeme that starts with `prefix`.
+    pub fn prefix(prefix: &str) -> Self {
+        if prefix.is_empty() {
+            return Self::nothing();
+        }
+        Self(format!("{}:*", quote(prefix)))
+    }
+
+    /// Matches documents that meet every condition, or none if there is no condition.
+    pub fn all(conditions: impl IntoIterator<Item = Self>) -> Self {
+        Self::join(conditions, "&")
+    }
+
+    /// Matches documents that meet at least one condition.
+    pub fn any(conditions: impl IntoIterator<Item = Self>) -> Self {
+        Self::join(conditions, "|")
+    }
+
+    pub fn as_sql(&self) -> &str {
+        &self.0
+    }
+
+    /// An empty `tsquery` raises a notice, so this asks for a lexeme that no document has.
+    fn nothing() -> Self {
+        Self("' '".to_owned())
+    }
+
+    fn join(conditions: impl IntoIterator<Item = Self>, operator: &str) -> Self {
+        let mut operands: Vec<String> = conditions.into_iter().map(|query| query.0).collect();
+        match operands.len() {
+            0 => Self::nothing(),
+            1 => Self(operands.remove(0)),
+            _ => Self(format!("({})", operands.join(operator))),
+        }
+    }
+}
+
+fn quote(lexeme: &str) -> String {
+    let mut quoted = String::with_capacity(lexeme.len() + 2);
+    quoted.push('\'');
+    for character in lexeme.chars().take(MAX_LEXEME_LENGTH) {
+        match character {
+            '\'' | '\\' => quoted.extend(['\\', character]),
+            '\0' => quoted.push(char::REPLACEMENT_CHARACTER),
+            _ => quoted.push(character),
+        }
+    }
+    quoted.push('\'');
+    quoted
+}
