@@ -1,0 +1,5 @@
+export { getApiUrl } from './client';
+export { ApiError, hasErrorCode, hasErrorStatus, isNetworkError, isTransientError } from './errors';
+export * from './pagination';
+export * from './request';
+export type * from './types';

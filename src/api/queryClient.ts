@@ -1,0 +1,20 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { isTransientError } from './errors';
+
+const STALE_TIME_MS = 60_000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // With `networkMode: 'always'` an offline request fails, so its screen can offer Retry.
+      queries: {
+        staleTime: STALE_TIME_MS,
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

@@ -1,0 +1,20 @@
+export interface TokenStore {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface ConnectivityMonitor {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+/** The platform capabilities that an entry point passes to `<App>`. */
+export interface Services {
+  /** The server's base URL. */
+  apiUrl: string;
+  /** The user's BCP 47 language tags, most preferred first. */
+  languageTags: string[];
+  tokenStore: TokenStore;
+  connectivity: ConnectivityMonitor;
+}

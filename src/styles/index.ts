@@ -1,0 +1,4 @@
+export * from './categories';
+export * from './colors';
+export * from './theme';
+export * from './tokens';
