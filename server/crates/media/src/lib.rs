@@ -1,0 +1,18 @@
+//! Validates uploaded photos and videos from their bytes and removes their metadata.
+//!
+//! Every function blocks on the CPU or on file I/O, so asynchronous callers use a blocking thread.
+
+mod error;
+mod photo;
+mod video;
+
+pub use error::MediaError;
+pub use photo::{Jpeg, Photo, process_avatar, process_photo};
+pub use video::{Video, is_video, sanitize_video};
+
+const MEGABYTE: u64 = 1024 * 1024;
+
+pub const MAX_PHOTO_BYTES: u64 = 25 * MEGABYTE;
+pub const MAX_PHOTO_MEGAPIXELS: u64 = 64;
+pub const MAX_VIDEO_BYTES: u64 = 200 * MEGABYTE;
+pub const MAX_VIDEO_SECONDS: f64 = 60.0;
