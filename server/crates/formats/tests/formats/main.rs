@@ -1,0 +1,9 @@
+mod csv;
+mod export;
+mod geojson;
+mod gpx;
+mod helpers;
+mod kml;
+mod kmz;
+mod limits;
+mod properties;
