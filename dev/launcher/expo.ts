@@ -1,0 +1,32 @@
+import type { ChildProcess, StdioOptions } from 'node:child_process';
+
+import { startProcess, waitForSuccess } from './processes';
+
+interface ExpoOptions {
+  projectDirectory: string;
+  apiUrl: string;
+  stdio?: StdioOptions;
+}
+
+/** Runs the Expo CLI without its calls to Expo's servers. */
+export function spawnExpo(args: string[], options: ExpoOptions): ChildProcess {
+  const { projectDirectory, apiUrl, stdio } = options;
+  return startProcess(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd: projectDirectory,
+    env: {
+      EXPO_PUBLIC_API_URL: apiUrl,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: stdio === 'inherit' ? '0' : '1',
+      BROWSER: 'none',
+    },
+    ...(stdio && { stdio }),
+  });
+}
+
+/** Writes the data that the preview's map draws, with the streets of `DEV_OSM_FILE` if it is set. */
+export function buildBasemap(): Promise<void> {
+  return waitForSuccess(
+    startProcess(process.execPath, ['--import', 'tsx', 'dev/preview/basemap/build.ts']),
+  );
+}

@@ -1,0 +1,85 @@
+/** `npm run dev` and, with `--phone`, `npm run dev:phone`. */
+import type { ChildProcess } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+
+import { buildBinary } from './launcher/cargo';
+import { checkDatabaseAccess, getDatabaseName, getDatabaseUrl } from './launcher/database';
+import { spawnDevServer } from './launcher/devServer';
+import { buildBasemap, spawnExpo } from './launcher/expo';
+import { PHONE_DIRECTORY, PREVIEW_DIRECTORY } from './launcher/paths';
+import { LOOPBACK_HOST, requireFreePort } from './launcher/ports';
+import { stopProcess, waitForSuccess, waitUntilServing } from './launcher/processes';
+import { runScript, SetupError } from './launcher/script';
+
+function getLanHost(): string {
+  const host =
+    process.env.DEV_LAN_HOST ||
+    Object.values(networkInterfaces())
+      .flat()
+      .find((address) => address?.family === 'IPv4' && !address.internal)?.address;
+  if (!host) throw new SetupError("No LAN address: join the phone's network, or set DEV_LAN_HOST.");
+  return host;
+}
+
+function getOsmFile(): string | undefined {
+  const osmFile = process.env.DEV_OSM_FILE;
+  if (osmFile && !existsSync(osmFile)) {
+    throw new SetupError(`DEV_OSM_FILE names ${osmFile}, which does not exist.`);
+  }
+  return osmFile;
+}
+
+/** Calls `start` and stops the processes that it registers when it settles or a signal arrives. */
+async function superviseProcesses(start: (children: ChildProcess[]) => Promise<void>) {
+  const children: ChildProcess[] = [];
+  const signalReceived = new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+  });
+  try {
+    await Promise.race([signalReceived, start(children)]);
+  } finally {
+    await Promise.all(children.map(stopProcess));
+  }
+}
+
+runScript(async () => {
+  const isPhone = parseArgs({ options: { phone: { type: 'boolean' } } }).values.phone;
+  const host = isPhone ? getLanHost() : LOOPBACK_HOST;
+  const osmFile = getOsmFile();
+  const databaseUrl = getDatabaseUrl();
+  await checkDatabaseAccess(databaseUrl);
+  const apiPort = await requireFreePort('DEV_API_PORT', host);
+  const mailPort = await requireFreePort('DEV_MAIL_PORT');
+  const expoPort = await requireFreePort('DEV_PREVIEW_PORT');
+  const binaryPath = await buildBinary('fondmap-dev');
+  if (!isPhone) await buildBasemap();
+
+  await superviseProcesses(async (children) => {
+    const serverOptions = { binaryPath, databaseUrl, host, apiPort, mailPort, osmFile };
+    const server = await spawnDevServer(serverOptions);
+    children.push(server.process);
+    await waitUntilServing(server.process, `${server.apiUrl}/health`);
+
+    const expo = spawnExpo(['start', `--port=${expoPort}`, isPhone ? '--lan' : '--web'], {
+      projectDirectory: isPhone ? PHONE_DIRECTORY : PREVIEW_DIRECTORY,
+      apiUrl: server.apiUrl,
+      // With the terminal attached, Expo shows the QR code and reads its key commands.
+      stdio: isPhone ? 'inherit' : undefined,
+    });
+    children.push(expo);
+    const expoUrl = `http://${host}:${expoPort}`;
+    await waitUntilServing(expo, `${expoUrl}/status`);
+
+    console.log(`
+Fondmap is running. Press Ctrl-C to stop.
+  ${isPhone ? 'Metro   ' : 'Preview '}  ${expoUrl}
+  API       ${server.apiUrl}
+  Mail      ${server.mailUrl}/messages
+  Database  ${getDatabaseName(databaseUrl)}
+Sign in as sam@example.com (traveller) or ines@example.com (creator). The code is printed here.
+`);
+    await Promise.race(children.map(waitForSuccess));
+  });
+});

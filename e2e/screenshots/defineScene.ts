@@ -1,0 +1,43 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { type Fixtures, test, type TestOptions } from '../support/fixtures';
+import { SCREENSHOT_DIRECTORY } from './variants';
+
+type SceneFixtures = Pick<Fixtures, 'openApp' | 'api' | 't'> & TestOptions;
+
+const MAX_FRAME_COUNT = 8;
+const FRAME_INTERVAL_MS = 300;
+
+/** Returns the first frame that equals the one before it, or the last if motion never ends. */
+async function captureStableFrame(page: Page): Promise<Buffer> {
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' &&
+      [...document.images].every((image) => image.complete || !image.checkVisibility()),
+  );
+  let frame: Buffer = Buffer.alloc(0);
+  for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
+    await page.waitForTimeout(FRAME_INTERVAL_MS);
+    const previousFrame = frame;
+    frame = await page.screenshot({ animations: 'disabled' });
+    if (frame.equals(previousFrame)) break;
+  }
+  return frame;
+}
+
+/**
+ * Declares a screenshot, saved as `screenshots/NAME/VARIANT.png`. `arrange` opens the app, waits
+ * for the content that the scene shows, and returns the page.
+ */
+export function defineScene(name: string, arrange: (fixtures: SceneFixtures) => Promise<Page>) {
+  test(name, async ({ openApp, api, t, language }, testInfo) => {
+    const frame = await captureStableFrame(await arrange({ openApp, api, t, language }));
+    const filePath = path.join(SCREENSHOT_DIRECTORY, name, `${testInfo.project.name}.png`);
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(filePath, frame);
+    testInfo.annotations.push({ type: 'screenshot', description: filePath });
+  });
+}

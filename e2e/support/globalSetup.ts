@@ -1,0 +1,53 @@
+import { buildBinary, getBinaryPath } from '../../dev/launcher/cargo';
+import {
+  checkDatabaseAccess,
+  dropDatabase,
+  generateDatabaseUrl,
+  getDatabaseUrl,
+} from '../../dev/launcher/database';
+import { getPort, LOOPBACK_HOST } from '../../dev/launcher/ports';
+import { stopProcess } from '../../dev/launcher/processes';
+import { publishStack, startServer } from './stack';
+import { exportPreview, servePreview } from './staticPreview';
+
+async function reuseDevStack(): Promise<void> {
+  const apiUrl = `http://${LOOPBACK_HOST}:${getPort('DEV_API_PORT')}`;
+  await fetch(`${apiUrl}/health`).catch(() => {
+    throw new Error(`E2E_REUSE_DEV is set, but nothing answers at ${apiUrl}: run \`npm run dev\`.`);
+  });
+  publishStack({
+    apiUrl,
+    mailUrl: `http://${LOOPBACK_HOST}:${getPort('DEV_MAIL_PORT')}`,
+    previewUrl: `http://${LOOPBACK_HOST}:${getPort('DEV_PREVIEW_PORT')}`,
+    databaseUrl: getDatabaseUrl(),
+    binaryPath: getBinaryPath('fondmap-dev'),
+  });
+}
+
+/** Starts a seeded server on a new database and a static preview. Returns their teardown. */
+async function startFreshStack(): Promise<() => Promise<void>> {
+  const databaseUrl = generateDatabaseUrl('fondmap_e2e');
+  await checkDatabaseAccess(databaseUrl);
+  const binaryPath = await buildBinary('fondmap-dev');
+  await exportPreview();
+
+  const cleanups: (() => Promise<void>)[] = [() => dropDatabase(databaseUrl)];
+  async function tearDown() {
+    for (const cleanup of cleanups) await cleanup();
+  }
+  try {
+    const { process: serverProcess, apiUrl, mailUrl } = await startServer(binaryPath, databaseUrl);
+    cleanups.unshift(() => stopProcess(serverProcess));
+    const preview = await servePreview(apiUrl);
+    cleanups.unshift(preview.stop);
+    publishStack({ apiUrl, mailUrl, previewUrl: preview.url, databaseUrl, binaryPath });
+    return tearDown;
+  } catch (error) {
+    await tearDown();
+    throw error;
+  }
+}
+
+export default function setUpStack() {
+  return process.env.E2E_REUSE_DEV ? reuseDevStack() : startFreshStack();
+}

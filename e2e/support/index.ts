@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+
+export { ApiClient } from './apiClient';
+export { type AppOptions, test } from './fixtures';
+export { getStack, SERVER_LOG_FILE } from './stack';
+export { generateEmail, listMessages, signInUser, type TestUser, waitForSignInCode } from './users';
