@@ -6,10 +6,16 @@
 mod edit_distance;
 mod grid;
 pub mod hebrew;
+mod name_index;
+mod name_query;
+mod name_score;
 mod text;
 mod ts_query;
 
 pub use edit_distance::count_edits;
 pub use grid::{Cell, CellSize, Point};
+pub use name_index::{REGION_RADIUS_METERS, Scope, index_address, index_name, index_place};
+pub use name_query::NameQuery;
+pub use name_score::{NameMatch, TYPO_SCORE};
 pub use text::{Token, normalize, split_words, tokenize};
 pub use ts_query::{Lexemes, TsQuery};

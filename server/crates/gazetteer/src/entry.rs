@@ -1,0 +1,106 @@
+use std::collections::HashSet;
+
+use fondmap_search::{Lexemes, Point, Scope, index_name, index_place, normalize};
+use rayon::prelude::*;
+
+/// Localities of at least this importance, about 3,000 inhabitants, are in [`Scope::Cities`].
+const MIN_CITY_IMPORTANCE: f32 = 0.49;
+/// The decimal logarithm of the population that has importance 1.
+const MAX_POPULATION_LOG: f32 = 7.0;
+const MAX_NAME_LENGTH: usize = 200;
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq)]
+pub enum Kind {
+    /// A city, village, neighbourhood, island or region.
+    Locality,
+    /// Somewhere that people visit: a restaurant, shop, museum, beach or peak.
+    Venue,
+    /// Any other named object, such as a building, an office or a bus stop.
+    Feature,
+    /// A street, path or river.
+    Street,
+    /// A house number. Its name is the street with the number.
+    Address,
+}
+
+impl Kind {
+    pub fn as_str(self) -> &'static str {
+        match self {
+            Self::Locality => "locality",
+            Self::Venue => "venue",
+            Self::Feature => "feature",
+            Self::Street => "street",
+            Self::Address => "address",
+        }
+    }
+}
+
+#[derive(Clone, Debug, PartialEq)]
+pub struct Entry {
+    /// The same in every file that contains the object, such as `osm:node/42`.
+    pub id: String,
+    pub kind: Kind,
+    /// The local name, then translations and alternative names. Never empty.
+    pub names: Vec<String>,
+    pub address: Option<String>,
+    /// One of the API's place categories.
+    pub category: Option<&'static str>,
+    pub point: Point,
+    /// From 0 to 1.
+    pub importance: f32,
+}
+
+impl Entry {
+    fn build_lexemes(&self) -> Lexemes {
+        // House numbers would crowd every search for their street's name.
+        let names = if self.kind == Kind::Address {
+            &[]
+        } else {
+            self.names.as_slice()
+        };
+        let mut lexemes = index_place(names, self.address.as_deref(), self.point);
+        if self.kind == Kind::Locality && self.importance >= MIN_CITY_IMPORTANCE {
+            for name in names {
+                index_name(&mut lexemes, name, &[Scope::Cities]);
+            }
+        }
+        lexemes
+    }
+}
+
+/// Returns each entry's `tsvector` as text, using all cores.
+pub fn build_lexemes(entries: &[Entry]) -> Vec<String> {
+    entries
+        .par_iter()
+        .map(|entry| entry.build_lexemes().to_sql())
+        .collect()
+}
+
+pub fn get_locality_importance(population: u64) -> f32 {
+    ((population.max(1) as f32).log10() / MAX_POPULATION_LOG).min(1.0)
+}
+
+/// Estimates a locality's extent: 2.5 km for 60,000 inhabitants, 10 km for a million.
+pub fn get_locality_radius_meters(importance: f32) -> f64 {
+    let population = 10_f64.powf(f64::from(importance * MAX_POPULATION_LOG));
+    (10.0 * population.sqrt()).clamp(1_500.0, 20_000.0)
+}
+
+/// Returns the names that have a word, without those that normalise to an earlier one.
+pub(crate) fn collect_names<'a>(names: impl IntoIterator<Item = &'a str>) -> Vec<String> {
+    let mut normalized_names = HashSet::from([String::new()]);
+    names
+        .into_iter()
+        .map(clean_text)
+        .filter(|name| normalized_names.insert(normalize(name)))
+        .collect()
+}
+
+/// Removes control characters and cuts `text` to the length of a place name.
+pub(crate) fn clean_text(text: &str) -> String {
+    let characters = text
+        .trim()
+        .chars()
+        .filter(|character| !character.is_control());
+    characters.take(MAX_NAME_LENGTH).collect()
+}
