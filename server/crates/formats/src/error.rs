@@ -1,5 +1,6 @@
 use crate::limits::{
-    MAX_ENTRY_COUNT, MAX_FILE_BYTES, MAX_NESTING_DEPTH, MAX_UNZIPPED_BYTES, MAX_VALUE_BYTES,
+    MAX_ENTRY_COUNT, MAX_FILE_BYTES, MAX_NESTING_DEPTH, MAX_TOKEN_COUNT, MAX_UNZIPPED_BYTES,
+    MAX_VALUE_BYTES,
 };
 
 /// Why a file was refused. Line and record numbers start at 1.
@@ -11,6 +12,8 @@ pub enum ImportError {
     ArchiveTooLarge,
     #[error("record {record_number} is larger than {MAX_VALUE_BYTES} bytes")]
     RecordTooLarge { record_number: usize },
+    #[error("file must hold at most {MAX_TOKEN_COUNT} cells or tags")]
+    TooManyTokens,
     #[error("file must be nested at most {MAX_NESTING_DEPTH} levels deep")]
     NestingTooDeep,
     #[error("file must hold at most {MAX_ENTRY_COUNT} places")]
@@ -55,9 +58,10 @@ impl ImportError {
     /// A stable identifier of the cause, which the app translates.
     pub fn code(&self) -> &'static str {
         match self {
-            Self::FileTooLarge { .. } | Self::ArchiveTooLarge | Self::RecordTooLarge { .. } => {
-                "file_too_large"
-            }
+            Self::FileTooLarge { .. }
+            | Self::ArchiveTooLarge
+            | Self::TooManyTokens
+            | Self::RecordTooLarge { .. } => "file_too_large",
             Self::NestingTooDeep => "nesting_too_deep",
             Self::TooManyPlaces => "too_many_places",
             Self::UnsupportedFormat => "unsupported_format",
@@ -76,4 +80,9 @@ impl ImportError {
             Self::NoPlaces => "no_places",
         }
     }
+}
+
+/// Bounds a parser's message, which may quote any amount of the file.
+pub(crate) fn format_reason(reason: impl ToString) -> String {
+    reason.to_string().chars().take(200).collect()
 }

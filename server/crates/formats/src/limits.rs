@@ -11,6 +11,9 @@ pub const MAX_ENTRY_COUNT: usize = 5_000;
 
 /// Bytes kept of one XML element's text, and allowed for one CSV row or one feature's properties.
 pub(crate) const MAX_VALUE_BYTES: usize = 1024 * 1024;
+/// Cells of a CSV file, or tags and entities of an archive. Parsing costs time and memory for each
+/// of them, however short it is.
+pub(crate) const MAX_TOKEN_COUNT: usize = 4_000_000;
 
 pub(crate) const MAX_TITLE_LENGTH: usize = 80;
 pub(crate) const MAX_DESCRIPTION_LENGTH: usize = 500;

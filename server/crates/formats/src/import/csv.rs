@@ -10,7 +10,11 @@ use super::{
     fields::{Field, FieldKey, find_field_key},
     record::Record,
 };
-use crate::{ImportError, limits::MAX_VALUE_BYTES, text::resembles_formula};
+use crate::{
+    ImportError,
+    limits::{MAX_TOKEN_COUNT, MAX_VALUE_BYTES},
+    text::resembles_formula,
+};
 
 const DELIMITERS: [u8; 4] = [b',', b';', b'\t', b'|'];
 /// The header is one of this many leading rows; those above it are titles and remarks.
@@ -43,6 +47,12 @@ impl Header {
 
 pub(super) fn read_csv(text: &str, collector: &mut Collector) -> Result<(), ImportError> {
     let header = find_header(text)?;
+    let cell_ends = text
+        .bytes()
+        .filter(|byte| *byte == header.delimiter || matches!(byte, b'\n' | b'\r'));
+    if cell_ends.count() > MAX_TOKEN_COUNT {
+        return Err(ImportError::TooManyTokens);
+    }
     let text = &if header.has_padded_cells() {
         Cow::Owned(remove_padding(text, header.delimiter))
     } else {

@@ -10,6 +10,7 @@ use super::{
 };
 use crate::{
     ImportError,
+    error::format_reason,
     limits::{MAX_ENTRY_COUNT, MAX_NESTING_DEPTH, MAX_VALUE_BYTES},
 };
 
@@ -107,16 +108,20 @@ fn read_geometry(object: &GeoObject, geometries: &mut Vec<Geometry>) -> Result<(
     let Some(coordinates) = object.coordinates.map(RawValue::get) else {
         return Ok(());
     };
-    match object.kind.as_deref().map(str::to_lowercase).as_deref() {
-        Some("point") | None => geometries.extend(parse_point(coordinates)),
-        Some("multipoint") if coordinates.len() > MAX_VALUE_BYTES => {
+    let kind = object.kind.as_deref().unwrap_or("Point");
+    match kind.trim().to_lowercase().as_str() {
+        "point" => geometries.extend(parse_point(coordinates)),
+        "multipoint" if coordinates.len() > MAX_VALUE_BYTES => {
             return Err(ImportError::TooManyPlaces);
         }
-        Some("multipoint") => {
+        "multipoint" => {
             let points: Vec<&RawValue> = parse_json(coordinates)?;
             geometries.extend(points.iter().filter_map(|point| parse_point(point.get())));
         }
-        Some(_) => geometries.push(Geometry::Shape),
+        "linestring" | "multilinestring" | "polygon" | "multipolygon" => {
+            geometries.push(Geometry::Shape);
+        }
+        _ => return Err(create_json_error(format!("unknown geometry type {kind:?}"))),
     }
     if geometries.len() > MAX_OBJECT_COUNT {
         return Err(ImportError::TooManyPlaces);
@@ -147,8 +152,11 @@ fn parse_string(value: Option<&RawValue>) -> String {
 }
 
 fn parse_json<'a, T: Deserialize<'a>>(text: &'a str) -> Result<T, ImportError> {
-    serde_json::from_str(text).map_err(|error| ImportError::InvalidJson {
-        // The parser's message quotes values, which the file's author controls.
-        reason: error.to_string().chars().take(200).collect(),
-    })
+    serde_json::from_str(text).map_err(create_json_error)
+}
+
+fn create_json_error(reason: impl ToString) -> ImportError {
+    ImportError::InvalidJson {
+        reason: format_reason(reason),
+    }
 }

@@ -10,7 +10,7 @@ use zip::ZipArchive;
 use super::{collector::Collector, decode_text, kml::read_kml, xml::XmlCursor};
 use crate::{
     ImportError,
-    limits::{MAX_NESTING_DEPTH, MAX_UNZIPPED_BYTES},
+    limits::{MAX_NESTING_DEPTH, MAX_TOKEN_COUNT, MAX_UNZIPPED_BYTES},
 };
 
 type Archive<'a> = ZipArchive<Cursor<&'a [u8]>>;
@@ -22,6 +22,7 @@ pub(super) fn read_kmz(bytes: &[u8], collector: &mut Collector) -> Result<(), Im
     let mut visited_paths = HashSet::from([root_path.clone()]);
     let mut pending_documents = VecDeque::from([(root_path, 1)]);
     let mut remaining_byte_count = MAX_UNZIPPED_BYTES;
+    let mut token_count = 0;
 
     while let Some((path, depth)) = pending_documents.pop_front() {
         if depth > MAX_NESTING_DEPTH {
@@ -29,6 +30,13 @@ pub(super) fn read_kmz(bytes: &[u8], collector: &mut Collector) -> Result<(), Im
         }
         let document = unzip_document(&mut archive, &path, remaining_byte_count)?;
         remaining_byte_count -= document.len();
+        token_count += document
+            .iter()
+            .filter(|byte| matches!(byte, b'<' | b'&'))
+            .count();
+        if token_count > MAX_TOKEN_COUNT {
+            return Err(ImportError::TooManyTokens);
+        }
         for link in read_document(&document, collector)? {
             match resolve_link(&path, &link).filter(|path| archive.index_for_name(path).is_some()) {
                 Some(linked_path) if visited_paths.insert(linked_path.clone()) => {

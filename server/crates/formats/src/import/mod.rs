@@ -39,7 +39,7 @@ pub fn import_file(bytes: &[u8]) -> Result<ImportedFile, ImportError> {
         kmz::read_kmz(bytes, &mut collector)?;
         FileFormat::Kmz
     } else {
-        read_text_file(&decode_text(bytes)?, &mut collector)?
+        read_text_file(strip_code_fence(&decode_text(bytes)?), &mut collector)?
     };
     collector.finish(format)
 }
@@ -48,7 +48,9 @@ fn read_text_file(text: &str, collector: &mut Collector) -> Result<FileFormat, I
     match text.trim_start().chars().next() {
         None => Err(ImportError::NoPlaces),
         Some('<') => read_xml_file(text, collector),
-        Some('{' | '[') => geojson::read_geojson(text, collector).map(|()| FileFormat::GeoJson),
+        Some('{' | '[' | '/') => {
+            geojson::read_geojson(text, collector).map(|()| FileFormat::GeoJson)
+        }
         Some(_) => csv::read_csv(text, collector).map(|()| FileFormat::Csv),
     }
 }
@@ -66,6 +68,14 @@ fn read_xml_file(text: &str, collector: &mut Collector) -> Result<FileFormat, Im
         Some("gpx") => gpx::read_gpx(&mut cursor, collector).map(|()| FileFormat::Gpx),
         _ => Err(ImportError::UnsupportedFormat),
     }
+}
+
+/// A list copied from a chat often keeps the Markdown fence around it.
+fn strip_code_fence(text: &str) -> &str {
+    let fenced_text = text.trim().strip_prefix("```");
+    fenced_text
+        .and_then(|rest| rest.split_once('\n')?.1.strip_suffix("```"))
+        .unwrap_or(text)
 }
 
 /// Decodes UTF-8, or the encoding that a byte-order mark names.

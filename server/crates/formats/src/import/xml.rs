@@ -7,6 +7,7 @@ use quick_xml::{
 
 use crate::{
     ImportError,
+    error::format_reason,
     limits::{MAX_NESTING_DEPTH, MAX_VALUE_BYTES},
 };
 
@@ -118,8 +119,7 @@ impl<'a> XmlCursor<'a> {
         let preceding_bytes = self.source.bytes().take(offset as usize);
         ImportError::InvalidXml {
             line: preceding_bytes.filter(|byte| *byte == b'\n').count() + 1,
-            // The parser's message quotes element names, which the file's author controls.
-            reason: reason.to_string().chars().take(200).collect(),
+            reason: format_reason(reason),
         }
     }
 }

@@ -164,3 +164,8 @@ fn refuses_a_legacy_encoding_instead_of_garbling_names() {
 fn explains_a_file_that_has_only_a_header() {
     assert_eq!(get_import_error("name,lat,lng\n"), ImportError::NoPlaces);
 }
+
+#[test]
+fn accepts_a_markdown_fence() {
+    assert_equals_clean_file(format!("```csv\n{CLEAN_CSV}```\n"));
+}

@@ -109,3 +109,13 @@ fn names_the_line_of_a_syntax_error() {
 
     assert!(error.to_string().contains("line 2"), "{error}");
 }
+
+#[test]
+fn names_an_unknown_geometry_type() {
+    let error = get_import_error(r#"{ "type": "Pont", "coordinates": [1, 2] }"#);
+
+    assert_eq!(
+        error.to_string(),
+        r#"GeoJSON is malformed: unknown geometry type "Pont""#
+    );
+}

@@ -109,3 +109,17 @@ fn shortens_a_long_name_and_counts_it() {
 fn removes_control_characters() {
     assert_eq!(import_single_entry("name\nRa\0mi\x1bro").name, "Ramiro");
 }
+
+#[test]
+fn refuses_an_archive_of_millions_of_tags() {
+    let archive = build_zip(&[("doc.kml", build_kml(&"<a/>".repeat(4_000_000)))]);
+
+    assert_eq!(get_import_error(archive), ImportError::TooManyTokens);
+}
+
+#[test]
+fn refuses_a_csv_file_of_millions_of_cells() {
+    let csv = format!("name,note\n{}", ",".repeat(4_000_000));
+
+    assert_eq!(get_import_error(csv), ImportError::TooManyTokens);
+}
