@@ -7,7 +7,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 interface Credentials {
   token: string;
   /** Called when the server answers 401 to a request that carried `token`. */
-  onRejected: () => void;
+  onRejected?: () => void;
 }
 
 let credentials: Credentials | null = null;
@@ -31,7 +31,7 @@ httpClient.interceptors.response.use(null, (error: unknown) => {
     credentials &&
     error.config?.headers.Authorization === `Bearer ${credentials.token}`
   ) {
-    credentials.onRejected();
+    credentials.onRejected?.();
   }
   throw convertToApiError(error);
 });

@@ -86,3 +86,12 @@ export interface Creator extends UserSummary {
   mapCount: number;
   countryCodes: string[];
 }
+
+export interface Account extends UserSummary {
+  email: string;
+  bio: string | null;
+  isCreator: boolean;
+  hasPassword: boolean;
+  termsAcceptedAt: string | null;
+  createdAt: string;
+}

@@ -103,3 +103,11 @@ export const fillGradients: Record<FillName, Gradient> = {
   amber: ['#E39A45', '#8F4708'],
   slate: ['#8CA0A9', '#41535B'],
 };
+
+const fillNames = Object.keys(fills) as FillName[];
+
+/** Selects a fill that is stable for `id`. */
+export function selectFillName(id: string): FillName {
+  const checksum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return fillNames[checksum % fillNames.length] ?? 'teal';
+}

@@ -6,6 +6,8 @@ export const radii = { thumbnail: 14, button: 16, card: 20, sheet: 28, pill: 999
 
 export const SCREEN_MARGIN = spacing.lg;
 export const MIN_TOUCH_SIZE = 44;
+/** Excludes the bottom safe area. */
+export const TAB_BAR_HEIGHT = 56;
 
 export const fontFamilies = {
   regular: 'Rubik_400Regular',

@@ -13,6 +13,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   search: 'Search',
+  searchPlaceholder: 'Creators, maps, places',
   share: 'Share',
   signIn: 'Sign in',
   undo: 'Undo',
@@ -48,7 +49,7 @@ export const common = {
     SA: 'South America',
   },
   offline: {
-    banner: 'You’re offline',
+    banner: 'No connection',
     title: 'You’re offline',
     message: 'Check your connection and try again.',
   },

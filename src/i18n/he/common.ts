@@ -13,6 +13,7 @@ export const common = {
   retry: 'ניסיון נוסף',
   save: 'שמירה',
   search: 'חיפוש',
+  searchPlaceholder: 'יוצרים, מפות, מקומות',
   share: 'שיתוף',
   signIn: 'כניסה',
   undo: 'ביטול',
@@ -51,7 +52,7 @@ export const common = {
     SA: 'אמריקה הדרומית',
   },
   offline: {
-    banner: 'אין חיבור לאינטרנט',
+    banner: 'מצב לא מקוון',
     title: 'אין חיבור לאינטרנט',
     message: 'כדאי לבדוק את החיבור ולנסות שוב.',
   },

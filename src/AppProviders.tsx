@@ -1,0 +1,88 @@
+import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { useMemo, type ReactNode } from 'react';
+import { PaperProvider, Portal } from 'react-native-paper';
+
+import { ConfirmProvider, SnackbarProvider } from './components/feedback';
+import { AppearanceProvider } from './contexts/AppearanceContext';
+import { ConnectivityProvider } from './contexts/ConnectivityContext';
+import { LiveEventsProvider } from './contexts/LiveEventsContext';
+import { SessionProvider } from './contexts/SessionContext';
+import { SignInGateProvider } from './contexts/SignInGateContext';
+import type { StartupState } from './hooks/useStartupState';
+import { i18n, useLocale } from './i18n';
+import type { RootStackParamList } from './navigation/types';
+import { ServicesContext } from './services/ServicesContext';
+import type { Services } from './services/types';
+import { useTheme } from './styles';
+import { createNavigationTheme, createPaperTheme } from './styles/libraryThemes';
+
+interface AppProvidersProps {
+  services: Services;
+  startupState: StartupState;
+  queryClient: QueryClient;
+  linking?: LinkingOptions<RootStackParamList>;
+  children: ReactNode;
+}
+
+/** Every context of the app. The tests render screens inside the same tree. */
+export function AppProviders({
+  services,
+  startupState,
+  queryClient,
+  linking,
+  children,
+}: AppProvidersProps) {
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <ConnectivityProvider>
+          <AppearanceProvider initialPreference={startupState.appearancePreference}>
+            <SessionProvider initialSession={startupState.session}>
+              <InterfaceProviders linking={linking}>
+                <FeatureProviders>
+                  <Portal.Host>{children}</Portal.Host>
+                </FeatureProviders>
+              </InterfaceProviders>
+            </SessionProvider>
+          </AppearanceProvider>
+        </ConnectivityProvider>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}
+
+const documentTitle = { formatter: () => i18n.t('common.appName') };
+
+function InterfaceProviders({
+  linking,
+  children,
+}: Pick<AppProvidersProps, 'linking' | 'children'>) {
+  const theme = useTheme();
+  const { direction } = useLocale();
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  return (
+    <PaperProvider theme={paperTheme}>
+      <NavigationContainer
+        theme={navigationTheme}
+        direction={direction}
+        linking={linking}
+        documentTitle={documentTitle}
+      >
+        <ConfirmProvider>
+          <SnackbarProvider>{children}</SnackbarProvider>
+        </ConfirmProvider>
+      </NavigationContainer>
+    </PaperProvider>
+  );
+}
+
+/** Providers that use the session, navigation, dialogs or the snackbar. */
+function FeatureProviders({ children }: { children: ReactNode }) {
+  return (
+    <SignInGateProvider>
+      <LiveEventsProvider>{children}</LiveEventsProvider>
+    </SignInGateProvider>
+  );
+}

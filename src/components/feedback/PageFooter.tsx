@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { getErrorMessage } from '../../i18n';
+import { spacing, useTheme } from '../../styles';
+import { Notice } from './Notice';
+
+export interface PagedQuery {
+  error: unknown;
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => unknown;
+}
+
+/** The `onEndReached` action of a paged list. After a failure it waits for the footer's Retry. */
+export function loadNextPage(query: PagedQuery): void {
+  if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage();
+}
+
+/** The footer of a paged list: a spinner, or the next page's error with Retry. */
+export function PageFooter({ query }: { query: PagedQuery }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator
+        accessibilityLabel={t('common.loading')}
+        color={colors.primary}
+        style={styles.footer}
+      />
+    );
+  }
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <Notice
+      tone="error"
+      message={getErrorMessage(query.error)}
+      action={{ label: t('common.retry'), onPress: () => query.fetchNextPage() }}
+      style={styles.footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { marginTop: spacing.lg } });

@@ -1,0 +1,117 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+import { I18nManager } from 'react-native';
+import { z } from 'zod';
+
+import { buildMedia } from '../../../test/builders';
+import { renderScreen, renderWithProviders } from '../../../test/render';
+import { createTextSchema } from '../../utils/validation';
+import { ActionMenu, Button, Photo, Screen, Text, TextField } from '.';
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('Text', () => {
+  test('a Hebrew note runs right to left in the English app', () => {
+    renderWithProviders(
+      <Text variant="note" userText>
+        שלום Porto
+      </Text>,
+    );
+    expect(screen.getByText('שלום Porto')).toHaveStyle({
+      writingDirection: 'rtl',
+      textAlign: 'right',
+    });
+  });
+
+  test('an English note aligns to the end edge of a mirrored layout', () => {
+    jest.spyOn(I18nManager, 'getConstants').mockReturnValue({ isRTL: true });
+    renderWithProviders(
+      <Text variant="note" userText>
+        Go early
+      </Text>,
+      { language: 'he' },
+    );
+    expect(screen.getByText('Go early')).toHaveStyle({
+      writingDirection: 'ltr',
+      textAlign: 'right',
+    });
+  });
+});
+
+describe('TextField', () => {
+  function TitleForm({ onSubmit }) {
+    const { control, handleSubmit } = useForm({
+      resolver: zodResolver(z.object({ title: createTextSchema(3) })),
+      defaultValues: { title: '' },
+    });
+    return (
+      <>
+        <TextField control={control} name="title" label="Title" maxCharacters={3} />
+        <Button label="Save" onPress={handleSubmit(onSubmit)} />
+      </>
+    );
+  }
+
+  test('an emoji counts as one character', () => {
+    renderWithProviders(<TitleForm onSubmit={jest.fn()} />);
+    fireEvent.changeText(screen.getByLabelText('Title'), '🌍🌍');
+    expect(screen.getByText('2/3')).toBeOnTheScreen();
+  });
+
+  test('text past the limit is refused and stays in the field', async () => {
+    const onSubmit = jest.fn();
+    renderWithProviders(<TitleForm onSubmit={onSubmit} />);
+
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Porto');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    expect(await screen.findByText('Use 3 characters or fewer.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Porto');
+    expect(onSubmit).not.toHaveBeenCalled();
+  });
+});
+
+test('a loading button ignores presses', () => {
+  const onPress = jest.fn();
+  renderWithProviders(<Button label="Save" loading onPress={onPress} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a photo that fails to load shows the category gradient', () => {
+  renderWithProviders(<Photo media={buildMedia()} category="cafe" />);
+  fireEvent(screen.UNSAFE_getByProps({ recyclingKey: 'media-1' }), 'error');
+  expect(screen.getByTestId('photo-fallback')).toBeOnTheScreen();
+});
+
+test('a menu closes and runs the selected action', async () => {
+  const onClose = jest.fn();
+  const onPress = jest.fn();
+  renderWithProviders(
+    <ActionMenu
+      visible
+      title="Map"
+      onClose={onClose}
+      actions={[{ label: 'Report', icon: 'flag', onPress }]}
+    />,
+  );
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Report' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('a screen shows the offline banner while there is no connection', () => {
+  const { setOnline } = renderScreen(() => <Screen title="Saved" />);
+  expect(screen.queryByText('No connection')).toBeNull();
+  setOnline(false);
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+});
+
+test('the back button leaves the screen', () => {
+  const { goBack } = renderScreen(() => <Screen title="Saved" />);
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(goBack).toHaveBeenCalledTimes(1);
+});

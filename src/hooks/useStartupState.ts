@@ -1,0 +1,42 @@
+import { loadAsync as loadFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+
+import { setApiBaseUrl } from '../api/client';
+import { loadAppearancePreference, type AppearancePreference } from '../contexts/AppearanceContext';
+import { i18n, selectLanguage } from '../i18n';
+import { loadSession, type StoredSession } from '../offline/sessionStorage';
+import type { Services } from '../services/types';
+import { fontAssets } from '../styles/fonts';
+
+export interface StartupState {
+  appearancePreference: AppearancePreference;
+  session: StoredSession;
+}
+
+/**
+ * Loads what the first screen needs, and returns null until then. A failure is thrown to the error
+ * boundary, so that unreadable storage is never mistaken for a new install.
+ */
+export function useStartupState({
+  apiUrl,
+  tokenStore,
+  languageTags,
+}: Services): StartupState | null {
+  const [result, setResult] = useState<{ state: StartupState } | { error: unknown } | null>(null);
+  const language = selectLanguage(languageTags);
+
+  useEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [language]);
+
+  useEffect(() => {
+    setApiBaseUrl(apiUrl);
+    Promise.all([loadAppearancePreference(), loadSession(tokenStore), loadFonts(fontAssets)]).then(
+      ([appearancePreference, session]) => setResult({ state: { appearancePreference, session } }),
+      (error: unknown) => setResult({ error }),
+    );
+  }, [apiUrl, tokenStore]);
+
+  if (result && 'error' in result) throw result.error;
+  return result?.state ?? null;
+}

@@ -1,0 +1,28 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { ErrorBoundary } from '../components/feedback';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** Each screen hosts its own sheets, so that a screen opened from a sheet lies above it. */
+function renderScreenLayout({ children }: { children: ReactNode }) {
+  return (
+    <ErrorBoundary>
+      <Portal.Host>{children}</Portal.Host>
+    </ErrorBoundary>
+  );
+}
+
+export function RootNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {/* Not a native modal presentation, which would cover the snackbar and dialogs on iOS. */}
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>{null}</Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,32 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootStackParamList } from './types';
+
+/** Opens `fondmap://` links and the share links of the server at `apiUrl`, above the tabs. */
+export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: ['fondmap://', apiUrl],
+    config: {
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: {
+          screens: {
+            Explore: '',
+            Feed: 'feed',
+            Saved: 'saved',
+            MyMaps: 'my-maps',
+            Profile: 'profile',
+          },
+        },
+        Countries: 'continents/:continent',
+        CountryMaps: 'countries/:countryCode',
+        Search: 'search',
+        Creator: 'users/:userId',
+        MapDetail: { path: 'maps/:mapId?', alias: ['m/:shareToken', 'maps/:mapId/page'] },
+        Place: 'places/:placeId',
+        Settings: 'settings',
+        Legal: 'legal/:document',
+      },
+    },
+  };
+}

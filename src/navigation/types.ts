@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Continent } from '../api';
+
+export type TabParamList = {
+  Explore: { mode?: 'map' | 'browse' } | undefined;
+  Feed: undefined;
+  Saved: undefined;
+  MyMaps: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Countries: { continent: Continent };
+  CountryMaps: { countryCode: string };
+  Search: undefined;
+  Creator: { userId: string };
+  MapDetail: { mapId?: string; shareToken?: string };
+  Place: { placeId: string; shareToken?: string };
+  SignIn: undefined;
+  Settings: undefined;
+  EditProfile: undefined;
+  Password: undefined;
+  DeleteAccount: undefined;
+  Legal: { document: 'privacy' | 'terms' | 'attributions' };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types `useNavigation()`
+    interface RootParamList extends RootStackParamList {}
+  }
+}
