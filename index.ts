@@ -3,4 +3,7 @@ import Constants from 'expo-constants';
 import { registerApp } from './src/registerApp';
 import { createPhoneServices } from './src/services/phoneServices';
 
-registerApp(createPhoneServices(Constants.expoConfig?.extra?.apiUrl));
+// app.config.ts validates the address and refuses to build without it.
+const { apiUrl } = Constants.expoConfig?.extra as { apiUrl: string };
+
+registerApp(createPhoneServices(apiUrl));

@@ -1,0 +1,31 @@
+import getReleaseConfig from '../app.config';
+import englishTexts from '../config/locales/en.json';
+import hebrewTexts from '../config/locales/he.json';
+
+const releaseVariables = {
+  EXPO_PUBLIC_API_URL: 'https://api.example.com/',
+  GOOGLE_MAPS_IOS_API_KEY: 'ios-key',
+  GOOGLE_MAPS_ANDROID_API_KEY: 'android-key',
+};
+
+beforeEach(() => {
+  Object.assign(process.env, releaseVariables);
+});
+
+test.each(Object.keys(releaseVariables))('a release without %s fails and names it', (name) => {
+  process.env[name] = '';
+  expect(getReleaseConfig).toThrow(`${name} must be set`);
+});
+
+test('a release refuses an API address without TLS', () => {
+  Object.assign(process.env, { EXPO_PUBLIC_API_URL: 'http://api.example.com' });
+  expect(getReleaseConfig).toThrow('must be an https URL');
+});
+
+test('the API address loses its trailing slash', () => {
+  expect(getReleaseConfig().extra.apiUrl).toBe('https://api.example.com');
+});
+
+test('every permission text exists in both languages', () => {
+  expect(Object.keys(hebrewTexts.ios)).toEqual(Object.keys(englishTexts.ios));
+});
