@@ -1,10 +1,10 @@
 /** `npm run dev` and, with `--phone`, `npm run dev:phone`. */
-import type { ChildProcess } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { buildBinary } from './launcher/cargo';
+import { runWithCleanup } from './launcher/cleanup';
 import { checkDatabaseAccess, getDatabaseName, getDatabaseUrl } from './launcher/database';
 import { spawnDevServer } from './launcher/devServer';
 import { buildBasemap, spawnExpo } from './launcher/expo';
@@ -31,19 +31,6 @@ function getOsmFile(): string | undefined {
   return osmFile;
 }
 
-/** Calls `start` and stops the processes that it registers when it settles or a signal arrives. */
-async function superviseProcesses(start: (children: ChildProcess[]) => Promise<void>) {
-  const children: ChildProcess[] = [];
-  const signalReceived = new Promise((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
-  });
-  try {
-    await Promise.race([signalReceived, start(children)]);
-  } finally {
-    await Promise.all(children.map(stopProcess));
-  }
-}
-
 runScript(async () => {
   const isPhone = parseArgs({ options: { phone: { type: 'boolean' } } }).values.phone;
   const host = isPhone ? getLanHost() : LOOPBACK_HOST;
@@ -56,10 +43,10 @@ runScript(async () => {
   const binaryPath = await buildBinary('fondmap-dev');
   if (!isPhone) await buildBasemap();
 
-  await superviseProcesses(async (children) => {
+  await runWithCleanup(async (cleanup) => {
     const serverOptions = { binaryPath, databaseUrl, host, apiPort, mailPort, osmFile };
     const server = await spawnDevServer(serverOptions);
-    children.push(server.process);
+    cleanup.add(() => stopProcess(server.process));
     await waitUntilServing(server.process, `${server.apiUrl}/health`);
 
     const expo = spawnExpo(['start', `--port=${expoPort}`, isPhone ? '--lan' : '--web'], {
@@ -68,7 +55,7 @@ runScript(async () => {
       // With the terminal attached, Expo shows the QR code and reads its key commands.
       stdio: isPhone ? 'inherit' : undefined,
     });
-    children.push(expo);
+    cleanup.add(() => stopProcess(expo));
     const expoUrl = `http://${host}:${expoPort}`;
     await waitUntilServing(expo, `${expoUrl}/status`);
 
@@ -80,6 +67,6 @@ Fondmap is running. Press Ctrl-C to stop.
   Database  ${getDatabaseName(databaseUrl)}
 Sign in as sam@example.com (traveller) or ines@example.com (creator). The code is printed here.
 `);
-    await Promise.race(children.map(waitForSuccess));
+    await Promise.race([server.process, expo].map(waitForSuccess));
   });
 });

@@ -14,6 +14,8 @@ export interface DevServerOptions {
   apiPort?: number;
   mailPort?: number;
   osmFile?: string;
+  /** Leaves an empty database empty. */
+  skipsSeed?: boolean;
   stdio?: StdioOptions;
 }
 
@@ -25,7 +27,7 @@ export interface DevServer {
 
 /** Spawns the dev server. It answers `/health` after it has migrated and seeded the database. */
 export async function spawnDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { binaryPath, databaseUrl, host = LOOPBACK_HOST, osmFile, stdio } = options;
+  const { binaryPath, databaseUrl, host = LOOPBACK_HOST, osmFile, skipsSeed, stdio } = options;
   const apiAddress = `${host}:${options.apiPort ?? (await findFreePort())}`;
   const mailAddress = `${LOOPBACK_HOST}:${options.mailPort ?? (await findFreePort())}`;
   const args = [
@@ -33,6 +35,7 @@ export async function spawnDevServer(options: DevServerOptions): Promise<DevServ
     `--mail-address=${mailAddress}`,
     `--data-directory=${getDataDirectory(getDatabaseName(databaseUrl))}`,
     ...(osmFile ? [`--osm-file=${osmFile}`] : []),
+    ...(skipsSeed ? ['--skip-seed'] : []),
   ];
   return {
     process: startProcess(binaryPath, args, {

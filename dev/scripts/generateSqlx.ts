@@ -45,7 +45,7 @@ function checkDependenciesOffline(): void {
 runScript(async () => {
   if (spawnSync('cargo', ['sqlx', '--version']).status !== 0) {
     throw new SetupError(
-      'sqlx-cli is missing: run `cargo install sqlx-cli --version ^0.9 --no-default-features --features postgres,rustls`.',
+      'sqlx-cli is missing: run `cargo install sqlx-cli@0.9.1 --locked --no-default-features --features postgres,rustls`.',
     );
   }
   const databaseUrl = generateDatabaseUrl('fondmap_sqlx');

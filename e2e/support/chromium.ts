@@ -6,11 +6,11 @@ import type { LaunchOptions } from '@playwright/test';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
     : EXECUTABLE_NAMES.flatMap((name) =>
-        PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+        directories.map((directory) => path.join(directory, name)),
       );
   const executablePath = candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) {

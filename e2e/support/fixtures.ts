@@ -1,5 +1,6 @@
 import { type BrowserContext, test as base, expect, type Page } from '@playwright/test';
 
+import { CleanupStack } from '../../dev/launcher/cleanup';
 import { stopProcess } from '../../dev/launcher/processes';
 import { i18n } from '../../src/i18n/instance';
 import type { Language } from '../../src/i18n/language';
@@ -86,7 +87,7 @@ export const test = base.extend<Fixtures & TestOptions>({
     expect(testProblems, 'browser errors and external requests').toEqual([]);
   },
 
-  // Playwright reads a fixture's dependencies from the destructuring pattern, even an empty one.
+  /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern */
   async api({}, provide) {
     await provide(new ApiClient({ apiUrl: getStack().apiUrl }));
   },
@@ -101,13 +102,13 @@ export const test = base.extend<Fixtures & TestOptions>({
   },
 
   async startApiProcess({}, provide) {
-    const cleanups: (() => Promise<void>)[] = [];
+    const cleanup = new CleanupStack();
     await provide(async () => {
       const { binaryPath, databaseUrl } = getStack();
       const server = await startServer(binaryPath, databaseUrl);
-      cleanups.push(() => stopProcess(server.process));
+      cleanup.add(() => stopProcess(server.process));
       return server.apiUrl;
     });
-    await Promise.all(cleanups.map((cleanup) => cleanup()));
+    await cleanup.run();
   },
 });

@@ -1,4 +1,5 @@
 import { buildBinary, getBinaryPath } from '../../dev/launcher/cargo';
+import { CleanupStack } from '../../dev/launcher/cleanup';
 import {
   checkDatabaseAccess,
   dropDatabase,
@@ -31,19 +32,17 @@ async function startFreshStack(): Promise<() => Promise<void>> {
   const binaryPath = await buildBinary('fondmap-dev');
   await exportPreview();
 
-  const cleanups: (() => Promise<void>)[] = [() => dropDatabase(databaseUrl)];
-  async function tearDown() {
-    for (const cleanup of cleanups) await cleanup();
-  }
+  const cleanup = new CleanupStack();
+  cleanup.add(() => dropDatabase(databaseUrl));
   try {
     const { process: serverProcess, apiUrl, mailUrl } = await startServer(binaryPath, databaseUrl);
-    cleanups.unshift(() => stopProcess(serverProcess));
+    cleanup.add(() => stopProcess(serverProcess));
     const preview = await servePreview(apiUrl);
-    cleanups.unshift(preview.stop);
+    cleanup.add(preview.stop);
     publishStack({ apiUrl, mailUrl, previewUrl: preview.url, databaseUrl, binaryPath });
-    return tearDown;
+    return () => cleanup.run();
   } catch (error) {
-    await tearDown();
+    await cleanup.run();
     throw error;
   }
 }
