@@ -1,1 +1,17 @@
 //! The Fondmap HTTP API and its background jobs.
+
+pub mod clients;
+pub mod config;
+pub mod db;
+pub mod error;
+pub mod events;
+pub mod http;
+pub mod jobs;
+pub mod models;
+pub mod openapi;
+pub mod routes;
+pub mod signing;
+pub mod startup;
+pub mod state;
+pub mod telemetry;
+pub mod urls;

@@ -1,0 +1,23 @@
+//! The server's configuration for development and tests.
+
+use fondmap_server::config::Variables;
+
+use crate::local_s3::{self, LocalS3};
+
+const SECRET_KEY: &str = "development-key-0123456789-not-for-release";
+
+/// Every variable that the server requires, pointing at local stand-ins.
+pub fn build_variables(database_url: &str, public_url: &str, s3: &LocalS3) -> Variables {
+    let mut variables = Variables::default();
+    variables
+        .set("DATABASE_URL", database_url)
+        .set("PUBLIC_URL", public_url)
+        .set("SECRET_KEY", SECRET_KEY)
+        .set("CORS_ORIGINS", "*")
+        .set("S3_ENDPOINT", &s3.endpoint)
+        .set("S3_REGION", "local")
+        .set("S3_BUCKET", local_s3::BUCKET)
+        .set("S3_ACCESS_KEY_ID", local_s3::ACCESS_KEY_ID)
+        .set("S3_SECRET_ACCESS_KEY", local_s3::SECRET_ACCESS_KEY);
+    variables
+}

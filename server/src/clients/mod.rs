@@ -1,0 +1,3 @@
+//! Clients of external services.
+
+pub mod object_store;

@@ -1,0 +1,65 @@
+//! The connection pool and the schema's migrations.
+
+use std::time::Duration;
+
+use anyhow::{Context, ensure};
+use apalis_postgres::PostgresStorage;
+use sqlx::PgPool;
+use sqlx::migrate::Migrator;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+
+pub static MIGRATOR: Migrator = sqlx::migrate!();
+
+/// A request fails with 503 after waiting this long for a connection.
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+
+pub async fn connect(options: PgConnectOptions, pool_size: u32) -> anyhow::Result<PgPool> {
+    // The AWS SDK and SQLx enable different rustls providers, so the process must choose one.
+    // The call fails only when a provider is already installed.
+    rustls::crypto::aws_lc_rs::default_provider()
+        .install_default()
+        .ok();
+
+    let pool = PgPoolOptions::new()
+        .max_connections(pool_size)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        // Compiling a query takes longer than running any of ours.
+        .connect_with(options.options([("jit", "off")]))
+        .await
+        .context("cannot connect to the database at DATABASE_URL")?;
+    let has_unicode_locale: bool = sqlx::query_scalar("SELECT lower('É') = 'é'")
+        .fetch_one(&pool)
+        .await?;
+    ensure!(
+        has_unicode_locale,
+        "the database at DATABASE_URL must have a UTF-8 locale, not C"
+    );
+    Ok(pool)
+}
+
+pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {
+    PostgresStorage::setup(pool)
+        .await
+        .context("cannot migrate the job queue")?;
+    MIGRATOR
+        .run(pool)
+        .await
+        .context("cannot migrate the database")
+}
+
+/// Fails unless every migration of this build has been applied.
+pub async fn check_migrations(pool: &PgPool) -> anyhow::Result<()> {
+    const INSTRUCTION: &str = "the database is not migrated; run `fondmap-server migrate`";
+    let applied_versions: Vec<i64> =
+        sqlx::query_scalar("SELECT version FROM _sqlx_migrations WHERE success")
+            .fetch_all(pool)
+            .await
+            .context(INSTRUCTION)?;
+    ensure!(
+        MIGRATOR
+            .iter()
+            .all(|migration| applied_versions.contains(&migration.version)),
+        INSTRUCTION
+    );
+    Ok(())
+}

@@ -1,0 +1,15 @@
+//! SQL, one module a resource. A list query selects ids, and a `load_*` function turns ids into
+//! reply types, in the same order and without the ones that the viewer may not see.
+
+pub mod countries;
+pub mod maps;
+pub mod media;
+pub mod nearby;
+pub mod places;
+pub mod sessions;
+pub mod tiles;
+pub mod users;
+
+mod connection;
+
+pub use connection::{MIGRATOR, check_migrations, connect, run_migrations};

@@ -1,0 +1,5 @@
+//! Request extractors and reply helpers that routes share.
+
+pub mod auth;
+pub mod input;
+pub mod object_response;

@@ -1,0 +1,32 @@
+//! Background jobs on apalis. A job can run more than once, so every handler is idempotent.
+
+mod cleanup;
+pub mod queue;
+pub mod worker;
+
+use std::time::Duration;
+
+use serde::{Deserialize, Serialize};
+
+use crate::state::AppState;
+
+const HOUR: Duration = Duration::from_secs(3600);
+
+/// Payloads are stored in `apalis.jobs`: they hold ids only, and a variant is never renamed.
+#[derive(Clone, Debug, PartialEq, Serialize, Deserialize)]
+#[serde(tag = "type", rename_all = "snake_case")]
+pub enum Job {
+    DeleteExpiredRows,
+}
+
+/// Each of these runs once per interval, however many processes there are.
+const RECURRING_JOBS: &[(Job, Duration)] = &[(Job::DeleteExpiredRows, HOUR)];
+
+impl Job {
+    /// A job that returns an error is retried with backoff; see [`queue::QueuedJob`].
+    pub async fn run(&self, state: &AppState) -> anyhow::Result<()> {
+        match self {
+            Self::DeleteExpiredRows => cleanup::delete_expired_rows(&state.pool).await,
+        }
+    }
+}

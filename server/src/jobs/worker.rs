@@ -1,0 +1,88 @@
+//! Runs queued and recurring jobs.
+
+use std::sync::Arc;
+use std::time::Duration;
+
+use apalis::prelude::*;
+use apalis_postgres::{Config, PostgresStorage};
+use tokio_util::sync::CancellationToken;
+use uuid::Uuid;
+
+use crate::error::{ApiError, ApiResult};
+use crate::jobs::RECURRING_JOBS;
+use crate::jobs::queue::{QUEUE_NAME, QueuedJob, enqueue_recurring_job};
+use crate::state::AppState;
+
+const MAX_CONCURRENT_JOBS: usize = 16;
+/// NOTIFY announces new jobs. Delayed and recovered jobs are found by polling.
+const POLL_INTERVAL: Duration = Duration::from_secs(1);
+const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(3);
+/// The jobs of a worker that misses this many heartbeats go back on the queue.
+const MAX_MISSED_HEARTBEATS: usize = 5;
+const RESTART_DELAY: Duration = Duration::from_secs(1);
+const SCHEDULE_INTERVAL: Duration = Duration::from_secs(60);
+const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
+
+/// Returns after `shutdown` is cancelled and the jobs in progress have finished.
+pub async fn run_workers(state: Arc<AppState>, shutdown: CancellationToken) -> anyhow::Result<()> {
+    tokio::join!(
+        supervise_worker(&state, &shutdown),
+        shutdown.run_until_cancelled(schedule_recurring_jobs(&state)),
+    );
+    Ok(())
+}
+
+/// A database error ends an apalis worker, so it is restarted until shutdown.
+async fn supervise_worker(state: &Arc<AppState>, shutdown: &CancellationToken) {
+    while !shutdown.is_cancelled() {
+        if let Err(error) = run_worker(state.clone(), shutdown.clone()).await {
+            tracing::warn!(%error, "job worker stopped");
+        }
+        shutdown
+            .run_until_cancelled(tokio::time::sleep(RESTART_DELAY))
+            .await;
+    }
+}
+
+async fn run_worker(state: Arc<AppState>, shutdown: CancellationToken) -> anyhow::Result<()> {
+    let config = Config::default()
+        .queue(QUEUE_NAME)
+        .heartbeat_interval(HEARTBEAT_INTERVAL)
+        .missed_heartbeats(MAX_MISSED_HEARTBEATS);
+    let backend = PostgresStorage::<QueuedJob>::new(&state.pool)
+        .with_config(config)
+        .with_pubsub()
+        .poll_with_interval(POLL_INTERVAL);
+    let worker = WorkerBuilder::new(format!("worker-{}", Uuid::new_v4()))
+        .backend(backend)
+        .concurrency(MAX_CONCURRENT_JOBS)
+        .data(state)
+        .build(handle_job);
+    let stop_signal = shutdown.clone();
+    let run = worker.run_until(async move {
+        stop_signal.cancelled().await;
+        Ok::<(), WorkerError>(())
+    });
+    tokio::select! {
+        result = run => Ok(result?),
+        () = async { shutdown.cancelled().await; tokio::time::sleep(SHUTDOWN_TIMEOUT).await } => Ok(()),
+    }
+}
+
+/// Each job gets a task of its own, so jobs run in parallel and a panic does not end the worker.
+async fn handle_job(job: QueuedJob, state: Data<Arc<AppState>>) -> ApiResult<()> {
+    let task = tokio::spawn(async move { job.run(&state).await });
+    task.await.map_err(ApiError::internal)?
+}
+
+async fn schedule_recurring_jobs(state: &AppState) {
+    let mut timer = tokio::time::interval(SCHEDULE_INTERVAL);
+    loop {
+        timer.tick().await;
+        for (job, interval) in RECURRING_JOBS {
+            if let Err(error) = enqueue_recurring_job(&state.pool, job.clone(), *interval).await {
+                tracing::warn!(?job, %error, "cannot enqueue recurring job");
+            }
+        }
+    }
+}

@@ -1,0 +1,46 @@
+use std::path::PathBuf;
+
+use clap::{Parser, Subcommand};
+use fondmap_server::config::{Config, Variables};
+use fondmap_server::state::AppState;
+use fondmap_server::{db, openapi, startup, telemetry};
+
+/// The Fondmap API server. It is configured through environment variables.
+#[derive(Parser)]
+#[command(version)]
+struct Arguments {
+    #[command(subcommand)]
+    command: Command,
+}
+
+#[derive(Subcommand)]
+enum Command {
+    /// Serve the API and run background jobs until SIGINT or SIGTERM.
+    Serve,
+    /// Apply pending migrations to the database at DATABASE_URL.
+    Migrate,
+    /// Write the OpenAPI document to a file.
+    Openapi { output_file: PathBuf },
+}
+
+#[tokio::main]
+async fn main() -> anyhow::Result<()> {
+    let arguments = Arguments::parse();
+    telemetry::init_logging(std::io::stderr);
+    let variables = Variables::from_environment();
+    match arguments.command {
+        Command::Serve => {
+            let state = AppState::connect(Config::from_variables(&variables)?).await?;
+            startup::serve(state).await
+        }
+        Command::Migrate => db::run_migrations(&connect_database(&variables).await?).await,
+        Command::Openapi { output_file } => {
+            Ok(std::fs::write(output_file, openapi::render_document()?)?)
+        }
+    }
+}
+
+/// Operator commands need the database and no other configuration.
+async fn connect_database(variables: &Variables) -> anyhow::Result<sqlx::PgPool> {
+    db::connect(variables.require("DATABASE_URL")?, 4).await
+}

@@ -1,0 +1,13 @@
+//! Validated input types, reply types and pure rules.
+
+pub mod country;
+pub mod geo;
+pub mod map;
+pub mod media;
+pub mod page;
+pub mod place;
+pub mod text;
+pub mod tile;
+pub mod travel;
+pub mod user;
+pub mod viewer;

@@ -1,0 +1,34 @@
+//! What handlers and jobs share. It holds connections and keys, and no data that matters.
+
+use sqlx::PgPool;
+
+use crate::clients::object_store::ObjectStore;
+use crate::config::Config;
+use crate::db;
+use crate::signing::Signer;
+use crate::urls::UrlBuilder;
+
+/// Handlers receive it as `web::Data<AppState>`. The dev server and the tests replace clients
+/// with stand-ins after `connect` and before they start serving.
+pub struct AppState {
+    pub config: Config,
+    pub pool: PgPool,
+    pub object_store: ObjectStore,
+    pub signer: Signer,
+    pub urls: UrlBuilder,
+}
+
+impl AppState {
+    /// Connects to a migrated database and builds the release clients.
+    pub async fn connect(config: Config) -> anyhow::Result<Self> {
+        let pool = db::connect(config.database.clone(), config.database_pool_size).await?;
+        db::check_migrations(&pool).await?;
+        Ok(Self {
+            pool,
+            object_store: ObjectStore::new(&config.s3),
+            signer: Signer::new(&config.secret_key)?,
+            urls: UrlBuilder::new(&config.public_url),
+            config,
+        })
+    }
+}
