@@ -7,6 +7,7 @@ import { ConfirmProvider, SnackbarProvider } from './components/feedback';
 import { AppearanceProvider } from './contexts/AppearanceContext';
 import { ConnectivityProvider } from './contexts/ConnectivityContext';
 import { LiveEventsProvider } from './contexts/LiveEventsContext';
+import { LocationProvider } from './contexts/LocationContext';
 import { SessionProvider } from './contexts/SessionContext';
 import { SignInGateProvider } from './contexts/SignInGateContext';
 import type { StartupState } from './hooks/useStartupState';
@@ -41,7 +42,9 @@ export function AppProviders({
             <SessionProvider initialSession={startupState.session}>
               <InterfaceProviders linking={linking}>
                 <FeatureProviders>
-                  <Portal.Host>{children}</Portal.Host>
+                  <LocationProvider>
+                    <Portal.Host>{children}</Portal.Host>
+                  </LocationProvider>
                 </FeatureProviders>
               </InterfaceProviders>
             </SessionProvider>

@@ -1,4 +1,7 @@
+import type { LocationPermission, LocationService } from '../src/services/location/types';
 import type { ConnectivityMonitor, Services, TokenStore } from '../src/services/types';
+import type { Coordinates } from '../src/utils/geo/coordinates';
+import { FakeMapView } from './FakeMapView';
 import { TEST_API_URL } from './mockApi';
 
 export function createMemoryTokenStore(initialToken: string | null = null): TokenStore {
@@ -27,12 +30,31 @@ export function createFakeConnectivity(isInitiallyOnline = true) {
   return { ...monitor, setOnline };
 }
 
+export const TEST_POSITION: Coordinates = { lat: 41.1472231, lng: -8.6112468 };
+
+/** The user accepts the system prompt. A null `position` is a phone that gets no fix. */
+export function createFakeLocation(
+  initialPermission: LocationPermission,
+  position: Coordinates | null = TEST_POSITION,
+): LocationService {
+  let permission = initialPermission;
+  return {
+    getPermission: async () => permission,
+    requestPermission: jest.fn(async () => (permission = 'granted')),
+    getPosition: async () => position ?? Promise.reject(new Error('no location fix')),
+    openSettings: jest.fn(async () => {}),
+  };
+}
+
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: TEST_API_URL,
     languageTags: ['en-US'],
     tokenStore: createMemoryTokenStore(),
     connectivity: createFakeConnectivity(),
+    // Never answers, so that a test that ignores location gets no state update from it.
+    location: { ...createFakeLocation('undetermined'), getPermission: () => new Promise(() => {}) },
+    MapView: FakeMapView,
     ...overrides,
   };
 }

@@ -1,5 +1,7 @@
 import { getLocales } from 'expo-localization';
 
+import { deviceLocation } from './location/deviceLocation';
+import { GoogleMapView } from './map/GoogleMapView';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { secureTokenStore } from './secureTokenStore';
 import type { Services } from './types';
@@ -10,5 +12,7 @@ export function createPhoneServices(apiUrl: string): Services {
     languageTags: getLocales().map((locale) => locale.languageTag),
     tokenStore: secureTokenStore,
     connectivity: createNetInfoConnectivity(apiUrl),
+    location: deviceLocation,
+    MapView: GoogleMapView,
   };
 }

@@ -1,3 +1,6 @@
+import type { LocationService } from './location/types';
+import type { MapViewComponent } from './map/types';
+
 export interface TokenStore {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
@@ -17,4 +20,6 @@ export interface Services {
   languageTags: string[];
   tokenStore: TokenStore;
   connectivity: ConnectivityMonitor;
+  location: LocationService;
+  MapView: MapViewComponent;
 }

@@ -24,6 +24,11 @@ export function isolateText(text: string): string {
   return `\u2068${text}\u2069`;
 }
 
+/** Keeps text without letters, such as "2 / 6", left-to-right in a right-to-left layout. */
+export function isolateLeftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}
+
 /** Lower-cases `text` and removes accents and Hebrew points, for matching on the phone. */
 export function normalizeForSearch(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().trim();

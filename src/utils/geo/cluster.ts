@@ -9,6 +9,8 @@ import {
 } from './mercator';
 
 export const CLUSTER_RADIUS_PIXELS = 60;
+/** Beyond this zoom a phone shows too little of the surroundings to orient the user. */
+const STREET_ZOOM = 17;
 
 /** One place or, with `count`, that many places that the server has already merged. */
 export interface ClusterPoint extends Coordinates {
@@ -96,17 +98,15 @@ export function clusterPoints<Point extends ClusterPoint>(
   zoom: number,
 ): Cluster<Point>[] {
   const radius = CLUSTER_RADIUS_PIXELS / getWorldSize(zoom);
-  let groups = points.map(
-    (point): Group<Point> => ({
-      x: projectLongitude(point.lng),
-      y: projectLatitude(point.lat),
-      count: point.count ?? 1,
-      members: [point],
-      offsetSumX: 0,
-      offsetSumY: 0,
-      next: undefined,
-    }),
-  );
+  let groups = points.map((point): Group<Point> => ({
+    x: projectLongitude(point.lng),
+    y: projectLatitude(point.lat),
+    count: point.count ?? 1,
+    members: [point],
+    offsetSumX: 0,
+    offsetSumY: 0,
+    next: undefined,
+  }));
   let previousGroupCount;
   do {
     previousGroupCount = groups.length;
@@ -130,9 +130,23 @@ export function findSplitCamera(
 ): Camera | null {
   const isSplitAt = (zoom: number) => clusterPoints(members, zoom).length > 1;
   if (!isSplitAt(MAX_ZOOM)) return null;
-  // Two nearby places would fill the screen only at a zoom that shows no surroundings.
-  const camera = fitCamera(members, size, Math.max(17, currentZoom));
+  const camera = fitCamera(members, size, Math.max(STREET_ZOOM, currentZoom));
   let zoom = Math.max(camera.zoom, currentZoom + 1);
   while (zoom < MAX_ZOOM && !isSplitAt(zoom)) zoom += 0.5;
   return { center: camera.center, zoom: Math.min(zoom, MAX_ZOOM) };
+}
+
+/**
+ * Returns the first zoom from `currentZoom` at which `point` is a marker of its own among
+ * `otherPoints`. The search ends at a zoom that still shows the surrounding streets.
+ */
+export function findIsolationZoom(
+  point: ClusterPoint,
+  otherPoints: readonly ClusterPoint[],
+  currentZoom: number,
+): number {
+  const points = [point, ...otherPoints];
+  let zoom = currentZoom;
+  while (zoom < STREET_ZOOM && clusterPoints(points, zoom)[0]?.members.length !== 1) zoom += 1;
+  return zoom;
 }

@@ -78,3 +78,7 @@ export function getViewportTiles({ center, zoom, width, height }: Viewport): Til
   }
   return tiles;
 }
+
+export function isInViewport(point: Coordinates, viewport: Viewport): boolean {
+  return filterByViewport([point], viewport).length > 0;
+}

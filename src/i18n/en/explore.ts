@@ -1,0 +1,28 @@
+export const explore = {
+  showMyLocation: 'Show my location',
+  chooseCountry: 'Choose a country',
+  filters: {
+    food: 'Food',
+    cafe: 'Cafés',
+    bar: 'Bars',
+    sight: 'Sights',
+    viewpoint: 'Viewpoints',
+    nature: 'Nature',
+    beach: 'Beaches',
+    stay: 'Stays',
+    culture: 'Culture',
+    shopping: 'Shopping',
+    activity: 'Activities',
+    other: 'Other',
+  },
+  empty: {
+    title: 'No places nearby yet',
+    message: 'Nobody has shared a favourite around here. See where they have.',
+    filteredMessage: 'Nothing in this category within 25 km.',
+    clearFilter: 'Show all places',
+  },
+  emptyArea: 'No places here yet. Try zooming out.',
+  zoomInHint: 'Tap a bubble to see its places',
+  offline: 'You’re offline. Connect to see places.',
+  offlineWithResult: 'You’re offline. These are the last places we found.',
+} as const;

@@ -1,0 +1,28 @@
+export const explore = {
+  showMyLocation: 'הצגת המיקום שלי',
+  chooseCountry: 'בחירת מדינה',
+  filters: {
+    food: 'אוכל',
+    cafe: 'בתי קפה',
+    bar: 'ברים',
+    sight: 'אתרים',
+    viewpoint: 'תצפיות',
+    nature: 'טבע',
+    beach: 'חופים',
+    stay: 'לינה',
+    culture: 'תרבות',
+    shopping: 'קניות',
+    activity: 'פעילויות',
+    other: 'אחר',
+  },
+  empty: {
+    title: 'עדיין אין מקומות בסביבה',
+    message: 'אף אחד עוד לא שיתף כאן מקום אהוב. בואו לראות איפה כן.',
+    filteredMessage: 'אין מקומות בקטגוריה הזו בטווח של 25 ק״מ.',
+    clearFilter: 'כל המקומות',
+  },
+  emptyArea: 'עדיין אין כאן מקומות. נסו להתרחק.',
+  zoomInHint: 'הקישו על בועה כדי לראות את המקומות',
+  offline: 'אין חיבור. התחברו כדי לראות מקומות.',
+  offlineWithResult: 'אין חיבור. אלה המקומות האחרונים שמצאנו.',
+} as const;

@@ -1,0 +1,44 @@
+import { memo, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Marker } from 'react-native-maps';
+
+import type { MapMarker } from './types';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+/** Long enough for the native view to lay out and draw its glyph. */
+const DRAW_DURATION_MS = 500;
+
+function GoogleMarkerView({ marker }: { marker: MapMarker }) {
+  // While it tracks changes, Google Maps copies the view to a bitmap on every frame.
+  const [tracksViewChanges, setTracksViewChanges] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setTracksViewChanges(false), DRAW_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Marker
+      identifier={marker.key}
+      coordinate={{ latitude: marker.lat, longitude: marker.lng }}
+      anchor={CENTER_ANCHOR}
+      zIndex={marker.zIndex}
+      draggable={marker.isDraggable}
+      tracksViewChanges={tracksViewChanges}
+      accessibilityRole="button"
+      accessibilityLabel={marker.accessibilityLabel}
+      stopPropagation
+    >
+      {/* Android clips a marker whose view is flattened or has no fixed size. */}
+      <View collapsable={false} style={{ width: marker.size, height: marker.size }}>
+        {marker.content}
+      </View>
+    </Marker>
+  );
+}
+
+/** The key covers everything about a marker except its position. */
+export const GoogleMarker = memo(
+  GoogleMarkerView,
+  ({ marker: previous }, { marker: next }) =>
+    previous.key === next.key && previous.lat === next.lat && previous.lng === next.lng,
+);
