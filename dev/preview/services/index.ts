@@ -1,0 +1,25 @@
+import type { Services, TokenStore } from '../../../src/services/types';
+import { LeafletMapView } from '../map/LeafletMapView';
+import { getSettings } from '../settings';
+import { createFakeConnectivity } from './fakeConnectivity';
+import { fakeLocation } from './fakeLocation';
+
+const TOKEN_KEY = 'fondmap.preview.token';
+
+const localStorageTokenStore: TokenStore = {
+  readToken: async () => localStorage.getItem(TOKEN_KEY),
+  writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+};
+
+/** The browser's stand-in for each of the phone's services. */
+export function createPreviewServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    languageTags: [getSettings().lang],
+    tokenStore: localStorageTokenStore,
+    connectivity: createFakeConnectivity(),
+    location: fakeLocation,
+    MapView: LeafletMapView,
+  };
+}
