@@ -36,8 +36,8 @@ export interface Media {
 export interface Place {
   id: string;
   mapId: string;
-  mapTitle: string;
-  countryCode: string;
+  mapTitle: string | null;
+  countryCode: string | null;
   creator: UserSummary;
   name: string;
   lat: number;

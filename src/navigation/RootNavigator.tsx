@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { ErrorBoundary } from '../components/feedback';
+import { MapDetailScreen } from '../screens/maps/MapDetailScreen';
+import { PlaceScreen } from '../screens/places/PlaceScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -21,8 +23,11 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="MapDetail" component={MapDetailScreen} />
       {/* Not a native modal presentation, which would cover the snackbar and dialogs on iOS. */}
-      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>{null}</Stack.Group>
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="Place" component={PlaceScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -1,12 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { useNavigation } from '@react-navigation/native';
 
-import { Screen } from '../../components/ui';
+import { ExploreMap } from './ExploreMap';
 
 export function ExploreScreen() {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('common.tabs.explore')} leading="none">
-      {null}
-    </Screen>
-  );
+  const navigation = useNavigation();
+  return <ExploreMap modeSwitch={null} onBrowse={() => navigation.navigate('Search')} />;
 }

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Place } from '../../api';
+import { radii, spacing } from '../../styles';
+import { Skeleton, SkeletonGroup } from '../feedback';
+import { Avatar, Card, Photo, Text, Touchable } from '../ui';
+import { TravelTime } from './TravelTime';
+
+const THUMBNAIL_SIZE = 96;
+
+interface PlaceCardProps {
+  place: Place;
+  onPress(): void;
+  /** Replaces the creator's note, e.g. with highlighted text. */
+  note?: ReactNode;
+  /** A control at the end of the card, outside its press target. */
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A place in a list or carousel: photo, name, the creator's note and the travel time. */
+export function PlaceCard({ place, onPress, note = place.note, trailing, style }: PlaceCardProps) {
+  const { t } = useTranslation();
+  const creatorName = place.creator.displayName || t('common.unnamedUser');
+  return (
+    <Card padded={false} style={[styles.card, style]} testID="place-card">
+      <Touchable
+        accessibilityLabel={[place.name, creatorName, place.note].join('. ')}
+        onPress={onPress}
+        style={styles.content}
+      >
+        <Photo media={place.media[0]} category={place.category} style={styles.thumbnail} />
+        <View style={styles.text}>
+          <Text variant="bodyStrong" userText numberOfLines={1}>
+            {place.name}
+          </Text>
+          <Text variant="noteSmall" userText numberOfLines={2}>
+            {note || place.address}
+          </Text>
+          <View style={styles.byline}>
+            <Avatar user={place.creator} size={20} />
+            <Text
+              variant="caption"
+              color="textSecondary"
+              userText
+              numberOfLines={1}
+              style={styles.creator}
+            >
+              {creatorName}
+            </Text>
+            <TravelTime place={place} />
+          </View>
+        </View>
+      </Touchable>
+      {trailing}
+    </Card>
+  );
+}
+
+export function PlaceCardSkeleton({ style }: { style?: StyleProp<ViewStyle> }) {
+  return (
+    <Card padded={false} style={[styles.card, style]}>
+      <SkeletonGroup style={styles.content}>
+        <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} radius={radii.thumbnail} />
+        <View style={[styles.text, styles.skeletonLines]}>
+          <Skeleton width="60%" height={16} />
+          <Skeleton />
+          <Skeleton width="40%" />
+        </View>
+      </SkeletonGroup>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
+  text: { flex: 1, gap: 3 },
+  byline: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
+  creator: { flexShrink: 1 },
+  skeletonLines: { gap: spacing.md },
+});

@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { requestApi, type MapDetail } from '../api';
+
+/** Names a map by its id, by its share token, or by both. */
+export interface MapReference {
+  mapId?: string;
+  shareToken?: string;
+}
+
+function fetchMapDetail({ mapId, shareToken }: MapReference, signal: AbortSignal) {
+  return mapId === undefined
+    ? requestApi('get', '/shared/{token}', { path: { token: shareToken ?? '' }, signal })
+    : requestApi('get', '/maps/{id}', { path: { id: mapId }, query: { shareToken }, signal });
+}
+
+/** Invalidate `['maps']` after changing a map or its places. */
+export function useMapDetail({ mapId, shareToken }: MapReference) {
+  return useQuery({
+    queryKey: ['maps', mapId, 'detail', shareToken],
+    queryFn: ({ signal }): Promise<MapDetail> => fetchMapDetail({ mapId, shareToken }, signal),
+    // Each visit checks that the map is still shared.
+    refetchOnMount: 'always',
+  });
+}

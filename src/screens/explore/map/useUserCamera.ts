@@ -1,0 +1,64 @@
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+
+import { WORLD_CAMERA, type PlaceMapHandle } from '../../../components/map';
+import { useLocation } from '../../../contexts/LocationContext';
+import { useLocationPrompt } from '../../../hooks/useLocationPrompt';
+import {
+  getDistanceMeters,
+  normalizeLongitude,
+  type Coordinates,
+} from '../../../utils/geo/coordinates';
+
+const NEIGHBORHOOD_ZOOM = 15.3;
+/** Roughly half the width of a phone at `NEIGHBORHOOD_ZOOM`. */
+const NEIGHBORHOOD_RADIUS_METERS = 500;
+/** After a smaller move the map stays where the user left it. */
+const RECENTER_DISTANCE_METERS = 2_000;
+
+/** Centres the map on the user, far enough out to show `nearestPlace`. */
+export function useUserCamera(
+  mapRef: RefObject<PlaceMapHandle | null>,
+  nearestPlace: (Coordinates & { id: string }) | undefined,
+) {
+  const { position } = useLocation();
+  const promptForLocation = useLocationPrompt();
+  const centeredPositionRef = useRef(position);
+
+  useEffect(() => {
+    if (!position) return;
+    const previous = centeredPositionRef.current;
+    if (previous && getDistanceMeters(previous, position) < RECENTER_DISTANCE_METERS) return;
+    centeredPositionRef.current = position;
+    const camera = { center: position, zoom: NEIGHBORHOOD_ZOOM };
+    mapRef.current?.moveCamera(camera, { isAnimated: false });
+  }, [mapRef, position]);
+
+  /** Returns whether it had to move the camera. */
+  function zoomOutToNearestPlace(center: Coordinates): boolean {
+    if (!nearestPlace || getDistanceMeters(center, nearestPlace) < NEIGHBORHOOD_RADIUS_METERS) {
+      return false;
+    }
+    // Fitting the place together with its mirror image keeps the user in the middle.
+    const mirrorImage = {
+      lat: 2 * center.lat - nearestPlace.lat,
+      lng: normalizeLongitude(2 * center.lng - nearestPlace.lng),
+    };
+    mapRef.current?.fitPoints([nearestPlace, mirrorImage]);
+    return true;
+  }
+
+  const showNearestPlace = useEffectEvent(() => position && zoomOutToNearestPlace(position));
+  useEffect(() => void showNearestPlace(), [nearestPlace?.id]);
+
+  async function centerOnUser() {
+    const center = await promptForLocation();
+    if (center && !zoomOutToNearestPlace(center)) {
+      mapRef.current?.moveCamera({ center, zoom: NEIGHBORHOOD_ZOOM });
+    }
+  }
+
+  return {
+    initialCamera: position ? { center: position, zoom: NEIGHBORHOOD_ZOOM } : WORLD_CAMERA,
+    centerOnUser,
+  };
+}

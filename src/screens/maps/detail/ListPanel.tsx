@@ -1,0 +1,110 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Touchable } from '../../../components/ui';
+import { createThemedStyles, radii } from '../../../styles';
+
+const STOPS = ['peek', 'half', 'full'] as const;
+const PEEK_HEIGHT = 104;
+const HALF_HEIGHT_RATIO = 0.56;
+/** A released drag lands on the stop nearest to where this much more motion would take it. */
+const PROJECTION_SECONDS = 0.15;
+
+export type PanelStop = (typeof STOPS)[number];
+type PanelHeights = Record<PanelStop, number>;
+
+/** Returns the panel's height at each stop. At `full` it leaves `topClearance` free. */
+export function usePanelHeights(topClearance: number): PanelHeights {
+  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  return {
+    peek: PEEK_HEIGHT + bottom,
+    half: Math.round(height * HALF_HEIGHT_RATIO),
+    full: height - topClearance,
+  };
+}
+
+interface ListPanelProps {
+  heights: PanelHeights;
+  stop: PanelStop;
+  onStopChange(stop: PanelStop): void;
+  children: ReactNode;
+}
+
+/**
+ * A panel over the bottom of a map, resized by its handle. Unlike a bottom sheet, it lets its list
+ * scroll at every height, so the map and the list can be used together.
+ */
+export function ListPanel({ heights, stop, onStopChange, children }: ListPanelProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const stopHeight = heights[stop];
+  const height = useSharedValue(stopHeight);
+  useEffect(() => height.set(withTiming(stopHeight)), [height, stopHeight]);
+  const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
+
+  const drag = Gesture.Pan()
+    .activeOffsetY([-4, 4])
+    .onChange(({ changeY }) =>
+      height.set(clamp(height.get() - changeY, heights.peek, heights.full)),
+    )
+    .onEnd(({ velocityY }) => {
+      const projectedHeight = height.get() - velocityY * PROJECTION_SECONDS;
+      const nearestStop = STOPS.reduce((best, next) =>
+        Math.abs(heights[next] - projectedHeight) < Math.abs(heights[best] - projectedHeight)
+          ? next
+          : best,
+      );
+      height.set(withTiming(heights[nearestStop]));
+      scheduleOnRN(onStopChange, nearestStop);
+    });
+
+  return (
+    <Animated.View style={[styles.panel, heightStyle]}>
+      <GestureDetector gesture={drag}>
+        <View collapsable={false}>
+          <Touchable
+            accessibilityLabel={t(stop === 'full' ? 'mapDetail.showMap' : 'mapDetail.expandList')}
+            hitSlop={8}
+            onPress={() => onStopChange(stop === 'half' ? 'full' : 'half')}
+            style={styles.handleArea}
+          >
+            <View style={styles.handle} />
+          </Touchable>
+        </View>
+      </GestureDetector>
+      {children}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  panel: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 0,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  handleArea: { height: 28, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    width: 38,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+    opacity: 0.45,
+  },
+}));

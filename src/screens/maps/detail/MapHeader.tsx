@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { MapDetail } from '../../../api';
+import { OfflineBanner } from '../../../components/feedback';
+import { Avatar, Flag, Text, Touchable } from '../../../components/ui';
+import { getCountryName, joinDetails } from '../../../i18n';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../../styles';
+
+/** The top of Map Detail's list: country, title, owner and description. */
+export function MapHeader({ map }: { map: MapDetail }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <View>
+        <View style={styles.row}>
+          <Flag countryCode={map.countryCode} />
+          <Text variant="caption" color="textSecondary" style={styles.fill}>
+            {joinDetails(
+              getCountryName(map.countryCode),
+              t('common.placeCount', { count: map.places.length }),
+            )}
+          </Text>
+        </View>
+        <Text accessibilityRole="header" variant="title" userText style={styles.title}>
+          {map.title}
+        </Text>
+      </View>
+      <View style={styles.row}>
+        <OwnerLink map={map} />
+      </View>
+      {map.description ? (
+        <Text variant="noteSmall" color="textSecondary" userText>
+          {map.description}
+        </Text>
+      ) : null}
+      <OfflineBanner />
+    </View>
+  );
+}
+
+function OwnerLink({ map }: { map: MapDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = map.owner.displayName || t('common.unnamedUser');
+  const content = (
+    <>
+      <Avatar user={map.owner} />
+      <View style={styles.fill}>
+        <Text variant="label" userText numberOfLines={1}>
+          {name}
+        </Text>
+        {map.ownerMapCount > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(
+              t('common.mapCount', { count: map.ownerMapCount }),
+              t('common.countryCount', { count: map.ownerCountryCount }),
+            )}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+  // An owner without a public map has no profile to open.
+  if (map.ownerMapCount === 0) return <View style={styles.owner}>{content}</View>;
+  return (
+    <Touchable
+      accessibilityLabel={name}
+      onPress={() => navigation.navigate('Creator', { userId: map.ownerId })}
+      style={styles.owner}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { marginTop: spacing.xs },
+  owner: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,118 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Place } from '../../../api';
+import { OfflineBanner } from '../../../components/feedback';
+import { CategoryLabel, TravelTime } from '../../../components/place';
+import { BackButton, Flag, Text } from '../../../components/ui';
+import { getCountryName } from '../../../i18n';
+import { createThemedStyles, radii, SCREEN_MARGIN, spacing } from '../../../styles';
+import { BookingCard } from './BookingCard';
+import { DirectionsButton } from './DirectionsButton';
+import { MediaCarousel } from './MediaCarousel';
+import { NoteCard } from './NoteCard';
+import { PlaceAddress } from './PlaceAddress';
+
+/** The share of the window's height that the media takes, with and without any media. */
+const MEDIA_HEIGHT_RATIO = 0.42;
+const FALLBACK_HEIGHT_RATIO = 0.28;
+
+interface PlaceViewProps {
+  place: Place;
+  shareToken: string | undefined;
+}
+
+export function PlaceView({ place, shareToken }: PlaceViewProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { height } = useWindowDimensions();
+  const mediaHeight =
+    height * (place.media.length > 0 ? MEDIA_HEIGHT_RATIO : FALLBACK_HEIGHT_RATIO);
+  const [isMediaVisible, setIsMediaVisible] = useState(true);
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && isMediaVisible && <StatusBar style="light" />}
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setIsMediaVisible(nativeEvent.contentOffset.y < mediaHeight - radii.sheet - insets.top)
+        }
+      >
+        <MediaCarousel place={place} height={mediaHeight} isVisible={isFocused && isMediaVisible} />
+        <View style={styles.body}>
+          <View style={styles.heading}>
+            <View style={styles.details}>
+              <CategoryLabel category={place.category} />
+              {place.countryCode && (
+                <View style={styles.country}>
+                  <Flag countryCode={place.countryCode} width={16} />
+                  <Text variant="caption" color="textSecondary">
+                    {getCountryName(place.countryCode)}
+                  </Text>
+                </View>
+              )}
+              <TravelTime place={place} />
+            </View>
+            <Text accessibilityRole="header" variant="title" userText>
+              {place.name}
+            </Text>
+          </View>
+          <NoteCard place={place} shareToken={shareToken} />
+          <BookingCard place={place} />
+          <PlaceAddress place={place} />
+        </View>
+      </ScrollView>
+      {!isMediaVisible && <View style={[styles.statusBarFill, { height: insets.top }]} />}
+      <View style={[styles.toolbar, { top: insets.top + spacing.sm }]}>
+        <BackButton kind="close" variant="media" />
+      </View>
+      <OfflineBanner />
+      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+        <DirectionsButton destination={place} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  body: {
+    gap: spacing.md,
+    marginTop: -radii.sheet,
+    padding: SCREEN_MARGIN,
+    paddingTop: 20,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  heading: { gap: spacing.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  country: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  statusBarFill: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    backgroundColor: colors.surface,
+  },
+  toolbar: {
+    position: 'absolute',
+    start: SCREEN_MARGIN,
+    end: SCREEN_MARGIN,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  footer: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
