@@ -5,12 +5,13 @@ import { startProcess, waitForSuccess } from './processes';
 interface ExpoOptions {
   projectDirectory: string;
   apiUrl: string;
+  env?: Record<string, string>;
   stdio?: StdioOptions;
 }
 
 /** Runs the Expo CLI without its calls to Expo's servers. */
 export function spawnExpo(args: string[], options: ExpoOptions): ChildProcess {
-  const { projectDirectory, apiUrl, stdio } = options;
+  const { projectDirectory, apiUrl, env, stdio } = options;
   return startProcess(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: projectDirectory,
     env: {
@@ -19,6 +20,7 @@ export function spawnExpo(args: string[], options: ExpoOptions): ChildProcess {
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: stdio === 'inherit' ? '0' : '1',
       BROWSER: 'none',
+      ...env,
     },
     ...(stdio && { stdio }),
   });

@@ -1,1 +1,70 @@
-fn main() {}
+mod seed;
+
+use std::net::{SocketAddr, TcpListener};
+use std::path::PathBuf;
+
+use anyhow::Context;
+use clap::Parser;
+use fondmap_dev::database::{create_and_migrate_database, get_database_url};
+use fondmap_dev::local_s3::LocalS3;
+use fondmap_dev::mail_sink::{MailSink, Message};
+use fondmap_dev::variables::build_variables;
+use fondmap_server::config::Config;
+use fondmap_server::state::AppState;
+use fondmap_server::{startup, telemetry};
+
+/// The Fondmap server with local stand-ins for its external services. `npm run dev` starts it in
+/// the repository root.
+#[derive(Parser)]
+struct Arguments {
+    #[arg(long)]
+    api_address: SocketAddr,
+    /// Where the mail sink serves `GET /messages`.
+    #[arg(long)]
+    mail_address: SocketAddr,
+    /// Holds the S3 objects of the database at DATABASE_URL.
+    #[arg(long)]
+    data_directory: PathBuf,
+    /// Leave an empty database empty.
+    #[arg(long)]
+    skip_seed: bool,
+}
+
+#[actix_web::main]
+async fn main() -> anyhow::Result<()> {
+    let arguments = Arguments::parse();
+    telemetry::init_logging(std::io::stdout);
+    let s3 = LocalS3::start(&arguments.data_directory).await?;
+    let mail_sink = start_mail_sink(arguments.mail_address).await?;
+
+    let public_url = format!("http://{}", arguments.api_address);
+    let mut variables = build_variables(&get_database_url(), &public_url, &s3);
+    variables
+        .set("BIND_ADDRESS", arguments.api_address)
+        .set("SMTP_URL", mail_sink.smtp_url());
+    let config = Config::from_variables(&variables)?;
+    create_and_migrate_database(&config.database).await?;
+    let state = AppState::connect(config).await?;
+
+    if !arguments.skip_seed {
+        seed::seed_if_empty(&state).await?;
+    }
+    startup::serve(state).await
+}
+
+async fn start_mail_sink(address: SocketAddr) -> anyhow::Result<MailSink> {
+    let listener =
+        TcpListener::bind(address).with_context(|| format!("cannot listen on {address}"))?;
+    let mail_sink = MailSink::start(print_message).await?;
+    tokio::spawn(mail_sink.serve_http(listener)?);
+    Ok(mail_sink)
+}
+
+fn print_message(message: &Message) {
+    println!(
+        "\nMail to {}: {}\n{}\n",
+        message.to,
+        message.subject,
+        message.text.trim()
+    );
+}
