@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { type Fixtures, test, type TestOptions } from '../support/fixtures';
 import { SCREENSHOT_DIRECTORY } from './variants';
@@ -11,13 +11,23 @@ type SceneFixtures = Pick<Fixtures, 'openApp' | 'api' | 't'> & TestOptions;
 const MAX_FRAME_COUNT = 8;
 const FRAME_INTERVAL_MS = 300;
 
+/** Runs in the page. Images load lazily, so those that are out of view never complete. */
+async function areVisibleAssetsLoaded(): Promise<boolean> {
+  await document.fonts.ready;
+  const pendingImages = [...document.images].filter((image) => !image.complete);
+  if (pendingImages.length === 0) return true;
+  return new Promise((resolve) => {
+    const observer = new IntersectionObserver((entries) => {
+      observer.disconnect();
+      resolve(!entries.some((entry) => entry.isIntersecting));
+    });
+    for (const image of pendingImages) observer.observe(image);
+  });
+}
+
 /** Returns the first frame that equals the one before it, or the last if motion never ends. */
 async function captureStableFrame(page: Page): Promise<Buffer> {
-  await page.waitForFunction(
-    () =>
-      document.fonts.status === 'loaded' &&
-      [...document.images].every((image) => image.complete || !image.checkVisibility()),
-  );
+  await expect.poll(() => page.evaluate(areVisibleAssetsLoaded)).toBe(true);
   let frame: Buffer = Buffer.alloc(0);
   for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
     await page.waitForTimeout(FRAME_INTERVAL_MS);
