@@ -67,6 +67,7 @@ export function buildPlace(overrides: Partial<Place> = {}): Place {
     lat: 41.147,
     lng: -8.611,
     address: 'Praça da Liberdade, Porto',
+    providerPlaceId: null,
     category: 'cafe',
     note: 'Take the window seat before ten.',
     order: 0,
@@ -93,6 +94,8 @@ export function buildMapSummary(overrides: Partial<MapSummary> = {}): MapSummary
     continent: 'EU',
     visibility: 'public',
     source: 'manual',
+    shareToken: null,
+    shareUrl: null,
     placeCount: 1,
     covers: [],
     createdAt: CREATED_AT,
@@ -109,8 +112,6 @@ export function buildMapDetail(overrides: Partial<MapDetail> = {}): MapDetail {
     places,
     ownerMapCount: 1,
     ownerCountryCount: 1,
-    shareToken: null,
-    shareUrl: null,
     ...overrides,
   };
 }

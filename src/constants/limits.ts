@@ -11,4 +11,5 @@ export const textLimits = {
   comment: 500,
   url: 2048,
   caption: 5000,
+  searchQuery: 200,
 } as const;

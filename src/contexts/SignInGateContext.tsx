@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useSnackbar } from '../components/feedback/SnackbarProvider';
 import { createRequiredContext } from '../utils/createRequiredContext';
 import { useSession } from './SessionContext';
 
@@ -8,24 +10,43 @@ type Action = () => void;
 
 interface SignInGate {
   setPendingAction: (action: Action) => void;
-  /** Returns the action that waits for sign-in, and forgets it. */
-  takePendingAction: () => Action | null;
+  /** Called when the sign-in screen closes: runs the pending action if signed in, else drops it. */
+  settlePendingAction: () => void;
 }
 
 const [SignInGateContext, useSignInGate] = createRequiredContext<SignInGate>('SignInGateContext');
 export { useSignInGate };
 
+/** Holds the action that waits for sign-in, and asks for sign-in when the session expires. */
 export function SignInGateProvider({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const { status } = useSession();
   const pendingAction = useRef<Action | null>(null);
+  const latestStatus = useRef(status);
+
+  useLayoutEffect(() => {
+    latestStatus.current = status;
+  }, [status]);
+
+  useEffect(() => {
+    if (status !== 'expired') return;
+    showSnackbar({
+      message: t('account.signIn.expired'),
+      action: { label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') },
+    });
+  }, [status, showSnackbar, navigation, t]);
+
   const gate = useMemo<SignInGate>(
     () => ({
       setPendingAction: (action) => {
         pendingAction.current = action;
       },
-      takePendingAction: () => {
+      settlePendingAction: () => {
         const action = pendingAction.current;
         pendingAction.current = null;
-        return action;
+        if (latestStatus.current === 'signedIn') action?.();
       },
     }),
     [],

@@ -3,8 +3,12 @@ import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { ErrorBoundary } from '../components/feedback';
+import { CreatorScreen } from '../screens/creator/CreatorScreen';
+import { CountriesScreen } from '../screens/explore/browse/CountriesScreen';
+import { CountryMapsScreen } from '../screens/explore/browse/CountryMapsScreen';
 import { MapDetailScreen } from '../screens/maps/MapDetailScreen';
 import { PlaceScreen } from '../screens/places/PlaceScreen';
+import { LegalScreen } from '../screens/profile/LegalScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -24,6 +28,10 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="MapDetail" component={MapDetailScreen} />
+      <Stack.Screen name="Countries" component={CountriesScreen} />
+      <Stack.Screen name="CountryMaps" component={CountryMapsScreen} />
+      <Stack.Screen name="Creator" component={CreatorScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
       {/* Not a native modal presentation, which would cover the snackbar and dialogs on iOS. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Place" component={PlaceScreen} />

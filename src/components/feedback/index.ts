@@ -1,5 +1,6 @@
 export * from './ConfirmProvider';
 export * from './ErrorBoundary';
+export * from './ErrorNotice';
 export * from './Notice';
 export * from './OfflineBanner';
 export * from './PageFooter';

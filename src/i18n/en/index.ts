@@ -1,12 +1,18 @@
+import { account } from './account';
+import { browse } from './browse';
 import { common } from './common';
 import { explore } from './explore';
+import { legal } from './legal';
 import { location } from './location';
 import { mapDetail } from './mapDetail';
 import { place } from './place';
 
 export const en = {
+  account,
+  browse,
   common,
   explore,
+  legal,
   location,
   mapDetail,
   place,

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatNumber } from '../i18n';
+import { createThemedStyles, spacing } from '../styles';
+import { Card, Text } from './ui';
+
+export interface Statistic {
+  label: string;
+  value: number;
+}
+
+interface IdentityCardProps {
+  avatar: ReactNode;
+  name: string;
+  /** A badge or a line below the name. */
+  subtitle?: ReactNode;
+  bio?: string | null;
+  statistics: Statistic[];
+  /** Buttons below the statistics. */
+  children?: ReactNode;
+}
+
+export const IDENTITY_AVATAR_SIZE = 72;
+
+export function IdentityCard({
+  avatar,
+  name,
+  subtitle,
+  bio,
+  statistics,
+  children,
+}: IdentityCardProps) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.identity}>
+        {avatar}
+        <View style={styles.names}>
+          <Text accessibilityRole="header" variant="heading" userText>
+            {name}
+          </Text>
+          {subtitle}
+        </View>
+      </View>
+      {bio ? (
+        <Text variant="note" userText>
+          {bio}
+        </Text>
+      ) : null}
+      <View style={styles.statistics}>
+        {statistics.map(({ label, value }, index) => (
+          <View
+            key={label}
+            accessible
+            accessibilityLabel={`${label}: ${value}`}
+            style={[styles.statistic, index > 0 && styles.separated]}
+          >
+            <Text variant="heading" color="primary" align="center">
+              {formatNumber(value)}
+            </Text>
+            <Text variant="caption" color="textSecondary" align="center">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: spacing.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  names: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  statistics: {
+    flexDirection: 'row',
+    paddingVertical: spacing.md,
+    borderRadius: spacing.lg,
+    backgroundColor: colors.surfaceMuted,
+  },
+  statistic: { flex: 1, paddingHorizontal: spacing.xs },
+  separated: { borderStartWidth: 1, borderStartColor: colors.border },
+}));

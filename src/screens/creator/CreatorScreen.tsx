@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Creator } from '../../api';
+import { CountryChips } from '../../components/CountryChips';
+import { CardsSkeleton, QueryState, StateView } from '../../components/feedback';
+import { IDENTITY_AVATAR_SIZE, IdentityCard } from '../../components/IdentityCard';
+import { MAP_CARD_HEIGHT } from '../../components/MapCard';
+import { MapCardList } from '../../components/MapCardList';
+import { Avatar, Badge, Screen, Text } from '../../components/ui';
+import { useCreator, useCreatorMaps } from '../../hooks/useCreator';
+import type { RootScreenProps } from '../../navigation/types';
+import { SCREEN_MARGIN, spacing } from '../../styles';
+
+export function CreatorScreen({ route, navigation }: RootScreenProps<'Creator'>) {
+  const { t } = useTranslation();
+  const creatorQuery = useCreator(route.params.userId);
+  const mapsQuery = useCreatorMaps(route.params.userId);
+
+  const notFoundState = (
+    <StateView
+      icon="person-outline"
+      title={t('browse.creator.notFoundTitle')}
+      message={t('browse.creator.notFoundMessage')}
+      action={{
+        label: t('browse.search.browseAction'),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Explore', params: { mode: 'browse' } }),
+      }}
+    />
+  );
+
+  const mapsState = (
+    <QueryState
+      query={mapsQuery}
+      skeleton={
+        <View style={styles.mapsSkeleton}>
+          <CardsSkeleton count={2} height={MAP_CARD_HEIGHT} />
+        </View>
+      }
+    >
+      {() => <Text color="textSecondary">{t('browse.creator.noMaps')}</Text>}
+    </QueryState>
+  );
+
+  return (
+    <Screen title={t('common.tabs.profile')}>
+      <QueryState
+        query={creatorQuery}
+        skeleton={<CardsSkeleton height={MAP_CARD_HEIGHT} />}
+        notFound={notFoundState}
+      >
+        {(creator) => (
+          <MapCardList
+            query={mapsQuery}
+            onRefresh={() => Promise.all([creatorQuery.refetch(), mapsQuery.refetch()])}
+            byline="country"
+            header={<CreatorHeader creator={creator} />}
+            empty={mapsState}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function CreatorHeader({ creator }: { creator: Creator }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <IdentityCard
+        avatar={<Avatar user={creator} size={IDENTITY_AVATAR_SIZE} />}
+        name={creator.displayName}
+        subtitle={
+          creator.isCreator && (
+            <Badge tone="accent" icon="ribbon" label={t('browse.creator.badge')} />
+          )
+        }
+        bio={creator.bio}
+        statistics={[
+          { label: t('browse.creator.maps'), value: creator.mapCount },
+          { label: t('browse.creator.countries'), value: creator.countryCodes.length },
+        ]}
+      />
+      {creator.countryCodes.length > 0 && (
+        <View style={styles.section}>
+          <Text accessibilityRole="header" variant="heading">
+            {t('browse.creator.countriesCovered')}
+          </Text>
+          <CountryChips countryCodes={creator.countryCodes} />
+        </View>
+      )}
+      <Text accessibilityRole="header" variant="heading">
+        {t('browse.creator.maps')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg, paddingBottom: spacing.md },
+  section: { gap: spacing.xs },
+  mapsSkeleton: { margin: -SCREEN_MARGIN },
+});
