@@ -51,6 +51,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     apiUrl: TEST_API_URL,
     languageTags: ['en-US'],
     tokenStore: createMemoryTokenStore(),
+    shareFile: jest.fn(async () => undefined),
     connectivity: createFakeConnectivity(),
     // Never answers, so that a test that ignores location gets no state update from it.
     location: { ...createFakeLocation('undetermined'), getPermission: () => new Promise(() => {}) },

@@ -4,6 +4,7 @@ import { deviceLocation } from './location/deviceLocation';
 import { GoogleMapView } from './map/GoogleMapView';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { secureTokenStore } from './secureTokenStore';
+import { shareDeviceFile } from './shareDeviceFile';
 import type { Services } from './types';
 
 export function createPhoneServices(apiUrl: string): Services {
@@ -11,6 +12,7 @@ export function createPhoneServices(apiUrl: string): Services {
     apiUrl,
     languageTags: getLocales().map((locale) => locale.languageTag),
     tokenStore: secureTokenStore,
+    shareFile: shareDeviceFile,
     connectivity: createNetInfoConnectivity(apiUrl),
     location: deviceLocation,
     MapView: GoogleMapView,

@@ -12,6 +12,13 @@ export interface ConnectivityMonitor {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
+export interface TextFile {
+  /** A file name without a directory. */
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
 /** The platform capabilities that an entry point passes to `<App>`. */
 export interface Services {
   /** The server's base URL. */
@@ -20,6 +27,8 @@ export interface Services {
   languageTags: string[];
   tokenStore: TokenStore;
   connectivity: ConnectivityMonitor;
+  /** Offers `file` in the system share sheet. */
+  shareFile: (file: TextFile) => Promise<void>;
   location: LocationService;
   MapView: MapViewComponent;
 }

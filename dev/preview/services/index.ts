@@ -1,6 +1,7 @@
 import type { Services, TokenStore } from '../../../src/services/types';
 import { LeafletMapView } from '../map/LeafletMapView';
 import { getSettings } from '../settings';
+import { downloadFile } from './downloadFile';
 import { createFakeConnectivity } from './fakeConnectivity';
 import { fakeLocation } from './fakeLocation';
 
@@ -18,6 +19,7 @@ export function createPreviewServices(apiUrl: string): Services {
     apiUrl,
     languageTags: [getSettings().lang],
     tokenStore: localStorageTokenStore,
+    shareFile: downloadFile,
     connectivity: createFakeConnectivity(),
     location: fakeLocation,
     MapView: LeafletMapView,
