@@ -1,7 +1,11 @@
 //! What handlers and jobs share. It holds connections and keys, and no data that matters.
 
+use std::sync::Arc;
+
+use fondmap_links::LinkFetcher;
 use sqlx::PgPool;
 
+use crate::clients::link_fetcher::HttpLinkFetcher;
 use crate::clients::object_store::ObjectStore;
 use crate::config::Config;
 use crate::db;
@@ -13,6 +17,7 @@ use crate::urls::UrlBuilder;
 pub struct AppState {
     pub config: Config,
     pub pool: PgPool,
+    pub link_fetcher: Arc<dyn LinkFetcher>,
     pub object_store: ObjectStore,
     pub signer: Signer,
     pub urls: UrlBuilder,
@@ -25,6 +30,7 @@ impl AppState {
         db::check_migrations(&pool).await?;
         Ok(Self {
             pool,
+            link_fetcher: Arc::new(HttpLinkFetcher::new()?),
             object_store: ObjectStore::new(&config.s3),
             signer: Signer::new(&config.secret_key)?,
             urls: UrlBuilder::new(&config.public_url),

@@ -1,3 +1,4 @@
 //! Clients of external services.
 
+pub mod link_fetcher;
 pub mod object_store;

@@ -2,6 +2,7 @@
 //! reply types, in the same order and without the ones that the viewer may not see.
 
 pub mod countries;
+pub mod credits;
 pub mod maps;
 pub mod media;
 pub mod nearby;

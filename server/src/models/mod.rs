@@ -6,6 +6,7 @@ pub mod map;
 pub mod media;
 pub mod page;
 pub mod place;
+pub mod quota;
 pub mod text;
 pub mod tile;
 pub mod travel;

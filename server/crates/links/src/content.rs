@@ -8,8 +8,11 @@ const COMPANY_SUFFIXES: [&str; 6] = ["inc", "ltd", "llc", "lda", "s.a", "co"];
 pub enum Content {
     Place(SourcePlace),
     List(PlaceList),
-    /// The bytes of a KML or KMZ export.
-    CustomMap(Vec<u8>),
+    /// `file` is the map's KML or KMZ export.
+    CustomMap {
+        id: String,
+        file: Vec<u8>,
+    },
     Post(PostLink, Post),
 }
 

@@ -49,7 +49,8 @@ pub async fn resolve_link(fetcher: &dyn LinkFetcher, link: Link) -> Result<Conte
         }
         Link::CustomMap { id } => {
             let url = format!("https://www.google.com/maps/d/kml?mid={id}&forcekml=1");
-            Ok(Content::CustomMap(fetch_body(fetcher, &url).await?.1))
+            let (_, file) = fetch_body(fetcher, &url).await?;
+            Ok(Content::CustomMap { id, file })
         }
         Link::Redirect { .. } => Err(ResolveError::UnsupportedTarget),
     }

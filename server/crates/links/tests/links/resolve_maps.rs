@@ -246,7 +246,13 @@ async fn downloads_the_export_of_a_custom_map() {
     let content = fetcher
         .resolve("https://www.google.com/maps/d/viewer?mid=m1")
         .await;
-    assert_eq!(content, Ok(Content::CustomMap(b"<kml/>".to_vec())));
+    assert_eq!(
+        content,
+        Ok(Content::CustomMap {
+            id: "m1".into(),
+            file: b"<kml/>".to_vec()
+        })
+    );
 }
 
 #[tokio::test]
