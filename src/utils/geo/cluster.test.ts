@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { clusterPoints, findSplitCamera } from './cluster';
+import { clusterPoints, findIsolationZoom, findSplitCamera } from './cluster';
 import { getWorldSize, getWrappedOffset, projectLatitude, projectLongitude } from './mercator';
 
 const SIZE = { width: 300, height: 500 };
@@ -102,4 +102,9 @@ describe('findSplitCamera', () => {
     const members = Array.from({ length: 32 }, () => ({ lat: 41.14, lng: -8.61 }));
     expect(findSplitCamera(members, 10, SIZE)).toBeNull();
   });
+});
+
+test('findIsolationZoom returns the first zoom step at which a point stands alone', () => {
+  const [point, neighbor] = createPointPair(70, 14);
+  expect(findIsolationZoom(point, [neighbor], 10)).toBe(14);
 });

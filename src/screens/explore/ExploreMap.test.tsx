@@ -1,0 +1,148 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildPlace } from '../../../test/builders';
+import { createFakeLocation, TEST_POSITION } from '../../../test/fakeServices';
+import { layOutMap } from '../../../test/layOutMap';
+import { createErrorReply, getRequests, mockApi } from '../../../test/mockApi';
+import { renderScreen } from '../../../test/render';
+import { readLastNearbyPlaces, writeLastNearbyPlaces } from '../../offline/lastNearbyPlaces';
+import { getViewportTiles } from '../../utils/geo/viewport';
+import { ExploreMap } from './ExploreMap';
+
+const NEARBY_ROUTE = 'GET /places/nearby';
+const PLACE = buildPlace({ distanceMeters: 20 });
+
+/** Answers the tiles around `camera`, and puts `pins` in the first of them. */
+function mockTiles(camera, pins = []) {
+  const tiles = getViewportTiles({ ...camera, width: 1500, height: 1500 });
+  for (const { z, x, y } of tiles)
+    mockApi({ [`GET /tiles/${z}/${x}/${y}`]: { pins: [], clusters: [] } });
+  const [{ z, x, y }] = getViewportTiles({ ...camera, width: 0, height: 0 });
+  mockApi({ [`GET /tiles/${z}/${x}/${y}`]: { pins, clusters: [] } });
+}
+
+function mockNearby(places) {
+  mockApi({ [NEARBY_ROUTE]: { items: places, nextCursor: null } });
+  mockTiles({ center: TEST_POSITION, zoom: 14 }, places);
+}
+
+async function renderExplore(location = createFakeLocation('granted'), options = {}) {
+  const onBrowse = jest.fn();
+  const result = renderScreen(() => <ExploreMap modeSwitch={null} onBrowse={onBrowse} />, {
+    services: { location },
+    ...options,
+  });
+  await layOutMap();
+  return { ...result, onBrowse };
+}
+
+describe('with location', () => {
+  test('shows a nearby place with its note', async () => {
+    mockNearby([PLACE]);
+    await renderExplore();
+    expect(await screen.findByText(PLACE.note)).toBeOnTheScreen();
+  });
+
+  test('sends the position with 3 decimals', async () => {
+    mockNearby([PLACE]);
+    await renderExplore();
+    await screen.findByText(PLACE.note);
+    expect(getRequests(NEARBY_ROUTE)).toMatchObject([{ query: { lat: 41.147, lng: -8.611 } }]);
+  });
+
+  test('a pin opens the Place Sheet', async () => {
+    mockNearby([PLACE]);
+    const { navigate } = await renderExplore();
+    fireEvent.press(await screen.findByLabelText(PLACE.name));
+    expect(navigate).toHaveBeenCalledWith('Place', { placeId: PLACE.id });
+  });
+
+  test('zooms out to a nearest place that is off screen', async () => {
+    mockNearby([buildPlace({ lat: 41.3 })]);
+    await renderExplore();
+    expect(await screen.findByLabelText(PLACE.name)).toBeOnTheScreen();
+  });
+
+  test('a filter requests its category', async () => {
+    mockNearby([PLACE]);
+    await renderExplore();
+    fireEvent.press(await screen.findByLabelText('Bars'));
+    await waitFor(() => expect(getRequests(NEARBY_ROUTE).at(-1)?.query.category).toBe('bar'));
+  });
+
+  test('says when there are no places nearby', async () => {
+    mockNearby([]);
+    await renderExplore();
+    expect(await screen.findByText('No places nearby yet')).toBeOnTheScreen();
+  });
+
+  test('panning away shows the places in view without sending another position', async () => {
+    const kyotoPlace = buildPlace({ id: 'kyoto', lat: 35.03, lng: 135.72, note: 'Go early.' });
+    const { id, name, lat, lng } = kyotoPlace;
+    const camera = { center: { lat, lng }, zoom: 12 };
+    mockNearby([PLACE]);
+    mockTiles(camera, [{ id, name, lat, lng }]);
+    mockApi({ 'GET /places/kyoto': kyotoPlace });
+    await renderExplore();
+    await screen.findByText(PLACE.note);
+    fireEvent(screen.getByTestId('map'), 'cameraChange', camera);
+    expect(await screen.findByText('Go early.')).toBeOnTheScreen();
+    expect(getRequests(NEARBY_ROUTE)).toHaveLength(1);
+  });
+});
+
+describe('without location', () => {
+  test('explains the permission before asking for it', async () => {
+    mockNearby([PLACE]);
+    const location = createFakeLocation('undetermined');
+    await renderExplore(location);
+    await screen.findByText(/never stored or sold/);
+    expect(location.requestPermission).not.toHaveBeenCalled();
+    fireEvent.press(screen.getByText('Use my location'));
+    expect(await screen.findByText(PLACE.note)).toBeOnTheScreen();
+  });
+
+  test('a denied permission offers to choose a country', async () => {
+    const { onBrowse } = await renderExplore(createFakeLocation('denied'));
+    fireEvent.press(await screen.findByText('Choose a country'));
+    expect(onBrowse).toHaveBeenCalled();
+  });
+
+  test('a permanently denied permission leads to Settings', async () => {
+    const location = createFakeLocation('blocked');
+    await renderExplore(location);
+    fireEvent.press(await screen.findByText('Open Settings'));
+    expect(location.openSettings).toHaveBeenCalled();
+  });
+
+  test('says when the phone gets no fix', async () => {
+    await renderExplore(createFakeLocation('granted', null));
+    expect(await screen.findByText('We can’t find you')).toBeOnTheScreen();
+  });
+});
+
+describe('when the server is unreachable', () => {
+  test('shows the last result of an earlier launch', async () => {
+    await writeLastNearbyPlaces([PLACE]);
+    await renderExplore(undefined, { isOnline: false });
+    expect(await screen.findByText(PLACE.note)).toBeOnTheScreen();
+    expect(screen.getByText(/These are the last places we found/)).toBeOnTheScreen();
+  });
+
+  test('the stored result holds no distance from the user', async () => {
+    mockNearby([PLACE]);
+    await renderExplore();
+    await screen.findByText(PLACE.note);
+    expect(await readLastNearbyPlaces()).toEqual([{ ...PLACE, distanceMeters: null }]);
+  });
+
+  test('Retry loads the places', async () => {
+    mockApi({ [NEARBY_ROUTE]: createErrorReply(500, 'internal_error') });
+    const { queryClient } = await renderExplore();
+    await screen.findByText(/Fondmap is having trouble/);
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    mockNearby([PLACE]);
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry', busy: false }));
+    expect(await screen.findByText(PLACE.note)).toBeOnTheScreen();
+  });
+});
