@@ -31,8 +31,6 @@ const OVERSCAN_PIXELS = 160;
 export interface PlaceMapHandle {
   moveCamera(camera: Camera, options?: { isAnimated: boolean }): void;
   fitPoints(points: readonly Coordinates[]): void;
-  /** Centres `point` if it is not in view. */
-  panToPoint(point: Coordinates): void;
   /** Brings `pin` into view and zooms in until it leaves its bubble. */
   revealPin(pin: MapPin): void;
 }
@@ -101,18 +99,14 @@ function MeasuredPlaceMap({ ref, points, size, ...props }: PlaceMapProps & { siz
     if (isStatic) fitAllPoints();
   }, [isStatic, points]);
 
-  function showPoint({ lat, lng }: Coordinates, zoom: number) {
-    const isInView = isInViewport({ lat, lng }, { ...camera, ...clearSize });
-    if (zoom !== camera.zoom || !isInView) moveCamera({ center: { lat, lng }, zoom });
-  }
-
   useImperativeHandle(ref, () => ({
     moveCamera,
     fitPoints: (targets) => moveCamera(getFittedCamera(targets)),
-    panToPoint: (point) => showPoint(point, camera.zoom),
     revealPin(pin) {
       const otherPoints = points.filter((point) => !isPin(point) || point.id !== pin.id);
-      showPoint(pin, findIsolationZoom(pin, otherPoints, camera.zoom));
+      const zoom = findIsolationZoom(pin, otherPoints, camera.zoom);
+      const isInView = isInViewport(pin, { ...camera, ...clearSize });
+      if (zoom !== camera.zoom || !isInView) moveCamera({ center: pin, zoom });
     },
   }));
 

@@ -104,7 +104,18 @@ describe('findSplitCamera', () => {
   });
 });
 
-test('findIsolationZoom returns the first zoom step at which a point stands alone', () => {
+describe('findIsolationZoom', () => {
   const [point, neighbor] = createPointPair(70, 14);
-  expect(findIsolationZoom(point, [neighbor], 10)).toBe(14);
+
+  test('zooms in until the point is clear of its neighbour', () => {
+    expect(findIsolationZoom(point, [neighbor], 10)).toBe(14);
+  });
+
+  test('never zooms out', () => {
+    expect(findIsolationZoom(point, [], 16)).toBe(16);
+  });
+
+  test('stops at street level for identical coordinates', () => {
+    expect(findIsolationZoom(point, [point], 10)).toBe(17.5);
+  });
 });

@@ -5,12 +5,14 @@ import {
   getWrappedOffset,
   projectLatitude,
   projectLongitude,
+  TILE_SIZE,
   unprojectPoint,
 } from './mercator';
 
 export const CLUSTER_RADIUS_PIXELS = 60;
 /** Beyond this zoom a phone shows too little of the surroundings to orient the user. */
-const STREET_ZOOM = 17;
+const STREET_ZOOM = 17.5;
+const ISOLATION_MARGIN = 1.15;
 
 /** One place or, with `count`, that many places that the server has already merged. */
 export interface ClusterPoint extends Coordinates {
@@ -137,16 +139,23 @@ export function findSplitCamera(
 }
 
 /**
- * Returns the first zoom from `currentZoom` at which `point` is a marker of its own among
- * `otherPoints`. The search ends at a zoom that still shows the surrounding streets.
+ * Returns the zoom, from `currentZoom` up to street level, at which `point` is clear of all
+ * `otherPoints`. The margin allows for neighbours whose centroid is closer than any of them.
  */
 export function findIsolationZoom(
-  point: ClusterPoint,
-  otherPoints: readonly ClusterPoint[],
+  point: Coordinates,
+  otherPoints: readonly Coordinates[],
   currentZoom: number,
 ): number {
-  const points = [point, ...otherPoints];
-  let zoom = currentZoom;
-  while (zoom < STREET_ZOOM && clusterPoints(points, zoom)[0]?.members.length !== 1) zoom += 1;
-  return zoom;
+  const x = projectLongitude(point.lng);
+  const y = projectLatitude(point.lat);
+  const nearestDistance = Math.min(
+    ...otherPoints.map(({ lat, lng }) =>
+      Math.hypot(getWrappedOffset(x, projectLongitude(lng)), projectLatitude(lat) - y),
+    ),
+  );
+  const zoom = Math.log2(
+    (CLUSTER_RADIUS_PIXELS * ISOLATION_MARGIN) / (nearestDistance * TILE_SIZE),
+  );
+  return Math.max(currentZoom, Math.min(STREET_ZOOM, Math.ceil(zoom * 4) / 4));
 }

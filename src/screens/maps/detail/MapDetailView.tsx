@@ -62,7 +62,7 @@ export function MapDetailView({ map, shareToken }: MapDetailViewProps) {
     // The first row is at the top before any scrolling, when the overview should stay as it is.
     if (place.number === 1 && selectedId === undefined) return;
     setSelectedId(place.id);
-    mapRef.current?.panToPoint(place);
+    mapRef.current?.revealPin(place);
   }
 
   function showOnMap(place: NumberedPlace) {
