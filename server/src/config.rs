@@ -9,6 +9,8 @@ use anyhow::{anyhow, ensure};
 use sqlx::postgres::PgConnectOptions;
 use url::Url;
 
+use crate::pages::config::PagesConfig;
+
 const MIN_SECRET_KEY_LENGTH: usize = 32;
 const MIN_SECRET_KEY_DISTINCT_CHARACTERS: usize = 10;
 
@@ -70,6 +72,7 @@ pub struct Config {
     /// `None` starts one HTTP worker per CPU core.
     pub http_worker_count: Option<std::num::NonZeroUsize>,
     pub s3: S3Config,
+    pub pages: PagesConfig,
 }
 
 #[derive(Clone)]
@@ -93,6 +96,7 @@ impl Config {
             secret_key: read_secret_key(variables)?,
             cors_origins: variables.get_list("CORS_ORIGINS")?,
             http_worker_count: variables.get("HTTP_WORKER_COUNT")?,
+            pages: PagesConfig::from_variables(variables)?,
             s3: S3Config {
                 endpoint: variables.require("S3_ENDPOINT")?,
                 region: variables.require("S3_REGION")?,

@@ -122,6 +122,10 @@ impl From<sqlx::Error> for ApiError {
         if database_error.constraint() == Some("maps_country_code_fkey") {
             return Self::invalid_field("countryCode", "must be an ISO 3166-1 alpha-2 code");
         }
+        if database_error.constraint() == Some("places_public_note_check") {
+            let message = "note must not be empty on a public map";
+            return Self::unprocessable("note_required", message).with_field("note");
+        }
         // The first two characters of an SQLSTATE are its class.
         match database_error
             .code()

@@ -12,6 +12,8 @@ pub const EVENT_CHANNEL: &str = "fondmap_events";
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum LiveEvent {
     LibraryChanged,
+    /// One of the user's own maps, or one of its places, has changed.
+    MapsChanged,
 }
 
 #[derive(Serialize, Deserialize)]

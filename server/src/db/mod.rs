@@ -2,12 +2,20 @@
 //! reply types, in the same order and without the ones that the viewer may not see.
 
 pub mod countries;
+pub mod creators;
 pub mod credits;
+pub mod map_writes;
 pub mod maps;
 pub mod media;
+pub mod media_writes;
 pub mod nearby;
+pub mod orphans;
+pub mod ownership;
+pub mod pages;
+pub mod place_writes;
 pub mod places;
 pub mod sessions;
+pub mod sharing;
 pub mod tiles;
 pub mod users;
 

@@ -4,7 +4,7 @@ use uuid::Uuid;
 use crate::db::media::{MediaRows, build_media};
 use crate::error::{ApiError, ApiResult};
 use crate::models::country::find_country_code;
-use crate::models::place::{Category, MAX_PLACES_PER_MAP, Place, PlaceInput};
+use crate::models::place::{Category, MAX_PLACES_PER_MAP, Place, PlaceCredit, PlaceInput};
 use crate::models::user::UserSummary;
 use crate::models::viewer::Viewer;
 use crate::state::AppState;
@@ -22,11 +22,7 @@ pub async fn insert_places(
     )
     .fetch_one(&mut *connection)
     .await?;
-    let new_count = place_count as usize + places.len();
-    if new_count > MAX_PLACES_PER_MAP {
-        let message = format!("a map holds at most {MAX_PLACES_PER_MAP} places, got {new_count}");
-        return Err(ApiError::unprocessable("too_many_places", message));
-    }
+    check_place_count(place_count as usize + places.len())?;
 
     let rows: Vec<_> = places
         .iter()
@@ -47,6 +43,14 @@ pub async fn insert_places(
     )
     .execute(connection)
     .await?;
+    Ok(())
+}
+
+pub fn check_place_count(place_count: usize) -> ApiResult<()> {
+    if place_count > MAX_PLACES_PER_MAP {
+        let message = format!("a map holds at most {MAX_PLACES_PER_MAP} places, got {place_count}");
+        return Err(ApiError::unprocessable("too_many_places", message));
+    }
     Ok(())
 }
 
@@ -80,12 +84,18 @@ pub async fn load_places(
                places.booking_url, places.discount_text, places.is_public, places.created_at,
                places.version, places.owner_id, users.display_name, users.avatar_id,
                CASE WHEN NOT maps.is_hidden THEN maps.title END AS map_title,
+               CASE WHEN source.is_public THEN source.id END AS source_id,
+               source_owner.id AS "source_owner_id?", source_owner.display_name AS "source_name?",
+               source_owner.avatar_id AS source_avatar_id,
                (SELECT json_agg(media ORDER BY media.sort_order) FROM media
                 WHERE media.place_id = places.id) AS "media: MediaRows"
            FROM unnest($3::uuid[]) WITH ORDINALITY requested (id, index)
            JOIN places ON places.id = requested.id AND places.deleted_at IS NULL
            JOIN visible_maps($1, $2) maps ON maps.id = places.map_id
            JOIN users ON users.id = places.owner_id
+           LEFT JOIN places source ON source.id = places.source_place_id
+               AND (source.is_public OR places.owner_id = $1)
+           LEFT JOIN visible_users($1) source_owner ON source_owner.id = source.owner_id
            ORDER BY requested.index"#,
         viewer.user_id(),
         viewer.token(),
@@ -114,6 +124,13 @@ pub async fn load_places(
         created_at: row.created_at,
         version: row.version,
         distance_meters: None,
+        credit: row
+            .source_owner_id
+            .zip(row.source_name)
+            .map(|(id, name)| PlaceCredit {
+                creator: UserSummary::new(&state.urls, id, name, row.source_avatar_id),
+                place_id: row.source_id,
+            }),
     });
     Ok(places.collect())
 }

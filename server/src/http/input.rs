@@ -29,9 +29,7 @@ impl<T: DeserializeOwned + 'static> FromRequest for ValidJson<T> {
                 let message = format!("the request body must be JSON: {error}");
                 ApiError::new(StatusCode::BAD_REQUEST, "malformed_request", message)
             })?;
-            serde_path_to_error::deserialize(value)
-                .map(Self)
-                .map_err(describe_field_error)
+            parse_json(&value).map(Self)
         })
     }
 }
@@ -43,6 +41,12 @@ impl<T: DeserializeOwned> FromRequest for ValidQuery<T> {
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
         ready(parse_query(request.query_string()).map(Self))
     }
+}
+
+/// A body that combines several types is parsed once for each, because `serde(flatten)` loses
+/// the name of the field that failed.
+pub fn parse_json<T: DeserializeOwned>(value: &serde_json::Value) -> ApiResult<T> {
+    serde_path_to_error::deserialize(value).map_err(describe_field_error)
 }
 
 pub fn parse_query<T: DeserializeOwned>(query: &str) -> ApiResult<T> {

@@ -3,3 +3,4 @@
 pub mod auth;
 pub mod input;
 pub mod object_response;
+pub mod upload_form;

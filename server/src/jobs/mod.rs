@@ -1,6 +1,7 @@
 //! Background jobs on apalis. A job can run more than once, so every handler is idempotent.
 
 mod cleanup;
+mod orphans;
 pub mod queue;
 pub mod worker;
 
@@ -17,15 +18,20 @@ const HOUR: Duration = Duration::from_secs(3600);
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Job {
     DeleteExpiredRows,
+    DeleteOrphanedObjects,
 }
 
 /// Each of these runs once per interval, however many processes there are.
-const RECURRING_JOBS: &[(Job, Duration)] = &[(Job::DeleteExpiredRows, HOUR)];
+const RECURRING_JOBS: &[(Job, Duration)] = &[
+    (Job::DeleteExpiredRows, HOUR),
+    (Job::DeleteOrphanedObjects, HOUR),
+];
 
 impl Job {
     /// A job that returns an error is retried with backoff; see [`queue::QueuedJob`].
     pub async fn run(&self, state: &AppState) -> anyhow::Result<()> {
         match self {
+            Self::DeleteOrphanedObjects => orphans::delete_orphaned_objects(state).await,
             Self::DeleteExpiredRows => cleanup::delete_expired_rows(&state.pool).await,
         }
     }

@@ -1,6 +1,7 @@
 //! Validated input types, reply types and pure rules.
 
 pub mod country;
+pub mod editing;
 pub mod geo;
 pub mod map;
 pub mod media;

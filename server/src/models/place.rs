@@ -64,6 +64,18 @@ pub struct Place {
     /// Set when the request carried a position.
     #[schema(required)]
     pub distance_meters: Option<f64>,
+    /// Set on a copy. When the source is not public, only the copy's owner receives it.
+    pub credit: Option<PlaceCredit>,
+}
+
+/// The source of a place that was copied with "Add to my map".
+#[derive(Clone, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PlaceCredit {
+    pub creator: UserSummary,
+    /// Null unless the source is public.
+    #[schema(required)]
+    pub place_id: Option<Uuid>,
 }
 
 /// The fields of a place that its owner writes.

@@ -1,10 +1,17 @@
 //! HTTP handlers, one module a resource. A handler parses, authorises and responds.
 
 mod countries;
+mod creators;
 mod health;
+mod map_editing;
 mod maps;
 mod media;
+mod media_editing;
+mod page_assets;
+mod pages;
+mod place_editing;
 mod places;
+mod sharing;
 mod tiles;
 mod travel_times;
 mod users;
@@ -14,10 +21,17 @@ use utoipa_actix_web::service_config::ServiceConfig;
 /// Routes match in order, so a literal path goes before a pattern that would also match it.
 pub fn configure(config: &mut ServiceConfig) {
     countries::configure(config);
+    creators::configure(config);
     health::configure(config);
+    map_editing::configure(config);
     maps::configure(config);
     media::configure(config);
+    media_editing::configure(config);
+    page_assets::configure(config);
+    pages::configure(config);
+    place_editing::configure(config);
     places::configure(config);
+    sharing::configure(config);
     tiles::configure(config);
     travel_times::configure(config);
     users::configure(config);

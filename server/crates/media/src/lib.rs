@@ -3,12 +3,14 @@
 //! Every function blocks on the CPU or on file I/O, so asynchronous callers use a blocking thread.
 
 mod error;
+mod file_kind;
 mod photo;
 mod video;
 
 pub use error::MediaError;
+pub use file_kind::{FileKind, detect_file_kind};
 pub use photo::{Jpeg, Photo, process_avatar, process_photo};
-pub use video::{Video, is_video, sanitize_video};
+pub use video::{Video, sanitize_video};
 
 const MEGABYTE: u64 = 1024 * 1024;
 

@@ -5,11 +5,11 @@ use std::io::{BufReader, Seek};
 
 use fast_image_resize::{ResizeOptions, Resizer};
 use image::metadata::Orientation;
-use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, Rgb, RgbImage};
+use image::{DynamicImage, ImageDecoder, ImageReader, Rgb, RgbImage};
 use jpeg_encoder::{ColorType, Encoder, SamplingFactor};
 use moxcms::{ColorProfile, DataColorSpace, Layout, TransformOptions};
 
-use crate::{MAX_PHOTO_BYTES, MAX_PHOTO_MEGAPIXELS, MediaError};
+use crate::{FileKind, MAX_PHOTO_BYTES, MAX_PHOTO_MEGAPIXELS, MediaError, detect_file_kind};
 
 const DISPLAY_EDGE_PIXELS: u32 = 1920;
 const THUMBNAIL_EDGE_PIXELS: u32 = 560;
@@ -82,17 +82,14 @@ impl Source {
 }
 
 fn decode_source(mut file: &File) -> Result<Source, MediaError> {
+    if !matches!(detect_file_kind(file), Ok(FileKind::Photo)) {
+        return Err(MediaError::UnsupportedPhotoFormat);
+    }
     if file.metadata()?.len() > MAX_PHOTO_BYTES {
         return Err(MediaError::PhotoTooLarge);
     }
     file.rewind()?;
     let reader = ImageReader::new(BufReader::new(file)).with_guessed_format()?;
-    if !matches!(
-        reader.format(),
-        Some(ImageFormat::Jpeg | ImageFormat::Png | ImageFormat::WebP)
-    ) {
-        return Err(MediaError::UnsupportedPhotoFormat);
-    }
     let mut decoder = reader.into_decoder().map_err(MediaError::corrupt)?;
     let (width, height) = decoder.dimensions();
     if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT

@@ -7,16 +7,13 @@ mod track;
 
 use std::collections::HashSet;
 use std::fs::File;
-use std::io::{self, Read, Seek};
 use std::ops::Range;
 
 use boxes::{Mp4Box, filter_boxes};
 use track::Track;
 
-use crate::{MAX_VIDEO_BYTES, MAX_VIDEO_SECONDS, MediaError};
+use crate::{FileKind, MAX_VIDEO_BYTES, MAX_VIDEO_SECONDS, MediaError, detect_file_kind};
 
-/// HEIF and AVIF still images use the MP4 container too.
-const STILL_IMAGE_BRANDS: [&[u8]; 6] = [b"heic", b"heix", b"mif1", b"msf1", b"avif", b"avis"];
 const MAX_TRACK_COUNT: usize = 16;
 
 #[derive(Debug, PartialEq)]
@@ -27,25 +24,13 @@ pub struct Video {
     pub duration_seconds: f64,
 }
 
-/// Tells from the first bytes whether `file` is an MP4 or MOV video.
-pub fn is_video(mut file: &File) -> io::Result<bool> {
-    let mut header = Vec::new();
-    file.rewind()?;
-    file.take(12).read_to_end(&mut header)?;
-    Ok(match (header.get(4..8), header.get(8..12)) {
-        (Some(b"ftyp"), Some(brand)) => !STILL_IMAGE_BRANDS.contains(&brand),
-        (Some(b"moov" | b"mdat" | b"wide"), Some(_)) => true,
-        _ => false,
-    })
-}
-
 /// Leaves only the audio and video tracks in `file`, which must be open for reading and writing.
 pub fn sanitize_video(file: &File) -> Result<Video, MediaError> {
     let file_length = file.metadata()?.len();
     if file_length > MAX_VIDEO_BYTES {
         return Err(MediaError::VideoTooLarge);
     }
-    if !is_video(file)? {
+    if detect_file_kind(file)? != FileKind::Video {
         return Err(MediaError::UnsupportedFormat);
     }
     let root = Mp4Box {

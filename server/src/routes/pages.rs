@@ -1,0 +1,190 @@
+use actix_web::http::StatusCode;
+use actix_web::http::header::{self, AcceptLanguage, ContentType, Preference};
+use actix_web::{HttpMessage, HttpRequest, HttpResponse, get, web};
+use askama::Template;
+use serde::Deserialize;
+use utoipa::IntoParams;
+use utoipa_actix_web::service_config::ServiceConfig;
+use uuid::Uuid;
+
+use crate::db;
+use crate::error::{ApiError, ApiResult};
+use crate::http::input::parse_query;
+use crate::models::user::Language;
+use crate::models::viewer::{ShareToken, Viewer};
+use crate::pages::text::{Text, get_text};
+use crate::pages::{MapPage, UnavailablePage};
+use crate::state::AppState;
+
+const PLACES_PER_PAGE: usize = 50;
+/// A link to the page's own host stays in the browser, so "Open in Fondmap" uses the app's scheme.
+const APP_URL_PREFIX: &str = "fondmap:/";
+
+pub fn configure(config: &mut ServiceConfig) {
+    config
+        .service(get_shared_map_page)
+        .service(get_public_map_page);
+}
+
+#[derive(Default, Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+struct PageQuery {
+    /// `en` or `he`. Overrides `Accept-Language`.
+    lang: Option<String>,
+    /// Each page holds 50 places. The first is 1.
+    page: Option<usize>,
+}
+
+struct PageRequest {
+    path: String,
+    text: &'static Text,
+    page_number: usize,
+}
+
+/// Shows the map that a share link names as a web page.
+#[utoipa::path(
+    params(PageQuery),
+    responses(
+        (status = 200, description = "The map", content_type = "text/html"),
+        (status = 404, description = "Map not available", content_type = "text/html"),
+    )
+)]
+#[get("/m/{token}")]
+async fn get_shared_map_page(
+    state: web::Data<AppState>,
+    request: HttpRequest,
+    token: web::Path<String>,
+) -> ApiResult<HttpResponse> {
+    let page_request = parse_page_request(&request);
+    let viewer = Viewer {
+        user: None,
+        share_token: ShareToken::parse(&token),
+    };
+    let html = async {
+        let map_id = db::maps::find_shared_map_id(&state.pool, &viewer).await?;
+        render_map(&state, &viewer, map_id, &page_request).await
+    };
+    build_response(&state, &page_request, html.await, "noindex")
+}
+
+/// Shows a public map as a web page.
+#[utoipa::path(
+    params(("id" = Uuid, Path), PageQuery),
+    responses(
+        (status = 200, description = "The map", content_type = "text/html"),
+        (status = 404, description = "Map not available", content_type = "text/html"),
+    )
+)]
+#[get("/maps/{id}/page")]
+async fn get_public_map_page(
+    state: web::Data<AppState>,
+    request: HttpRequest,
+    id: web::Path<String>,
+) -> ApiResult<HttpResponse> {
+    let page_request = parse_page_request(&request);
+    let html = match id.parse() {
+        Ok(map_id) => render_map(&state, &Viewer::default(), map_id, &page_request).await,
+        Err(_) => Err(ApiError::not_found("map")),
+    };
+    build_response(&state, &page_request, html, "all")
+}
+
+fn parse_page_request(request: &HttpRequest) -> PageRequest {
+    let query: PageQuery = parse_query(request.query_string()).unwrap_or_default();
+    let preferences = request
+        .get_header::<AcceptLanguage>()
+        .map(|header| header.ranked())
+        .unwrap_or_default();
+    let accepted_codes = preferences
+        .iter()
+        .filter_map(Preference::item)
+        .map(|tag| tag.primary_language());
+    let language = query
+        .lang
+        .as_deref()
+        .into_iter()
+        .chain(accepted_codes)
+        .find_map(|code| match code {
+            "en" => Some(Language::En),
+            // Android reports Hebrew by its former code.
+            "he" | "iw" => Some(Language::He),
+            _ => None,
+        });
+    PageRequest {
+        path: request.path().to_owned(),
+        text: get_text(language.unwrap_or_default()),
+        page_number: query.page.unwrap_or(1),
+    }
+}
+
+async fn render_map(
+    state: &AppState,
+    viewer: &Viewer,
+    map_id: Uuid,
+    request: &PageRequest,
+) -> ApiResult<String> {
+    let not_found = || ApiError::not_found("map");
+    let map = db::maps::load_map_summaries(state, viewer, &[map_id])
+        .await?
+        .pop()
+        .ok_or_else(not_found)?;
+    let page_count = (map.place_count as usize).div_ceil(PLACES_PER_PAGE).max(1);
+    let page_number = request.page_number.clamp(1, page_count);
+    let first_index = (page_number - 1) * PLACES_PER_PAGE;
+    let place_ids =
+        db::pages::list_place_ids(&state.pool, map_id, first_index, PLACES_PER_PAGE).await?;
+    let page = MapPage {
+        text: request.text,
+        config: &state.config.pages,
+        app_url: format!("{APP_URL_PREFIX}{}", request.path),
+        page_url: state.urls.build_url(&request.path),
+        owner: db::users::load_creator(state, viewer, map.owner_id)
+            .await?
+            .ok_or_else(not_found)?,
+        country_name: db::pages::get_country_name(
+            &state.pool,
+            &map.country_code,
+            request.text.language,
+        )
+        .await?,
+        places: db::places::load_places(state, viewer, &place_ids).await?,
+        map,
+        first_index,
+        page_number,
+        page_count,
+    };
+    page.render().map_err(ApiError::internal)
+}
+
+/// Replaces a 404 error with the "Map not available" page, which is the same for every cause.
+fn build_response(
+    state: &AppState,
+    request: &PageRequest,
+    html: ApiResult<String>,
+    robots_directive: &'static str,
+) -> ApiResult<HttpResponse> {
+    let (status, html) = match html {
+        Err(error) if error.status == StatusCode::NOT_FOUND => {
+            let page = UnavailablePage {
+                text: request.text,
+                config: &state.config.pages,
+                app_url: format!("{APP_URL_PREFIX}/"),
+            };
+            (error.status, page.render().map_err(ApiError::internal)?)
+        }
+        html => (StatusCode::OK, html?),
+    };
+    // Media URLs name `PUBLIC_URL`, which can differ from the host that served the page.
+    let media_sources = format!("'self' {}", state.urls.build_url(""));
+    let policy = format!(
+        "default-src 'none'; style-src 'self'; font-src 'self'; img-src {media_sources}; \
+         media-src {media_sources}; base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
+    );
+    Ok(HttpResponse::build(status)
+        .content_type(ContentType::html())
+        .insert_header((header::CONTENT_SECURITY_POLICY, policy))
+        .insert_header((header::REFERRER_POLICY, "no-referrer"))
+        .insert_header((header::CACHE_CONTROL, "no-store"))
+        .insert_header(("X-Robots-Tag", robots_directive))
+        .body(html))
+}
