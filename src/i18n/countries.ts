@@ -27,9 +27,11 @@ const commonEnglishNames = {
   VI: 'U.S. Virgin Islands',
 };
 
+const commonHebrewNames = { GB: 'בריטניה', HK: 'הונג קונג', MM: 'מיאנמר', MO: 'מקאו' };
+
 const countryNames: Record<Language, Record<string, string | string[]>> = {
   en: { ...englishCountries.countries, ...commonEnglishNames },
-  he: hebrewCountries.countries,
+  he: { ...hebrewCountries.countries, ...commonHebrewNames },
 };
 
 /** Every ISO 3166-1 alpha-2 code. */

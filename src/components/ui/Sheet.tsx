@@ -3,9 +3,9 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,6 +40,12 @@ const LIST_SNAP_POINTS = ['88%'];
 /** A modal bottom sheet. It covers its own screen only, so a screen pushed from it lies on top. */
 export function Sheet({ visible, ...contentProps }: SheetProps) {
   const theme = useTheme();
+
+  // An open keyboard would cover the sheet. This runs before the sheet's own fields mount.
+  useLayoutEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
+
   if (!visible) return null;
   return (
     <Portal>

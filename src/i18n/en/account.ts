@@ -32,7 +32,7 @@ export const account = {
     visitedCountries: 'Countries',
     savedMaps: 'Saved maps',
     edit: 'Edit profile',
-    viewPublic: 'View my public profile',
+    viewPublic: 'Public profile',
     name: 'Name',
     bio: 'About you',
     bioHint: 'Where you travel and what you look for.',

@@ -30,7 +30,7 @@ export const account = {
     visitedCountries: 'מדינות',
     savedMaps: 'מפות שמורות',
     edit: 'עריכת הפרופיל',
-    viewPublic: 'הפרופיל הציבורי שלי',
+    viewPublic: 'פרופיל ציבורי',
     name: 'שם',
     bio: 'קצת עליך',
     bioHint: 'לאן נוסעים ומה מחפשים שם.',
