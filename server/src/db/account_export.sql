@@ -1,0 +1,24 @@
+-- The rows of user $1 outside their account and maps. A table that holds user data adds a section.
+WITH records (section, record) AS (
+    SELECT 'savedMaps', json_build_object('mapId', target_id, 'title', maps.title, 'savedAt', saved_at)
+    FROM library_entries entries
+    LEFT JOIN LATERAL visible_maps($1, entries.share_token) maps ON maps.id = target_id
+    WHERE user_id = $1 AND is_present AND collection = 'saved_maps'
+    UNION ALL
+    SELECT CASE collection WHEN 'visits' THEN 'visits' ELSE 'savedPlaces' END,
+        json_build_object('placeId', target_id, 'name', entries.name, 'lat', entries.lat,
+            'lng', entries.lng, 'countryCode', entries.country_code, 'address', own_places.address,
+            'note', own_places.note,
+            CASE collection WHEN 'visits' THEN 'visitedAt' ELSE 'savedAt' END, saved_at)
+    FROM library_entries entries
+    LEFT JOIN places own_places ON own_places.id = target_id AND own_places.owner_id = $1
+    WHERE user_id = $1 AND is_present AND collection <> 'saved_maps'
+    UNION ALL
+    SELECT 'sessions', json_build_object('createdAt', created_at, 'expiresAt', expires_at)
+    FROM sessions WHERE user_id = $1
+    UNION ALL
+    SELECT 'blockedUsers', json_build_object('userId', blocked_id, 'createdAt', created_at)
+    FROM blocks WHERE blocker_id = $1
+)
+SELECT coalesce(json_object_agg(section, items), '{}') AS "records!"
+FROM (SELECT section, json_agg(record) AS items FROM records GROUP BY section) sections
