@@ -1,4 +1,4 @@
-//! Limits on attempts per address. They live in PostgreSQL, so they hold across processes.
+//! Limits on attempts per address or user. They live in PostgreSQL, so they hold across processes.
 
 use actix_web::http::StatusCode;
 use sqlx::PgExecutor;
@@ -8,10 +8,11 @@ use crate::models::account::EmailAddress;
 use crate::signing::Signer;
 
 pub struct AttemptLimit {
-    name: &'static str,
-    error_code: &'static str,
-    max_count: i32,
-    window_minutes: i32,
+    /// A plural noun for the error message. It also separates the limit's counters from others.
+    pub name: &'static str,
+    pub error_code: &'static str,
+    pub max_count: i32,
+    pub window_minutes: i32,
 }
 
 pub const CODE_REQUESTS: AttemptLimit = AttemptLimit {
@@ -44,12 +45,12 @@ pub const PASSWORD_ATTEMPTS: AttemptLimit = AttemptLimit {
 };
 
 impl AttemptLimit {
-    /// Counts one attempt, and returns 429 when it is over the limit.
+    /// Counts one attempt by `subject`, and returns 429 when it is over the limit.
     pub async fn count_attempt(
         &self,
         executor: impl PgExecutor<'_>,
         signer: &Signer,
-        email: &EmailAddress,
+        subject: &str,
     ) -> ApiResult<()> {
         let counter = sqlx::query!(
             r#"INSERT INTO attempt_counters AS counters
@@ -61,7 +62,7 @@ impl AttemptLimit {
                        THEN counters.expires_at ELSE excluded.expires_at END
                RETURNING attempt_count,
                    ceil(extract(epoch FROM expires_at - now()))::bigint AS "remaining_seconds!""#,
-            signer.sign(self.name, email.as_str()),
+            signer.sign(self.name, subject),
             self.window_minutes,
         )
         .fetch_one(executor)

@@ -41,7 +41,7 @@ pub async fn request_code(
     // A mail outage must not use up the user's resends.
     if has_delivery_failed != Some(true) {
         for limit in [CODE_REQUESTS, DAILY_CODE_REQUESTS] {
-            limit.count_attempt(&mut *transaction, &state.signer, email).await?;
+            limit.count_attempt(&mut *transaction, &state.signer, email.as_str()).await?;
         }
     }
     let request_id = sqlx::query_scalar!(
@@ -105,7 +105,7 @@ pub async fn consume_code(
     purpose: CodePurpose,
     code: &MailCode,
 ) -> ApiResult<(PgTransaction<'static>, Language)> {
-    DAILY_CODE_ATTEMPTS.count_attempt(&state.pool, &state.signer, email).await?;
+    DAILY_CODE_ATTEMPTS.count_attempt(&state.pool, &state.signer, email.as_str()).await?;
     let mut transaction = state.pool.begin().await?;
     // The row lock makes concurrent attempts take turns.
     let request = sqlx::query!(

@@ -110,7 +110,7 @@ async fn sign_in_with_password(
         let message = "email and password do not match an account";
         ApiError::new(StatusCode::UNAUTHORIZED, "invalid_credentials", message)
     };
-    PASSWORD_ATTEMPTS.count_attempt(&state.pool, &state.signer, email).await?;
+    PASSWORD_ATTEMPTS.count_attempt(&state.pool, &state.signer, email.as_str()).await?;
     let credentials = accounts::find_credentials(&state.pool, email).await?;
     let password_hash = credentials.and_then(|credentials| credentials.password_hash);
     if !verify_password(password, password_hash.clone()).await? {
