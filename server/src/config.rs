@@ -9,6 +9,8 @@ use anyhow::{anyhow, ensure};
 use sqlx::postgres::PgConnectOptions;
 use url::Url;
 
+use crate::clients::mailer::MailConfig;
+
 use crate::pages::config::PagesConfig;
 
 const MIN_SECRET_KEY_LENGTH: usize = 32;
@@ -71,6 +73,7 @@ pub struct Config {
     pub cors_origins: Vec<String>,
     /// `None` starts one HTTP worker per CPU core.
     pub http_worker_count: Option<std::num::NonZeroUsize>,
+    pub mail: MailConfig,
     pub s3: S3Config,
     pub pages: PagesConfig,
 }
@@ -97,6 +100,7 @@ impl Config {
             cors_origins: variables.get_list("CORS_ORIGINS")?,
             http_worker_count: variables.get("HTTP_WORKER_COUNT")?,
             pages: PagesConfig::from_variables(variables)?,
+            mail: MailConfig::from_variables(variables)?,
             s3: S3Config {
                 endpoint: variables.require("S3_ENDPOINT")?,
                 region: variables.require("S3_REGION")?,

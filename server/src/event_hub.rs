@@ -29,17 +29,24 @@ impl EventHub {
     /// Waits until the hub is listening, so that no later event is missed.
     pub async fn subscribe(&self, user_id: Uuid) -> broadcast::Receiver<LiveEvent> {
         let mut is_listening = self.is_listening.subscribe();
-        is_listening.wait_for(|value| *value).await.expect("the hub owns the sender");
+        is_listening
+            .wait_for(|value| *value)
+            .await
+            .expect("the hub owns the sender");
         let mut senders = self.lock_senders();
-        let sender =
-            senders.entry(user_id).or_insert_with(|| broadcast::Sender::new(EVENT_BUFFER_LENGTH));
+        let sender = senders
+            .entry(user_id)
+            .or_insert_with(|| broadcast::Sender::new(EVENT_BUFFER_LENGTH));
         sender.subscribe()
     }
 
     pub fn unsubscribe(&self, user_id: Uuid, receiver: broadcast::Receiver<LiveEvent>) {
         drop(receiver);
         let mut senders = self.lock_senders();
-        if senders.get(&user_id).is_some_and(|sender| sender.receiver_count() == 0) {
+        if senders
+            .get(&user_id)
+            .is_some_and(|sender| sender.receiver_count() == 0)
+        {
             senders.remove(&user_id);
         }
     }
@@ -47,13 +54,17 @@ impl EventHub {
     /// Holds one connection of `pool` until `shutdown` is cancelled.
     pub async fn run(&self, pool: &PgPool, shutdown: CancellationToken) {
         while !shutdown.is_cancelled() {
-            if let Some(Err(error)) = shutdown.run_until_cancelled(self.forward_events(pool)).await
+            if let Some(Err(error)) = shutdown
+                .run_until_cancelled(self.forward_events(pool))
+                .await
             {
                 tracing::warn!(%error, "event listener stopped");
             }
             self.is_listening.send_replace(false);
             self.lock_senders().clear();
-            shutdown.run_until_cancelled(tokio::time::sleep(RECONNECT_DELAY)).await;
+            shutdown
+                .run_until_cancelled(tokio::time::sleep(RECONNECT_DELAY))
+                .await;
         }
     }
 
@@ -64,7 +75,8 @@ impl EventHub {
         self.is_listening.send_replace(true);
         while let Some(message) = listener.try_recv().await? {
             // During a deployment, a newer process can publish an event type unknown to this one.
-            let Ok(Notification { user_id, event }) = serde_json::from_str(message.payload()) else {
+            let Ok(Notification { user_id, event }) = serde_json::from_str(message.payload())
+            else {
                 continue;
             };
             if let Some(sender) = self.lock_senders().get(&user_id) {
@@ -76,6 +88,8 @@ impl EventHub {
     }
 
     fn lock_senders(&self) -> MutexGuard<'_, Senders> {
-        self.senders.lock().expect("no code panics while it holds the lock")
+        self.senders
+            .lock()
+            .expect("no code panics while it holds the lock")
     }
 }

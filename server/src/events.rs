@@ -11,6 +11,10 @@ pub const EVENT_CHANNEL: &str = "fondmap_events";
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum LiveEvent {
+    /// The socket is authenticated. Events from before this one were not delivered.
+    Ready,
+    /// The profile changed, or one of the user's sessions ended.
+    AccountChanged,
     LibraryChanged,
     /// One of the user's own maps, or one of its places, has changed.
     MapsChanged,

@@ -10,7 +10,10 @@ use crate::error::{ApiError, ApiResult};
 static HASH_PERMITS: Semaphore = Semaphore::const_new(4);
 
 pub async fn hash_password(password: &str) -> ApiResult<String> {
-    let hash = run_argon2(password, |password| Argon2::default().hash_password(password)).await?;
+    let hash = run_argon2(password, |password| {
+        Argon2::default().hash_password(password)
+    })
+    .await?;
     Ok(hash.map_err(ApiError::internal)?.to_string())
 }
 
@@ -20,7 +23,9 @@ pub async fn verify_password(password: &str, stored_hash: Option<String>) -> Api
         return hash_password(password).await.map(|_| false);
     };
     run_argon2(password, move |password| {
-        Argon2::default().verify_password(password, stored_hash.as_str()).is_ok()
+        Argon2::default()
+            .verify_password(password, stored_hash.as_str())
+            .is_ok()
     })
     .await
 }

@@ -45,6 +45,10 @@ pub fn start_http_server(
         Some(count) => count,
         None => std::thread::available_parallelism()?,
     };
+    tokio::spawn({
+        let (state, shutdown) = (state.clone(), shutdown.clone());
+        async move { state.event_hub.run(&state.pool, shutdown).await }
+    });
     let state = web::Data::from(state);
     let server = HttpServer::new(move || {
         App::new()

@@ -6,9 +6,11 @@ use fondmap_links::LinkFetcher;
 use sqlx::PgPool;
 
 use crate::clients::link_fetcher::HttpLinkFetcher;
+use crate::clients::mailer::Mailer;
 use crate::clients::object_store::ObjectStore;
 use crate::config::Config;
 use crate::db;
+use crate::event_hub::EventHub;
 use crate::signing::Signer;
 use crate::urls::UrlBuilder;
 
@@ -18,6 +20,8 @@ pub struct AppState {
     pub config: Config,
     pub pool: PgPool,
     pub link_fetcher: Arc<dyn LinkFetcher>,
+    pub event_hub: EventHub,
+    pub mailer: Mailer,
     pub object_store: ObjectStore,
     pub signer: Signer,
     pub urls: UrlBuilder,
@@ -31,6 +35,8 @@ impl AppState {
         Ok(Self {
             pool,
             link_fetcher: Arc::new(HttpLinkFetcher::new()?),
+            event_hub: EventHub::default(),
+            mailer: Mailer::new(&config.mail)?,
             object_store: ObjectStore::new(&config.s3),
             signer: Signer::new(&config.secret_key)?,
             urls: UrlBuilder::new(&config.public_url),

@@ -38,10 +38,8 @@ async fn main() -> anyhow::Result<()> {
     let mail_sink = start_mail_sink(arguments.mail_address).await?;
 
     let public_url = format!("http://{}", arguments.api_address);
-    let mut variables = build_variables(&get_database_url(), &public_url, &s3);
-    variables
-        .set("BIND_ADDRESS", arguments.api_address)
-        .set("SMTP_URL", mail_sink.smtp_url());
+    let mut variables = build_variables(&get_database_url(), &public_url, &s3, &mail_sink);
+    variables.set("BIND_ADDRESS", arguments.api_address);
     let config = Config::from_variables(&variables)?;
     create_and_migrate_database(&config.database).await?;
     let state = AppState::connect(config).await?;

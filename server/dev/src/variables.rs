@@ -3,17 +3,25 @@
 use fondmap_server::config::Variables;
 
 use crate::local_s3::{self, LocalS3};
+use crate::mail_sink::MailSink;
 
 const SECRET_KEY: &str = "development-key-0123456789-not-for-release";
 
 /// Every variable that the server requires, pointing at local stand-ins.
-pub fn build_variables(database_url: &str, public_url: &str, s3: &LocalS3) -> Variables {
+pub fn build_variables(
+    database_url: &str,
+    public_url: &str,
+    s3: &LocalS3,
+    mail: &MailSink,
+) -> Variables {
     let mut variables = Variables::default();
     variables
         .set("DATABASE_URL", database_url)
         .set("PUBLIC_URL", public_url)
         .set("SECRET_KEY", SECRET_KEY)
         .set("CORS_ORIGINS", "*")
+        .set("SMTP_URL", mail.smtp_url())
+        .set("MAIL_FROM", "Fondmap <hello@fondmap.test>")
         .set("S3_ENDPOINT", &s3.endpoint)
         .set("S3_REGION", "local")
         .set("S3_BUCKET", local_s3::BUCKET)

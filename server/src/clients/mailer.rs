@@ -18,7 +18,10 @@ pub struct MailConfig {
 
 impl MailConfig {
     pub fn from_variables(variables: &Variables) -> anyhow::Result<Self> {
-        Ok(Self { smtp_url: variables.require("SMTP_URL")?, sender: variables.require("MAIL_FROM")? })
+        Ok(Self {
+            smtp_url: variables.require("SMTP_URL")?,
+            sender: variables.require("MAIL_FROM")?,
+        })
     }
 }
 
@@ -37,7 +40,10 @@ impl Mailer {
     pub fn new(config: &MailConfig) -> anyhow::Result<Self> {
         let builder = AsyncSmtpTransport::<Tokio1Executor>::from_url(&config.smtp_url)
             .context("SMTP_URL is invalid")?;
-        Ok(Self { transport: builder.build(), sender: config.sender.clone() })
+        Ok(Self {
+            transport: builder.build(),
+            sender: config.sender.clone(),
+        })
     }
 
     pub async fn send_mail(&self, recipient: &str, mail: Mail) -> anyhow::Result<()> {

@@ -1,4 +1,5 @@
 //! Clients of external services.
 
 pub mod link_fetcher;
+pub mod mailer;
 pub mod object_store;

@@ -99,9 +99,13 @@ pub async fn set_language(
     user_id: Uuid,
     language: Language,
 ) -> sqlx::Result<()> {
-    sqlx::query!("UPDATE users SET language = $2 WHERE id = $1", user_id, language as Language)
-        .execute(executor)
-        .await?;
+    sqlx::query!(
+        "UPDATE users SET language = $2 WHERE id = $1",
+        user_id,
+        language as Language
+    )
+    .execute(executor)
+    .await?;
     Ok(())
 }
 
@@ -121,9 +125,13 @@ pub async fn set_password_hash(
     user_id: Uuid,
     password_hash: &str,
 ) -> sqlx::Result<()> {
-    sqlx::query!("UPDATE users SET password_hash = $2 WHERE id = $1", user_id, password_hash)
-        .execute(executor)
-        .await?;
+    sqlx::query!(
+        "UPDATE users SET password_hash = $2 WHERE id = $1",
+        user_id,
+        password_hash
+    )
+    .execute(executor)
+    .await?;
     Ok(())
 }
 

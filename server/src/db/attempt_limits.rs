@@ -70,10 +70,17 @@ impl AttemptLimit {
         if counter.attempt_count <= self.max_count {
             return Ok(());
         }
-        let Self { name, max_count, window_minutes, .. } = self;
+        let Self {
+            name,
+            max_count,
+            window_minutes,
+            ..
+        } = self;
         let message = format!("at most {max_count} {name} are allowed in {window_minutes} minutes");
-        Err(ApiError::new(StatusCode::TOO_MANY_REQUESTS, self.error_code, message)
-            .with_retry_after(counter.remaining_seconds.unsigned_abs()))
+        Err(
+            ApiError::new(StatusCode::TOO_MANY_REQUESTS, self.error_code, message)
+                .with_retry_after(counter.remaining_seconds.unsigned_abs()),
+        )
     }
 }
 
@@ -83,8 +90,13 @@ pub async fn reset_limits(
     signer: &Signer,
     email: &EmailAddress,
 ) -> sqlx::Result<()> {
-    let keys = [CODE_REQUESTS, DAILY_CODE_REQUESTS, DAILY_CODE_ATTEMPTS, PASSWORD_ATTEMPTS]
-        .map(|limit| signer.sign(limit.name, email.as_str()));
+    let keys = [
+        CODE_REQUESTS,
+        DAILY_CODE_REQUESTS,
+        DAILY_CODE_ATTEMPTS,
+        PASSWORD_ATTEMPTS,
+    ]
+    .map(|limit| signer.sign(limit.name, email.as_str()));
     sqlx::query!("DELETE FROM attempt_counters WHERE key = ANY($1)", &keys)
         .execute(executor)
         .await?;

@@ -80,7 +80,9 @@ pub async fn save_places(
         share_token: None,
     };
     let operations: Vec<_> = place_ids.iter().map(to_operation).collect();
-    apply_operations(connection, user_id, &operations).await.map(drop)
+    apply_operations(connection, user_id, &operations)
+        .await
+        .map(drop)
 }
 
 /// Creates places in the user's hidden map and saves them. Call it in a transaction.
@@ -143,7 +145,9 @@ async fn load_results(
     )
     .fetch_all(connection)
     .await?;
-    let results = rows.iter().map(|row| LibraryOperationResult::new(row.id, row.status, row.version));
+    let results = rows
+        .iter()
+        .map(|row| LibraryOperationResult::new(row.id, row.status, row.version));
     Ok(results.map(|result| (result.id, result)).collect())
 }
 
@@ -159,7 +163,12 @@ async fn find_authorized_ids(
         .filter(|operation| seen_ids.insert(operation.id) && operation.kind.is_add())
         .map(|add| {
             let is_map = add.kind == LibraryOperationKind::SaveMap;
-            (add.id, add.target_id, is_map, filter_share_token(&add.share_token))
+            (
+                add.id,
+                add.target_id,
+                is_map,
+                filter_share_token(&add.share_token),
+            )
         })
         .collect();
     let authorized_ids = sqlx::query_scalar!(
@@ -186,8 +195,10 @@ async fn insert_results(
     user_id: Uuid,
     results: &[LibraryOperationResult],
 ) -> sqlx::Result<()> {
-    let (ids, statuses, versions): (Vec<_>, Vec<_>, Vec<_>) =
-        results.iter().map(|result| (result.id, result.status, result.version)).collect();
+    let (ids, statuses, versions): (Vec<_>, Vec<_>, Vec<_>) = results
+        .iter()
+        .map(|result| (result.id, result.status, result.version))
+        .collect();
     sqlx::query!(
         "INSERT INTO library_operations (user_id, id, status, version)
          SELECT $1, * FROM unnest($2::uuid[], $3::operation_status[], $4::integer[])",
@@ -210,7 +221,14 @@ async fn upsert_entries(
     let (collections, target_ids): (Vec<_>, Vec<_>) = entries.keys().copied().unzip();
     let (are_present, versions, saved_times, tokens): (Vec<_>, Vec<_>, Vec<_>, Vec<_>) = entries
         .values()
-        .map(|entry| (entry.is_present, entry.version, entry.saved_at, entry.share_token.clone()))
+        .map(|entry| {
+            (
+                entry.is_present,
+                entry.version,
+                entry.saved_at,
+                entry.share_token.clone(),
+            )
+        })
         .collect();
     // The snapshot columns are written once, when the user was authorised to see the place.
     sqlx::query!(

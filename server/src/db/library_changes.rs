@@ -68,18 +68,38 @@ pub async fn load_changes(
         };
         match row.collection {
             collection if !row.is_present => {
-                changes.removed.push(RemovedEntry { collection, target_id: id });
+                changes.removed.push(RemovedEntry {
+                    collection,
+                    target_id: id,
+                });
             }
             LibraryCollection::SavedMaps => {
-                let entry = SavedMap { map_id: id, saved_at: time, version, share_token };
+                let entry = SavedMap {
+                    map_id: id,
+                    saved_at: time,
+                    version,
+                    share_token,
+                };
                 changes.saved_maps.push(entry);
             }
             LibraryCollection::SavedPlaces => {
-                let entry = SavedPlace { place_id: id, saved_at: time, version, share_token, place };
+                let entry = SavedPlace {
+                    place_id: id,
+                    saved_at: time,
+                    version,
+                    share_token,
+                    place,
+                };
                 changes.saved_places.push(entry);
             }
             LibraryCollection::Visits => {
-                let entry = Visit { place_id: id, visited_at: time, version, share_token, place };
+                let entry = Visit {
+                    place_id: id,
+                    visited_at: time,
+                    version,
+                    share_token,
+                    place,
+                };
                 changes.visits.push(entry);
             }
         }

@@ -19,8 +19,10 @@ pub async fn list_revisions(
     viewer: &Viewer,
     maps: &[MapReference],
 ) -> sqlx::Result<Vec<MapRevision>> {
-    let (map_ids, tokens): (Vec<_>, Vec<_>) =
-        maps.iter().map(|map| (map.id, filter_share_token(&map.share_token))).unzip();
+    let (map_ids, tokens): (Vec<_>, Vec<_>) = maps
+        .iter()
+        .map(|map| (map.id, filter_share_token(&map.share_token)))
+        .unzip();
     sqlx::query_as!(
         MapRevision,
         r#"SELECT id AS "id!", revision AS "revision!", share_token, place_count AS "place_count!",

@@ -41,7 +41,9 @@ pub async fn request_code(
     // A mail outage must not use up the user's resends.
     if has_delivery_failed != Some(true) {
         for limit in [CODE_REQUESTS, DAILY_CODE_REQUESTS] {
-            limit.count_attempt(&mut *transaction, &state.signer, email.as_str()).await?;
+            limit
+                .count_attempt(&mut *transaction, &state.signer, email.as_str())
+                .await?;
         }
     }
     let request_id = sqlx::query_scalar!(
@@ -76,7 +78,9 @@ pub async fn store_code(
            WHERE request_id = $1 AND NOT is_sent AND expires_at > now()
            RETURNING email, purpose AS "purpose: CodePurpose", language AS "language: Language""#,
         request_id,
-        state.signer.sign(HASH_PURPOSE, &format_hash_input(request_id, code)),
+        state
+            .signer
+            .sign(HASH_PURPOSE, &format_hash_input(request_id, code)),
     )
     .fetch_optional(&state.pool)
     .await
@@ -105,7 +109,9 @@ pub async fn consume_code(
     purpose: CodePurpose,
     code: &MailCode,
 ) -> ApiResult<(PgTransaction<'static>, Language)> {
-    DAILY_CODE_ATTEMPTS.count_attempt(&state.pool, &state.signer, email.as_str()).await?;
+    DAILY_CODE_ATTEMPTS
+        .count_attempt(&state.pool, &state.signer, email.as_str())
+        .await?;
     let mut transaction = state.pool.begin().await?;
     // The row lock makes concurrent attempts take turns.
     let request = sqlx::query!(
@@ -127,12 +133,15 @@ pub async fn consume_code(
         transaction.commit().await?;
         let message = format!("code is wrong, used, expired or past {MAX_ATTEMPT_COUNT} attempts");
         return Err(
-            ApiError::new(StatusCode::UNAUTHORIZED, "invalid_code", message).with_field("code")
+            ApiError::new(StatusCode::UNAUTHORIZED, "invalid_code", message).with_field("code"),
         );
     };
-    sqlx::query!("DELETE FROM mail_codes WHERE request_id = $1", request.request_id)
-        .execute(&mut *transaction)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM mail_codes WHERE request_id = $1",
+        request.request_id
+    )
+    .execute(&mut *transaction)
+    .await?;
     attempt_limits::reset_limits(&mut *transaction, &state.signer, email).await?;
     Ok((transaction, request.language))
 }

@@ -1,9 +1,16 @@
 //! SQL, one module a resource. A list query selects ids, and a `load_*` function turns ids into
 //! reply types, in the same order and without the ones that the viewer may not see.
 
+pub mod account_export;
+pub mod accounts;
+pub mod attempt_limits;
 pub mod countries;
 pub mod creators;
 pub mod credits;
+pub mod library;
+pub mod library_changes;
+pub mod library_content;
+pub mod mail_codes;
 pub mod map_writes;
 pub mod maps;
 pub mod media;

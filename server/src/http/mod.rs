@@ -2,5 +2,6 @@
 
 pub mod auth;
 pub mod input;
+pub mod language;
 pub mod object_response;
 pub mod upload_form;

@@ -4,6 +4,8 @@ use sqlx::PgPool;
 pub async fn delete_expired_rows(pool: &PgPool) -> anyhow::Result<()> {
     sqlx::raw_sql(
         "DELETE FROM sessions WHERE expires_at < now();
+         DELETE FROM mail_codes WHERE expires_at < now();
+         DELETE FROM attempt_counters WHERE expires_at < now();
          DELETE FROM apalis.jobs WHERE done_at < now() - interval '25 hours';
          DELETE FROM apalis.workers WHERE last_seen < now() - interval '25 hours'
              AND NOT EXISTS (SELECT FROM apalis.jobs WHERE lock_by = workers.id)",

@@ -2,7 +2,9 @@
 
 mod cleanup;
 mod orphans;
+mod purge_accounts;
 pub mod queue;
+mod send_code;
 pub mod worker;
 
 use std::time::Duration;
@@ -18,12 +20,15 @@ const HOUR: Duration = Duration::from_secs(3600);
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Job {
     DeleteExpiredRows,
+    PurgeDeletedAccounts,
+    SendCode { request_id: uuid::Uuid },
     DeleteOrphanedObjects,
 }
 
 /// Each of these runs once per interval, however many processes there are.
 const RECURRING_JOBS: &[(Job, Duration)] = &[
     (Job::DeleteExpiredRows, HOUR),
+    (Job::PurgeDeletedAccounts, HOUR),
     (Job::DeleteOrphanedObjects, HOUR),
 ];
 
@@ -32,6 +37,8 @@ impl Job {
     pub async fn run(&self, state: &AppState) -> anyhow::Result<()> {
         match self {
             Self::DeleteOrphanedObjects => orphans::delete_orphaned_objects(state).await,
+            Self::PurgeDeletedAccounts => purge_accounts::purge_deleted_accounts(state).await,
+            Self::SendCode { request_id } => send_code::send_code(state, *request_id).await,
             Self::DeleteExpiredRows => cleanup::delete_expired_rows(&state.pool).await,
         }
     }

@@ -19,11 +19,16 @@ pub async fn purge_deleted_accounts(state: &AppState) -> anyhow::Result<()> {
 
 /// The user's row goes last: while it exists, the purge is known to be incomplete.
 async fn purge_account(state: &AppState, user_id: Uuid) -> anyhow::Result<()> {
-    state.object_store.delete_prefix(&format!("users/{user_id}/")).await?;
+    state
+        .object_store
+        .delete_prefix(&format!("users/{user_id}/"))
+        .await?;
     sqlx::query("DELETE FROM apalis.jobs WHERE status <> 'Running' AND position($1 IN job) > 0")
         .bind(user_id.to_string().into_bytes())
         .execute(&state.pool)
         .await?;
-    sqlx::query!("DELETE FROM users WHERE id = $1", user_id).execute(&state.pool).await?;
+    sqlx::query!("DELETE FROM users WHERE id = $1", user_id)
+        .execute(&state.pool)
+        .await?;
     Ok(())
 }

@@ -51,7 +51,13 @@ fn compose_mail(purpose: CodePurpose, language: Language, code: &MailCode) -> as
     Ok(Mail {
         subject: format!("{title}: {code}"),
         text: format!("{title}:\n\n{code}\n\n{expiry}\n{warning}\n"),
-        html: CodeMail { is_hebrew: language == Language::He, title, code, expiry, warning }
-            .render()?,
+        html: CodeMail {
+            is_hebrew: language == Language::He,
+            title,
+            code,
+            expiry,
+            warning,
+        }
+        .render()?,
     })
 }

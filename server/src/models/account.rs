@@ -25,8 +25,12 @@ impl TryFrom<String> for EmailAddress {
         let text = trim_pasted_text(&text).to_lowercase();
         let is_valid = text.len() <= MAX_EMAIL_LENGTH
             && !text.contains(|character: char| character.is_control() || character == '"')
-            && text.parse::<lettre::Address>().is_ok_and(|address| address.domain().contains('.'));
-        is_valid.then_some(Self(text)).ok_or("must be an email address")
+            && text
+                .parse::<lettre::Address>()
+                .is_ok_and(|address| address.domain().contains('.'));
+        is_valid
+            .then_some(Self(text))
+            .ok_or("must be an email address")
     }
 }
 
@@ -134,7 +138,13 @@ mod tests {
 
     #[test]
     fn rejects_text_that_is_not_one_address() {
-        let texts = ["", "noa", "noa@example", "a@example.com, b@example.com", "a@b.com\r\nBcc: c"];
+        let texts = [
+            "",
+            "noa",
+            "noa@example",
+            "a@example.com, b@example.com",
+            "a@b.com\r\nBcc: c",
+        ];
         for text in texts {
             assert!(EmailAddress::try_from(text.to_owned()).is_err(), "{text}");
         }
@@ -142,6 +152,9 @@ mod tests {
 
     #[test]
     fn accepts_a_code_with_spaces() {
-        assert_eq!(MailCode::try_from(" 012 345 ".to_owned()).unwrap().as_str(), "012345");
+        assert_eq!(
+            MailCode::try_from(" 012 345 ".to_owned()).unwrap().as_str(),
+            "012345"
+        );
     }
 }

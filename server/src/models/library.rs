@@ -90,7 +90,12 @@ pub struct LibraryOperationResult {
 impl LibraryOperationResult {
     pub fn new(id: Uuid, status: LibraryOperationStatus, version: Option<i32>) -> Self {
         let error_code = (status == LibraryOperationStatus::Rejected).then_some("not_found");
-        Self { id, status, version, error_code }
+        Self {
+            id,
+            status,
+            version,
+            error_code,
+        }
     }
 }
 

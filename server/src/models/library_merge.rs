@@ -44,7 +44,9 @@ pub fn get_entry_key(operation: &LibraryOperation) -> EntryKey {
 
 /// A malformed token opens nothing, so it counts as absent.
 pub fn filter_share_token(token: &Option<String>) -> Option<String> {
-    token.clone().filter(|token| ShareToken::parse(token).is_some())
+    token
+        .clone()
+        .filter(|token| ShareToken::parse(token).is_some())
 }
 
 /// Applies `operations` in order.
@@ -57,7 +59,9 @@ pub fn merge_operations(operations: &[LibraryOperation], mut input: MergeInput) 
             let (result, changed_entry) = if operation.kind.is_add() {
                 merge_add(operation, &input)
             } else {
-                let base_id = operation.base_operation_id.or(last_add_ids.get(&key).copied());
+                let base_id = operation
+                    .base_operation_id
+                    .or(last_add_ids.get(&key).copied());
                 merge_remove(operation, base_id, &input)
             };
             if let Some(entry) = changed_entry {
@@ -70,7 +74,9 @@ pub fn merge_operations(operations: &[LibraryOperation], mut input: MergeInput) 
         if operation.kind.is_add() {
             last_add_ids.insert(key, operation.id);
         }
-        output.results.push(input.known_results[&operation.id].clone());
+        output
+            .results
+            .push(input.known_results[&operation.id].clone());
     }
     output
 }
@@ -83,7 +89,10 @@ fn merge_add(
     let is_authorized = input.authorized_ids.contains(&operation.id);
     // An entry that the user once had can be restored even if its target is no longer visible.
     if !is_authorized && previous.is_none() {
-        return (LibraryOperationResult::new(operation.id, Rejected, None), None);
+        return (
+            LibraryOperationResult::new(operation.id, Rejected, None),
+            None,
+        );
     }
     let occurred_at = operation.occurred_at.clamp(DateTime::UNIX_EPOCH, input.now);
     let (status, saved_at) = match previous {
@@ -94,8 +103,16 @@ fn merge_add(
     let share_token = filter_share_token(&operation.share_token)
         .filter(|_| is_authorized)
         .or_else(|| previous?.share_token.clone());
-    let entry = Entry { is_present: true, version, saved_at, share_token };
-    (LibraryOperationResult::new(operation.id, status, Some(version)), Some(entry))
+    let entry = Entry {
+        is_present: true,
+        version,
+        saved_at,
+        share_token,
+    };
+    (
+        LibraryOperationResult::new(operation.id, status, Some(version)),
+        Some(entry),
+    )
 }
 
 fn merge_remove(
@@ -104,7 +121,10 @@ fn merge_remove(
     input: &MergeInput,
 ) -> (LibraryOperationResult, Option<Entry>) {
     let applied = LibraryOperationResult::new(operation.id, Applied, None);
-    let Some(entry) = input.entries.get(&get_entry_key(operation)).filter(|entry| entry.is_present)
+    let Some(entry) = input
+        .entries
+        .get(&get_entry_key(operation))
+        .filter(|entry| entry.is_present)
     else {
         return (applied, None);
     };
@@ -117,7 +137,16 @@ fn merge_remove(
         _ => operation.base_version == Some(entry.version),
     };
     if !is_version_seen {
-        return (LibraryOperationResult::new(operation.id, Conflict, Some(entry.version)), None);
+        return (
+            LibraryOperationResult::new(operation.id, Conflict, Some(entry.version)),
+            None,
+        );
     }
-    (applied, Some(Entry { is_present: false, ..entry.clone() }))
+    (
+        applied,
+        Some(Entry {
+            is_present: false,
+            ..entry.clone()
+        }),
+    )
 }

@@ -1,8 +1,11 @@
 //! Validated input types, reply types and pure rules.
 
+pub mod account;
 pub mod country;
 pub mod editing;
 pub mod geo;
+pub mod library;
+pub mod library_merge;
 pub mod map;
 pub mod media;
 pub mod page;

@@ -57,7 +57,13 @@ async fn update_profile(
 ) -> ApiResult<web::Json<Account>> {
     let ProfileUpdate { display_name, bio } = update;
     let mut transaction = state.pool.begin().await?;
-    accounts::update_profile(&mut transaction, user.id, display_name.as_ref(), bio.as_ref()).await?;
+    accounts::update_profile(
+        &mut transaction,
+        user.id,
+        display_name.as_ref(),
+        bio.as_ref(),
+    )
+    .await?;
     transaction.commit().await?;
     Ok(web::Json(accounts::get_account(&state, user.id).await?))
 }
@@ -79,7 +85,9 @@ async fn get_statistics(
     state: web::Data<AppState>,
     user: CurrentUser,
 ) -> ApiResult<web::Json<AccountStatistics>> {
-    Ok(web::Json(accounts::get_statistics(&state.pool, user.id).await?))
+    Ok(web::Json(
+        accounts::get_statistics(&state.pool, user.id).await?,
+    ))
 }
 
 /// Records that the caller accepts the terms of use.

@@ -20,7 +20,10 @@ use crate::passwords::verify_password;
 use crate::state::AppState;
 
 pub fn configure(config: &mut ServiceConfig) {
-    config.service(request_sign_in_code).service(create_session).service(delete_session);
+    config
+        .service(request_sign_in_code)
+        .service(create_session)
+        .service(delete_session);
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -70,7 +73,12 @@ async fn create_session(
     let session = match (&body.code, &body.password) {
         (Some(code), None) => sign_in_with_code(&state, &body.email, code).await?,
         (None, Some(password)) => sign_in_with_password(&state, &body.email, password).await?,
-        _ => return Err(ApiError::invalid_field("code", "or password is required, but not both")),
+        _ => {
+            return Err(ApiError::invalid_field(
+                "code",
+                "or password is required, but not both",
+            ));
+        }
     };
     Ok(web::Json(session))
 }
@@ -110,7 +118,9 @@ async fn sign_in_with_password(
         let message = "email and password do not match an account";
         ApiError::new(StatusCode::UNAUTHORIZED, "invalid_credentials", message)
     };
-    PASSWORD_ATTEMPTS.count_attempt(&state.pool, &state.signer, email.as_str()).await?;
+    PASSWORD_ATTEMPTS
+        .count_attempt(&state.pool, &state.signer, email.as_str())
+        .await?;
     let credentials = accounts::find_credentials(&state.pool, email).await?;
     let password_hash = credentials.and_then(|credentials| credentials.password_hash);
     if !verify_password(password, password_hash.clone()).await? {
@@ -136,14 +146,21 @@ async fn start_session(
 ) -> ApiResult<Session> {
     let token = sessions::create_session(&mut *transaction, &state.signer, user_id).await?;
     transaction.commit().await?;
-    Ok(Session { token, user: accounts::get_account(state, user_id).await?, is_new_user })
+    Ok(Session {
+        token,
+        user: accounts::get_account(state, user_id).await?,
+        is_new_user,
+    })
 }
 
 fn require_active(credentials: &Credentials) -> ApiResult<()> {
     if credentials.is_active {
         return Ok(());
     }
-    Err(ApiError::forbidden("account_suspended", "the account is suspended"))
+    Err(ApiError::forbidden(
+        "account_suspended",
+        "the account is suspended",
+    ))
 }
 
 /// Other users see the name, so it is never derived from the address.

@@ -41,9 +41,14 @@ async fn open_event_socket(
     request: HttpRequest,
     payload: web::Payload,
 ) -> ApiResult<HttpResponse> {
-    let (response, mut socket, messages) = actix_ws::handle(&request, payload).map_err(|error| {
-        ApiError::new(StatusCode::BAD_REQUEST, "malformed_request", error.to_string())
-    })?;
+    let (response, mut socket, messages) =
+        actix_ws::handle(&request, payload).map_err(|error| {
+            ApiError::new(
+                StatusCode::BAD_REQUEST,
+                "malformed_request",
+                error.to_string(),
+            )
+        })?;
     actix_web::rt::spawn(async move {
         let mut messages = messages.max_frame_size(MAX_FRAME_BYTES);
         let result = serve_socket(&state, &mut socket, &mut messages).await;
@@ -78,10 +83,12 @@ async fn authenticate_socket(
         return Err(CloseCode::Policy);
     };
     let Authentication { token } = serde_json::from_str(&text).map_err(|_| CloseCode::Policy)?;
-    authenticate_token(state, &token).await.map_err(|error| match error.status {
-        StatusCode::UNAUTHORIZED => SESSION_ENDED,
-        _ => CloseCode::Again,
-    })
+    authenticate_token(state, &token)
+        .await
+        .map_err(|error| match error.status {
+            StatusCode::UNAUTHORIZED => SESSION_ENDED,
+            _ => CloseCode::Again,
+        })
 }
 
 async fn relay_events(
@@ -125,6 +132,11 @@ async fn send_event(
     event: LiveEvent,
 ) -> Result<(), CloseCode> {
     let session_user = find_session_user(&state.pool, user.session_id).await;
-    session_user.map_err(|_| CloseCode::Again)?.ok_or(SESSION_ENDED)?;
-    socket.text(serde_json::json!(event).to_string()).await.map_err(|_| CloseCode::Away)
+    session_user
+        .map_err(|_| CloseCode::Again)?
+        .ok_or(SESSION_ENDED)?;
+    socket
+        .text(serde_json::json!(event).to_string())
+        .await
+        .map_err(|_| CloseCode::Away)
 }

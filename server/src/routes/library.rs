@@ -22,7 +22,11 @@ const MAX_CONTENT_PLACES: usize = 1000;
 const MAX_PLACES_IN_CONTENT_MAPS: usize = 10_000;
 
 pub fn configure(config: &mut ServiceConfig) {
-    config.service(sync_library).service(get_library).service(list_revisions).service(get_content);
+    config
+        .service(sync_library)
+        .service(get_library)
+        .service(list_revisions)
+        .service(get_content);
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -74,7 +78,12 @@ async fn sync_library(
     user: CurrentUser,
     ValidJson(request): ValidJson<LibrarySyncRequest>,
 ) -> ApiResult<web::Json<LibrarySyncReply>> {
-    check_count("operations", request.operations.len(), MAX_OPERATIONS, "items")?;
+    check_count(
+        "operations",
+        request.operations.len(),
+        MAX_OPERATIONS,
+        "items",
+    )?;
     let mut transaction = state.pool.begin().await?;
     let results = library::apply_operations(&mut transaction, user.id, &request.operations).await?;
     transaction.commit().await?;
@@ -92,7 +101,9 @@ async fn get_library(
     user: CurrentUser,
     ValidQuery(query): ValidQuery<LibraryQuery>,
 ) -> ApiResult<web::Json<LibraryChanges>> {
-    Ok(web::Json(library_changes::load_changes(&state.pool, user, query.cursor).await?))
+    Ok(web::Json(
+        library_changes::load_changes(&state.pool, user, query.cursor).await?,
+    ))
 }
 
 /// Returns the revisions of the given maps and of the caller's own. Guests may call it.
@@ -122,7 +133,12 @@ async fn get_content(
     ValidJson(mut request): ValidJson<LibraryContentRequest>,
 ) -> ApiResult<web::Json<LibraryContent>> {
     check_count("mapIds", request.map_ids.len(), MAX_CONTENT_MAPS, "items")?;
-    check_count("placeIds", request.place_ids.len(), MAX_CONTENT_PLACES, "items")?;
+    check_count(
+        "placeIds",
+        request.place_ids.len(),
+        MAX_CONTENT_PLACES,
+        "items",
+    )?;
     request.map_ids.sort_unstable();
     request.map_ids.dedup();
     let summaries = maps::load_map_summaries(&state, &viewer, &request.map_ids).await?;
@@ -138,5 +154,8 @@ fn check_count(field: &str, count: usize, max_count: usize, unit: &str) -> ApiRe
     if count <= max_count {
         return Ok(());
     }
-    Err(ApiError::invalid_field(field, format!("must hold at most {max_count} {unit}, got {count}")))
+    Err(ApiError::invalid_field(
+        field,
+        format!("must hold at most {max_count} {unit}, got {count}"),
+    ))
 }

@@ -1,8 +1,12 @@
 //! HTTP handlers, one module a resource. A handler parses, authorises and responds.
 
+mod account;
+mod auth;
 mod countries;
 mod creators;
+mod events;
 mod health;
+mod library;
 mod map_editing;
 mod maps;
 mod media;
@@ -20,10 +24,14 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 /// Routes match in order, so a literal path goes before a pattern that would also match it.
 pub fn configure(config: &mut ServiceConfig) {
+    account::configure(config);
+    auth::configure(config);
     countries::configure(config);
     creators::configure(config);
+    events::configure(config);
     health::configure(config);
     map_editing::configure(config);
+    library::configure(config);
     maps::configure(config);
     media::configure(config);
     media_editing::configure(config);

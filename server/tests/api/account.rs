@@ -8,16 +8,24 @@ async fn a_profile_update_keeps_absent_fields() {
     let server = TestServer::start().await;
     let user = server.create_creator("Noa").await;
 
-    let account = user.patch("/me", json!({ "displayName": " נועה " })).await.expect_ok();
+    let account = user
+        .patch("/me", json!({ "displayName": " נועה " }))
+        .await
+        .expect_ok();
 
-    assert_eq!((&account["displayName"], &account["bio"]), (&json!("נועה"), &json!("A bio.")));
+    assert_eq!(
+        (&account["displayName"], &account["bio"]),
+        (&json!("נועה"), &json!("A bio."))
+    );
 }
 
 #[tokio::test]
 async fn an_empty_bio_removes_it() {
     let server = TestServer::start().await;
     let user = server.create_user("Noa").await;
-    user.patch("/me", json!({ "bio": "Hello" })).await.expect_ok();
+    user.patch("/me", json!({ "bio": "Hello" }))
+        .await
+        .expect_ok();
 
     let account = user.patch("/me", json!({ "bio": "" })).await.expect_ok();
 
@@ -29,10 +37,15 @@ async fn a_short_password_is_refused_with_the_limit() {
     let server = TestServer::start().await;
     let user = server.create_user("Noa").await;
 
-    let reply = user.put("/me/password", json!({ "password": "1234567" })).await;
+    let reply = user
+        .put("/me/password", json!({ "password": "1234567" }))
+        .await;
 
     let error = reply.expect_error(422, "invalid_input");
-    assert_eq!(error["message"], "password must be 8 to 128 characters, got 7");
+    assert_eq!(
+        error["message"],
+        "password must be 8 to 128 characters, got 7"
+    );
 }
 
 #[tokio::test]
@@ -54,7 +67,10 @@ async fn statistics_count_visited_places_and_their_countries() {
     let map = server.create_map(&user, Visibility::Private).await;
     let places = [PORTO, PORTO, (40.417, -3.704)].map(|position| build_place("Café", position));
     let place_ids = server.add_places(&map, places).await;
-    let visits: Vec<_> = place_ids.iter().map(|id| build_operation("add_visit", *id)).collect();
+    let visits: Vec<_> = place_ids
+        .iter()
+        .map(|id| build_operation("add_visit", *id))
+        .collect();
     user.sync_operations(&visits).await;
 
     let statistics = user.get("/me/statistics").await.expect_ok();
@@ -69,25 +85,37 @@ async fn the_export_holds_the_account_its_maps_and_its_library() {
     let user = server.create_user("Noa").await;
     let map = server.create_map(&user, Visibility::Private).await;
     let place_id = server.add_place(&map, "Majestic", PORTO).await;
-    user.sync_operations(&[build_operation("add_visit", place_id)]).await;
+    user.sync_operations(&[build_operation("add_visit", place_id)])
+        .await;
 
     let export = user.get("/me/export").await.expect_ok();
 
     assert_eq!(export["account"]["email"], user.email);
-    assert_eq!(export["maps"][0]["places"][0]["note"], "A note on Majestic.");
+    assert_eq!(
+        export["maps"][0]["places"][0]["note"],
+        "A note on Majestic."
+    );
     assert_eq!(collect_strings(&export["visits"], "name"), ["Majestic"]);
 }
 
 #[tokio::test]
 async fn the_export_holds_no_password_hash_and_no_note_of_another_user() {
     let server = TestServer::start().await;
-    let map = server.create_map(&server.create_creator("Inês").await, Visibility::Public).await;
+    let map = server
+        .create_map(&server.create_creator("Inês").await, Visibility::Public)
+        .await;
     let place_id = server.add_place(&map, "Majestic", PORTO).await;
     let user = server.create_user("Noa").await;
-    user.sync_operations(&[build_operation("save_place", place_id)]).await;
-    user.put("/me/password", json!({ "password": "a password" })).await.expect_ok();
+    user.sync_operations(&[build_operation("save_place", place_id)])
+        .await;
+    user.put("/me/password", json!({ "password": "a password" }))
+        .await
+        .expect_ok();
 
     let export = user.get("/me/export").await.expect_ok().to_string();
 
-    assert!(!export.contains("argon2") && !export.contains("A note on"), "{export}");
+    assert!(
+        !export.contains("argon2") && !export.contains("A note on"),
+        "{export}"
+    );
 }

@@ -1,4 +1,5 @@
 use fondmap_dev::local_s3::LocalS3;
+use fondmap_dev::mail_sink::MailSink;
 use fondmap_dev::variables::build_variables;
 use fondmap_server::config::Config;
 
@@ -6,7 +7,8 @@ use fondmap_server::config::Config;
 async fn get_configuration_error(name: &str, value: &str) -> String {
     let directory = tempfile::tempdir().unwrap();
     let s3 = LocalS3::start(directory.path()).await.unwrap();
-    let mut variables = build_variables("postgres:///unused", "https://example.com", &s3);
+    let mail = MailSink::start(|_| {}).await.unwrap();
+    let mut variables = build_variables("postgres:///unused", "https://example.com", &s3, &mail);
     Config::from_variables(variables.set(name, value))
         .err()
         .unwrap()

@@ -20,7 +20,12 @@ async fn create_fixture(visibility: Visibility) -> Fixture {
     let owner = server.create_creator("Inês").await;
     let user = server.create_user("Noa").await;
     let map = server.create_map(&owner, visibility).await;
-    Fixture { server, owner, user, map }
+    Fixture {
+        server,
+        owner,
+        user,
+        map,
+    }
 }
 
 fn build_unsave(map: &TestMap, base_version: i32) -> Value {
@@ -34,20 +39,34 @@ async fn send_operation(user: &ApiClient, operation: Value) -> Value {
 }
 
 async fn get_saved_maps(user: &ApiClient) -> Vec<Value> {
-    user.get("/library").await.expect_ok()["savedMaps"].as_array().unwrap().clone()
+    user.get("/library").await.expect_ok()["savedMaps"]
+        .as_array()
+        .unwrap()
+        .clone()
 }
 
 async fn get_changes(user: &ApiClient, previous: &Value) -> Reply {
-    user.get(&format!("/library?cursor={}", previous["cursor"].as_str().unwrap())).await
+    user.get(&format!(
+        "/library?cursor={}",
+        previous["cursor"].as_str().unwrap()
+    ))
+    .await
 }
 
 async fn add_places(server: &TestServer, map: &TestMap, count: usize) -> Vec<Uuid> {
-    server.add_places(map, (0..count).map(|index| build_place(&format!("Place {index}"), PORTO))).await
+    server
+        .add_places(
+            map,
+            (0..count).map(|index| build_place(&format!("Place {index}"), PORTO)),
+        )
+        .await
 }
 
 #[tokio::test]
 async fn the_library_lists_saves_and_visits() {
-    let Fixture { server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server, user, map, ..
+    } = create_fixture(Visibility::Public).await;
     let place_id = server.add_place(&map, "Majestic", PORTO).await;
 
     user.sync_operations(&[
@@ -59,7 +78,8 @@ async fn the_library_lists_saves_and_visits() {
 
     let library = user.get("/library").await.expect_ok();
     let saved_at = "2026-05-01T12:00:00Z";
-    let expected_map = json!({ "mapId": map.id, "savedAt": saved_at, "version": 1, "shareToken": null });
+    let expected_map =
+        json!({ "mapId": map.id, "savedAt": saved_at, "version": 1, "shareToken": null });
     assert_eq!(library["savedMaps"], json!([expected_map]));
     assert_eq!(library["savedPlaces"][0]["place"]["name"], "Majestic");
     assert_eq!(library["visits"][0]["placeId"], json!(place_id));
@@ -67,17 +87,31 @@ async fn the_library_lists_saves_and_visits() {
 
 #[tokio::test]
 async fn a_library_is_private_to_its_user() {
-    let Fixture { server, owner, user, map } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server,
+        owner,
+        user,
+        map,
+    } = create_fixture(Visibility::Public).await;
 
     send_operation(&user, build_operation("save_map", map.id)).await;
 
     assert!(get_saved_maps(&owner).await.is_empty());
-    server.guest().get("/library").await.expect_error(401, "unauthorized");
+    server
+        .guest()
+        .get("/library")
+        .await
+        .expect_error(401, "unauthorized");
 }
 
 #[tokio::test]
 async fn duplicate_saves_keep_the_earliest_time() {
-    let Fixture { server: _server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server: _server,
+        user,
+        map,
+        ..
+    } = create_fixture(Visibility::Public).await;
 
     for year in [2025, 2024, 2026] {
         let mut save = build_operation("save_map", map.id);
@@ -85,12 +119,20 @@ async fn duplicate_saves_keep_the_earliest_time() {
         send_operation(&user, save).await;
     }
 
-    assert_eq!(get_saved_maps(&user).await[0]["savedAt"], "2024-01-01T00:00:00Z");
+    assert_eq!(
+        get_saved_maps(&user).await[0]["savedAt"],
+        "2024-01-01T00:00:00Z"
+    );
 }
 
 #[tokio::test]
 async fn a_time_in_the_future_is_replaced_by_the_present() {
-    let Fixture { server: _server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server: _server,
+        user,
+        map,
+        ..
+    } = create_fixture(Visibility::Public).await;
     let mut save = build_operation("save_map", map.id);
     save["occurredAt"] = json!("2999-01-01T00:00:00Z");
 
@@ -101,7 +143,12 @@ async fn a_time_in_the_future_is_replaced_by_the_present() {
 
 #[tokio::test]
 async fn a_concurrent_save_beats_an_unsave() {
-    let Fixture { server: _server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server: _server,
+        user,
+        map,
+        ..
+    } = create_fixture(Visibility::Public).await;
     send_operation(&user, build_operation("save_map", map.id)).await;
     send_operation(&user, build_operation("save_map", map.id)).await;
 
@@ -113,7 +160,12 @@ async fn a_concurrent_save_beats_an_unsave() {
 
 #[tokio::test]
 async fn a_repeated_save_does_not_undo_a_later_unsave() {
-    let Fixture { server: _server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server: _server,
+        user,
+        map,
+        ..
+    } = create_fixture(Visibility::Public).await;
     let save = build_operation("save_map", map.id);
     let first_result = send_operation(&user, save.clone()).await;
     send_operation(&user, build_unsave(&map, 1)).await;
@@ -126,7 +178,12 @@ async fn a_repeated_save_does_not_undo_a_later_unsave() {
 
 #[tokio::test]
 async fn concurrent_copies_of_a_request_apply_once() {
-    let Fixture { server: _server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server: _server,
+        user,
+        map,
+        ..
+    } = create_fixture(Visibility::Public).await;
     let save = build_operation("save_map", map.id);
 
     join_all((0..5).map(|_| send_operation(&user, save.clone()))).await;
@@ -136,16 +193,27 @@ async fn concurrent_copies_of_a_request_apply_once() {
 
 #[tokio::test]
 async fn an_unsave_undoes_a_save_in_the_same_request() {
-    let Fixture { server: _server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server: _server,
+        user,
+        map,
+        ..
+    } = create_fixture(Visibility::Public).await;
 
-    user.sync_operations(&["save_map", "unsave_map"].map(|kind| build_operation(kind, map.id))).await;
+    user.sync_operations(&["save_map", "unsave_map"].map(|kind| build_operation(kind, map.id)))
+        .await;
 
     assert!(get_saved_maps(&user).await.is_empty());
 }
 
 #[tokio::test]
 async fn undoing_a_save_keeps_an_unseen_save_from_another_device() {
-    let Fixture { server: _server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server: _server,
+        user,
+        map,
+        ..
+    } = create_fixture(Visibility::Public).await;
     send_operation(&user, build_operation("save_map", map.id)).await;
     let save = build_operation("save_map", map.id);
     let mut unsave = build_operation("unsave_map", map.id);
@@ -159,7 +227,12 @@ async fn undoing_a_save_keeps_an_unseen_save_from_another_device() {
 
 #[tokio::test]
 async fn a_rejected_operation_does_not_block_the_rest() {
-    let Fixture { server: _server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server: _server,
+        user,
+        map,
+        ..
+    } = create_fixture(Visibility::Public).await;
     let saves = [Uuid::new_v4(), map.id].map(|id| build_operation("save_map", id));
 
     let results = user.sync_operations(&saves).await;
@@ -170,12 +243,18 @@ async fn a_rejected_operation_does_not_block_the_rest() {
 
 #[tokio::test]
 async fn a_shared_map_and_its_places_are_saved_only_with_the_token() {
-    let Fixture { server, user, map, .. } = create_fixture(Visibility::Shared).await;
+    let Fixture {
+        server, user, map, ..
+    } = create_fixture(Visibility::Shared).await;
     let place_id = server.add_place(&map, "Majestic", PORTO).await;
 
     for (token, expected_status) in [(None, "rejected"), (map.share_token.clone(), "applied")] {
-        let mut adds = [build_operation("save_map", map.id), build_operation("add_visit", place_id)];
-        adds.iter_mut().for_each(|add| add["shareToken"] = json!(token));
+        let mut adds = [
+            build_operation("save_map", map.id),
+            build_operation("add_visit", place_id),
+        ];
+        adds.iter_mut()
+            .for_each(|add| add["shareToken"] = json!(token));
         let results = user.sync_operations(&adds).await;
         assert_eq!(collect_strings(&results, "status"), [expected_status; 2]);
     }
@@ -183,7 +262,12 @@ async fn a_shared_map_and_its_places_are_saved_only_with_the_token() {
 
 #[tokio::test]
 async fn a_repeated_id_does_not_authorize_another_target() {
-    let Fixture { server, owner, user, map } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server,
+        owner,
+        user,
+        map,
+    } = create_fixture(Visibility::Public).await;
     let private_map = server.create_map(&owner, Visibility::Private).await;
     let mut saves = [private_map.id, map.id].map(|id| build_operation("save_map", id));
     saves[1]["id"] = saves[0]["id"].clone();
@@ -195,41 +279,70 @@ async fn a_repeated_id_does_not_authorize_another_target() {
 
 #[tokio::test]
 async fn a_visit_keeps_its_name_and_position_after_the_map_is_erased() {
-    let Fixture { server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server, user, map, ..
+    } = create_fixture(Visibility::Public).await;
     let place_id = server.add_place(&map, "Majestic", PORTO).await;
     send_operation(&user, build_operation("add_visit", place_id)).await;
 
     server.execute_sql("DELETE FROM maps").await;
 
     let place = &user.get("/library").await.expect_ok()["visits"][0]["place"];
-    assert_eq!((&place["name"], &place["lat"]), (&json!("Majestic"), &json!(PORTO.0)));
+    assert_eq!(
+        (&place["name"], &place["lat"]),
+        (&json!("Majestic"), &json!(PORTO.0))
+    );
 }
 
 #[tokio::test]
 async fn a_request_holds_at_most_500_operations() {
-    let Fixture { server: _server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server: _server,
+        user,
+        map,
+        ..
+    } = create_fixture(Visibility::Public).await;
     let body = json!({ "operations": vec![build_operation("save_map", map.id); 501] });
 
-    let error = user.post("/library/sync", body).await.expect_error(422, "invalid_input");
+    let error = user
+        .post("/library/sync", body)
+        .await
+        .expect_error(422, "invalid_input");
 
-    assert_eq!(error["message"], "operations must hold at most 500 items, got 501");
+    assert_eq!(
+        error["message"],
+        "operations must hold at most 500 items, got 501"
+    );
 }
 
 #[tokio::test]
 async fn a_removal_reaches_a_device_with_an_old_cursor() {
-    let Fixture { server: _server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server: _server,
+        user,
+        map,
+        ..
+    } = create_fixture(Visibility::Public).await;
     send_operation(&user, build_operation("save_map", map.id)).await;
     let library = user.get("/library").await.expect_ok();
 
     send_operation(&user, build_unsave(&map, 1)).await;
 
     let changes = get_changes(&user, &library).await.expect_ok();
-    assert_eq!(changes["removed"], json!([{ "collection": "savedMaps", "targetId": map.id }]));
+    assert_eq!(
+        changes["removed"],
+        json!([{ "collection": "savedMaps", "targetId": map.id }])
+    );
 }
 
 #[tokio::test]
 async fn a_cursor_ahead_of_the_server_gets_a_snapshot() {
-    let Fixture { server: _server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server: _server,
+        user,
+        map,
+        ..
+    } = create_fixture(Visibility::Public).await;
     send_operation(&user, build_operation("save_map", map.id)).await;
 
     let changes = user.get("/library?cursor=99").await.expect_ok();
@@ -240,15 +353,23 @@ async fn a_cursor_ahead_of_the_server_gets_a_snapshot() {
 
 #[tokio::test]
 async fn a_cursor_skips_no_concurrent_commit() {
-    let Fixture { server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server, user, map, ..
+    } = create_fixture(Visibility::Public).await;
     let place_ids = add_places(&server, &map, 60).await;
     let mut changes = user.get("/library").await.expect_ok();
     let mut seen_ids = HashSet::new();
 
-    let visits = place_ids.iter().map(|id| send_operation(&user, build_operation("add_visit", *id)));
+    let visits = place_ids
+        .iter()
+        .map(|id| send_operation(&user, build_operation("add_visit", *id)));
     let follow_cursor = wait_until(async || {
         changes = get_changes(&user, &changes).await.expect_ok();
-        seen_ids.extend(collect_strings(&changes["visits"], "placeId").into_iter().map(String::from));
+        seen_ids.extend(
+            collect_strings(&changes["visits"], "placeId")
+                .into_iter()
+                .map(String::from),
+        );
         seen_ids.len() == place_ids.len()
     });
     tokio::join!(join_all(visits), follow_cursor);
@@ -258,9 +379,14 @@ async fn a_cursor_skips_no_concurrent_commit() {
 
 #[tokio::test]
 async fn a_sync_with_no_changes_transfers_under_1_kb() {
-    let Fixture { server, user, map, .. } = create_fixture(Visibility::Public).await;
+    let Fixture {
+        server, user, map, ..
+    } = create_fixture(Visibility::Public).await;
     for place_ids in add_places(&server, &map, 5000).await.chunks(500) {
-        let visits: Vec<_> = place_ids.iter().map(|id| build_operation("add_visit", *id)).collect();
+        let visits: Vec<_> = place_ids
+            .iter()
+            .map(|id| build_operation("add_visit", *id))
+            .collect();
         user.sync_operations(&visits).await;
     }
     let library = user.get("/library").await.expect_ok();
@@ -277,13 +403,21 @@ async fn forwarded_places_appear_in_saved_places() {
     let Fixture { server, user, .. } = create_fixture(Visibility::Public).await;
 
     for name in ["Lello", "Majestic"] {
-        let places = [(Uuid::new_v4(), serde_json::from_value(build_place(name, PORTO)).unwrap())];
+        let places = [(
+            Uuid::new_v4(),
+            serde_json::from_value(build_place(name, PORTO)).unwrap(),
+        )];
         let mut transaction = server.pool.begin().await.unwrap();
-        db::library::save_forwarded_places(&mut transaction, user.id, &places).await.unwrap();
+        db::library::save_forwarded_places(&mut transaction, user.id, &places)
+            .await
+            .unwrap();
         transaction.commit().await.unwrap();
     }
 
     let saved_places = &user.get("/library").await.expect_ok()["savedPlaces"];
     assert_eq!(saved_places[0]["place"]["name"], "Majestic");
-    assert_eq!(saved_places[1]["place"]["mapId"], saved_places[0]["place"]["mapId"]);
+    assert_eq!(
+        saved_places[1]["place"]["mapId"],
+        saved_places[0]["place"]["mapId"]
+    );
 }

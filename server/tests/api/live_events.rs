@@ -14,7 +14,10 @@ type Socket = WebSocketStream<MaybeTlsStream<TcpStream>>;
 async fn open_socket(server: &TestServer, token: Option<&str>) -> Socket {
     let url = format!("{}/events", server.url.replace("http", "ws"));
     let (mut socket, _) = connect_async(url).await.unwrap();
-    socket.send(Message::text(json!({ "token": token }).to_string())).await.unwrap();
+    socket
+        .send(Message::text(json!({ "token": token }).to_string()))
+        .await
+        .unwrap();
     socket
 }
 
@@ -29,7 +32,9 @@ async fn receive_message(socket: &mut Socket) -> Value {
     loop {
         let message = tokio::time::timeout(Duration::from_secs(60), socket.next()).await;
         match message.unwrap().unwrap().unwrap() {
-            Message::Text(text) => return serde_json::from_str::<Value>(&text).unwrap()["type"].take(),
+            Message::Text(text) => {
+                return serde_json::from_str::<Value>(&text).unwrap()["type"].take();
+            }
             Message::Close(frame) => return json!(u16::from(frame.unwrap().code)),
             _ => {}
         }
@@ -44,7 +49,8 @@ async fn a_save_reaches_a_socket_on_another_process() {
     let map = server.create_map(&user, Visibility::Private).await;
     let mut socket = open_ready_socket(&peer, &user).await;
 
-    user.sync_operations(&[build_operation("save_map", map.id)]).await;
+    user.sync_operations(&[build_operation("save_map", map.id)])
+        .await;
 
     assert_eq!(receive_message(&mut socket).await, "library_changed");
 }
@@ -52,12 +58,19 @@ async fn a_save_reaches_a_socket_on_another_process() {
 #[tokio::test]
 async fn a_socket_receives_no_event_of_another_user() {
     let server = TestServer::start().await;
-    let (user, other_user) = (server.create_user("Noa").await, server.create_user("Dan").await);
+    let (user, other_user) = (
+        server.create_user("Noa").await,
+        server.create_user("Dan").await,
+    );
     let map = server.create_map(&other_user, Visibility::Private).await;
     let mut socket = open_ready_socket(&server, &user).await;
 
-    other_user.sync_operations(&[build_operation("save_map", map.id)]).await;
-    user.patch("/me", json!({ "bio": "Hello" })).await.expect_ok();
+    other_user
+        .sync_operations(&[build_operation("save_map", map.id)])
+        .await;
+    user.patch("/me", json!({ "bio": "Hello" }))
+        .await
+        .expect_ok();
 
     assert_eq!(receive_message(&mut socket).await, "account_changed");
 }

@@ -2,11 +2,16 @@
 
 mod support;
 
+mod account;
 mod browse;
 mod configuration;
 mod jobs;
+mod library_content;
+mod library_sync;
+mod live_events;
 mod logging;
 mod nearby;
 mod requests;
+mod sign_in;
 mod tiles;
 mod visibility;

@@ -7,7 +7,10 @@ use crate::support::*;
 const EMAIL: &str = "noa@example.com";
 
 async fn request_code(server: &TestServer) -> Reply {
-    server.guest().post("/auth/codes", json!({ "email": EMAIL })).await
+    server
+        .guest()
+        .post("/auth/codes", json!({ "email": EMAIL }))
+        .await
 }
 
 /// Requests a code, runs the mail job and returns the code.
@@ -18,11 +21,20 @@ async fn receive_code(server: &TestServer) -> String {
 }
 
 async fn submit_code(server: &TestServer, code: &str) -> Reply {
-    server.guest().post("/auth/sessions", json!({ "email": EMAIL, "code": code })).await
+    server
+        .guest()
+        .post("/auth/sessions", json!({ "email": EMAIL, "code": code }))
+        .await
 }
 
 async fn submit_password(server: &TestServer, email: &str, password: &str) -> Reply {
-    server.guest().post("/auth/sessions", json!({ "email": email, "password": password })).await
+    server
+        .guest()
+        .post(
+            "/auth/sessions",
+            json!({ "email": email, "password": password }),
+        )
+        .await
 }
 
 fn create_wrong_code(code: &str) -> &'static str {
@@ -41,7 +53,10 @@ async fn a_mailed_code_creates_an_account() {
     let session = submit_code(&server, &code).await.expect_ok();
 
     assert_eq!(session["isNewUser"], true);
-    let account = create_client(&server, &session).get("/me").await.expect_ok();
+    let account = create_client(&server, &session)
+        .get("/me")
+        .await
+        .expect_ok();
     assert_eq!(account["email"], EMAIL);
     assert_eq!(account["displayName"], "Traveller");
 }
@@ -54,16 +69,24 @@ async fn the_job_worker_sends_the_mail() {
     request_code(&server).await.expect_ok();
 
     wait_until(async || !server.services.mail.list_messages(Some(EMAIL)).is_empty()).await;
-    submit_code(&server, &server.read_mailed_code(EMAIL)).await.expect_ok();
+    submit_code(&server, &server.read_mailed_code(EMAIL))
+        .await
+        .expect_ok();
 }
 
 #[tokio::test]
 async fn case_and_surrounding_spaces_name_the_same_account() {
     let server = TestServer::start().await;
-    let first = submit_code(&server, &receive_code(&server).await).await.expect_ok();
+    let first = submit_code(&server, &receive_code(&server).await)
+        .await
+        .expect_ok();
     let body = json!({ "email": " NOA@Example.com ", "code": receive_code(&server).await });
 
-    let second = server.guest().post("/auth/sessions", body).await.expect_ok();
+    let second = server
+        .guest()
+        .post("/auth/sessions", body)
+        .await
+        .expect_ok();
 
     assert_eq!(second["user"]["id"], first["user"]["id"]);
     assert_eq!(second["isNewUser"], false);
@@ -77,7 +100,11 @@ async fn the_mail_is_in_the_requested_language() {
     server.guest().post("/auth/codes", body).await.expect_ok();
     server.run_due_jobs().await;
 
-    assert!(server.services.mail.list_messages(Some(EMAIL))[0].text.contains("קוד הכניסה"));
+    assert!(
+        server.services.mail.list_messages(Some(EMAIL))[0]
+            .text
+            .contains("קוד הכניסה")
+    );
 }
 
 #[tokio::test]
@@ -86,10 +113,16 @@ async fn the_mail_language_defaults_to_accept_language() {
     let request = server.guest().build_request(Method::POST, "/auth/codes");
     let request = request.header("Accept-Language", "fr, iw-IL;q=0.9, en;q=0.8");
 
-    send_request(request.json(&json!({ "email": EMAIL }))).await.expect_ok();
+    send_request(request.json(&json!({ "email": EMAIL })))
+        .await
+        .expect_ok();
     server.run_due_jobs().await;
 
-    assert!(server.services.mail.list_messages(Some(EMAIL))[0].subject.contains("קוד הכניסה"));
+    assert!(
+        server.services.mail.list_messages(Some(EMAIL))[0]
+            .subject
+            .contains("קוד הכניסה")
+    );
 }
 
 #[tokio::test]
@@ -98,16 +131,22 @@ async fn a_used_code_fails() {
     let code = receive_code(&server).await;
     submit_code(&server, &code).await.expect_ok();
 
-    submit_code(&server, &code).await.expect_error(401, "invalid_code");
+    submit_code(&server, &code)
+        .await
+        .expect_error(401, "invalid_code");
 }
 
 #[tokio::test]
 async fn an_expired_code_fails() {
     let server = TestServer::start().await;
     let code = receive_code(&server).await;
-    server.execute_sql("UPDATE mail_codes SET expires_at = expires_at - interval '10 min'").await;
+    server
+        .execute_sql("UPDATE mail_codes SET expires_at = expires_at - interval '10 min'")
+        .await;
 
-    submit_code(&server, &code).await.expect_error(401, "invalid_code");
+    submit_code(&server, &code)
+        .await
+        .expect_error(401, "invalid_code");
 }
 
 #[tokio::test]
@@ -116,7 +155,9 @@ async fn a_new_request_invalidates_the_previous_code() {
     let code = receive_code(&server).await;
     request_code(&server).await.expect_ok();
 
-    submit_code(&server, &code).await.expect_error(401, "invalid_code");
+    submit_code(&server, &code)
+        .await
+        .expect_error(401, "invalid_code");
 }
 
 #[tokio::test]
@@ -124,7 +165,9 @@ async fn the_fifth_attempt_succeeds() {
     let server = TestServer::start().await;
     let code = receive_code(&server).await;
     for _ in 0..4 {
-        submit_code(&server, create_wrong_code(&code)).await.expect_error(401, "invalid_code");
+        submit_code(&server, create_wrong_code(&code))
+            .await
+            .expect_error(401, "invalid_code");
     }
 
     submit_code(&server, &code).await.expect_ok();
@@ -136,7 +179,9 @@ async fn the_sixth_attempt_fails_on_any_process() {
     let code = receive_code(&server).await;
     join_all((0..5).map(|_| submit_code(&server, create_wrong_code(&code)))).await;
 
-    submit_code(&server.start_peer().await, &code).await.expect_error(401, "invalid_code");
+    submit_code(&server.start_peer().await, &code)
+        .await
+        .expect_error(401, "invalid_code");
 }
 
 #[tokio::test]
@@ -169,7 +214,9 @@ async fn the_resend_limit_holds_across_processes() {
 async fn the_resend_limit_ends_with_its_window() {
     let server = TestServer::start().await;
     join_all((0..6).map(|_| request_code(&server))).await;
-    server.execute_sql("UPDATE attempt_counters SET expires_at = expires_at - interval '15 min'").await;
+    server
+        .execute_sql("UPDATE attempt_counters SET expires_at = expires_at - interval '15 min'")
+        .await;
 
     request_code(&server).await.expect_ok();
 }
@@ -185,7 +232,9 @@ async fn the_mail_arrives_after_an_smtp_outage() {
     server.services.mail.set_available(true);
     server.run_delayed_jobs().await;
 
-    submit_code(&server, &server.read_mailed_code(EMAIL)).await.expect_ok();
+    submit_code(&server, &server.read_mailed_code(EMAIL))
+        .await
+        .expect_ok();
 }
 
 #[tokio::test]
@@ -221,7 +270,10 @@ async fn the_code_is_in_no_table_and_no_log() {
 async fn a_malformed_address_is_refused_by_name() {
     let server = TestServer::start().await;
 
-    let reply = server.guest().post("/auth/codes", json!({ "email": "noa" })).await;
+    let reply = server
+        .guest()
+        .post("/auth/codes", json!({ "email": "noa" }))
+        .await;
 
     assert_eq!(reply.expect_error(422, "invalid_input")["field"], "email");
 }
@@ -234,16 +286,22 @@ async fn a_signed_out_token_is_401() {
     user.delete("/auth/sessions/current").await.expect_ok();
 
     user.get("/me").await.expect_error(401, "unauthorized");
-    user.get("/continents").await.expect_error(401, "unauthorized");
+    user.get("/continents")
+        .await
+        .expect_error(401, "unauthorized");
 }
 
 #[tokio::test]
 async fn a_password_signs_in_once_it_is_set() {
     let server = TestServer::start().await;
     let user = server.create_user("Noa").await;
-    user.put("/me/password", json!({ "password": "café סיסמה" })).await.expect_ok();
+    user.put("/me/password", json!({ "password": "café סיסמה" }))
+        .await
+        .expect_ok();
 
-    let session = submit_password(&server, &user.email, "cafe\u{301} סיסמה").await.expect_ok();
+    let session = submit_password(&server, &user.email, "cafe\u{301} סיסמה")
+        .await
+        .expect_ok();
 
     assert_eq!(session["user"]["hasPassword"], true);
 }
@@ -252,7 +310,9 @@ async fn a_password_signs_in_once_it_is_set() {
 async fn a_wrong_password_and_an_unknown_address_get_the_same_reply() {
     let server = TestServer::start().await;
     let user = server.create_user("Noa").await;
-    user.put("/me/password", json!({ "password": "correct password" })).await.expect_ok();
+    user.put("/me/password", json!({ "password": "correct password" }))
+        .await
+        .expect_ok();
 
     let wrong_password = submit_password(&server, &user.email, "wrong password").await;
     let unknown_address = submit_password(&server, EMAIL, "wrong password").await;
@@ -265,7 +325,9 @@ async fn a_wrong_password_and_an_unknown_address_get_the_same_reply() {
 async fn the_eleventh_password_attempt_is_refused() {
     let server = TestServer::start().await;
     let user = server.create_user("Noa").await;
-    user.put("/me/password", json!({ "password": "correct password" })).await.expect_ok();
+    user.put("/me/password", json!({ "password": "correct password" }))
+        .await
+        .expect_ok();
     join_all((0..10).map(|_| submit_password(&server, &user.email, "wrong password"))).await;
 
     let reply = submit_password(&server, &user.email, "correct password").await;
@@ -279,17 +341,28 @@ async fn a_password_change_ends_the_other_sessions() {
     let user = server.create_user("Noa").await;
     let other_phone = server.create_session(&user).await;
 
-    user.put("/me/password", json!({ "password": "a new password" })).await.expect_ok();
+    user.put("/me/password", json!({ "password": "a new password" }))
+        .await
+        .expect_ok();
 
-    other_phone.get("/me").await.expect_error(401, "unauthorized");
+    other_phone
+        .get("/me")
+        .await
+        .expect_error(401, "unauthorized");
     user.get("/me").await.expect_ok();
 }
 
 #[tokio::test]
 async fn a_suspended_account_cannot_sign_in() {
     let server = TestServer::start().await;
-    submit_code(&server, &receive_code(&server).await).await.expect_ok();
-    server.execute_sql("UPDATE users SET suspended_at = now()").await;
+    submit_code(&server, &receive_code(&server).await)
+        .await
+        .expect_ok();
+    server
+        .execute_sql("UPDATE users SET suspended_at = now()")
+        .await;
 
-    submit_code(&server, &receive_code(&server).await).await.expect_error(403, "account_suspended");
+    submit_code(&server, &receive_code(&server).await)
+        .await
+        .expect_error(403, "account_suspended");
 }

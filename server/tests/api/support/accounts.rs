@@ -35,14 +35,22 @@ impl TestServer {
     /// The code in the newest message to `email`.
     pub fn read_mailed_code(&self, email: &str) -> String {
         let text = &self.services.mail.list_messages(Some(email))[0].text;
-        regex::Regex::new(r"\d{6}").unwrap().find(text).unwrap().as_str().to_owned()
+        regex::Regex::new(r"\d{6}")
+            .unwrap()
+            .find(text)
+            .unwrap()
+            .as_str()
+            .to_owned()
     }
 
     /// The tables, in any schema, that have a row whose text matches the regular expression.
     pub async fn find_tables_matching(&self, pattern: &str) -> Vec<String> {
         let mut transaction = self.pool.begin().await.unwrap();
         // Job payloads are JSON in a bytea column, which this format leaves readable.
-        sqlx::query("SET LOCAL bytea_output = 'escape'").execute(&mut *transaction).await.unwrap();
+        sqlx::query("SET LOCAL bytea_output = 'escape'")
+            .execute(&mut *transaction)
+            .await
+            .unwrap();
         let tables: Vec<String> = sqlx::query_scalar(
             "SELECT format('%I.%I', schemaname, tablename) FROM pg_tables
              WHERE schemaname NOT IN ('pg_catalog', 'information_schema') ORDER BY 1",
@@ -54,7 +62,12 @@ impl TestServer {
         for table in tables {
             let statement = format!("SELECT FROM {table} record WHERE record::text ~ $1 LIMIT 1");
             let query = sqlx::query(AssertSqlSafe(statement)).bind(pattern);
-            if query.fetch_optional(&mut *transaction).await.unwrap().is_some() {
+            if query
+                .fetch_optional(&mut *transaction)
+                .await
+                .unwrap()
+                .is_some()
+            {
                 matching_tables.push(table);
             }
         }

@@ -5,6 +5,7 @@ use std::sync::{Arc, LazyLock};
 use std::time::Duration;
 
 use fondmap_dev::local_s3::LocalS3;
+use fondmap_dev::mail_sink::MailSink;
 use fondmap_dev::variables::build_variables;
 use fondmap_server::config::{Config, Variables};
 use fondmap_server::jobs::queue::QueuedJob;
@@ -32,6 +33,7 @@ pub fn read_logs() -> String {
 /// The external services of a test, which several servers can share.
 pub struct TestServices {
     pub s3: LocalS3,
+    pub mail: MailSink,
     pub database: TestDatabase,
     _s3_directory: TempDir,
 }
@@ -59,6 +61,7 @@ impl TestServer {
         let s3_directory = TempDir::new().unwrap();
         let services = TestServices {
             s3: LocalS3::start(s3_directory.path()).await.unwrap(),
+            mail: MailSink::start(|_| {}).await.unwrap(),
             database: TestDatabase::create().await,
             _s3_directory: s3_directory,
         };
@@ -77,7 +80,8 @@ impl TestServer {
     ) -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").unwrap();
         let url = format!("http://{}", listener.local_addr().unwrap());
-        let mut variables = build_variables(&services.database.url, &url, &services.s3);
+        let mut variables =
+            build_variables(&services.database.url, &url, &services.s3, &services.mail);
         variables
             .set("HTTP_WORKER_COUNT", 1)
             .set("DATABASE_POOL_SIZE", 8);
