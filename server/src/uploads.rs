@@ -25,13 +25,27 @@ struct ProcessedMedia {
     video: Option<(Video, NamedTempFile)>,
 }
 
-/// Appends a photo, or a video with its poster, to a place. `file` is modified in place.
+/// Appends a photo, or a video with its poster, to a place.
 pub async fn store_place_media(
     state: &AppState,
     target: MediaTarget,
     file: NamedTempFile,
     poster: Option<NamedTempFile>,
 ) -> ApiResult<()> {
+    let row = store_media_objects(state, target, file, poster).await?;
+    let mut transaction = state.pool.begin().await?;
+    media_writes::insert_media(&mut transaction, target, &row).await?;
+    Ok(transaction.commit().await?)
+}
+
+/// Returns the row that must be inserted within an hour, or the objects count as orphaned.
+/// `file` is modified in place.
+pub async fn store_media_objects(
+    state: &AppState,
+    target: MediaTarget,
+    file: NamedTempFile,
+    poster: Option<NamedTempFile>,
+) -> ApiResult<MediaRow> {
     let ProcessedMedia { image, video } = run_processing(|| process_media(file, poster)).await?;
     let details = video.as_ref().map(|(details, _)| details);
     let row = MediaRow {
@@ -62,13 +76,22 @@ pub async fn store_place_media(
             .map_err(ApiError::internal)?;
         store_variant(MediaVariant::Video, body).await?;
     }
-
-    let mut transaction = state.pool.begin().await?;
-    media_writes::insert_media(&mut transaction, target, &row).await?;
-    Ok(transaction.commit().await?)
+    Ok(row)
 }
 
 pub async fn store_avatar(state: &AppState, user_id: Uuid, file: NamedTempFile) -> ApiResult<()> {
+    let avatar_id = store_avatar_object(state, user_id, file).await?;
+    let mut transaction = state.pool.begin().await?;
+    creators::replace_avatar(&mut transaction, user_id, Some(avatar_id)).await?;
+    Ok(transaction.commit().await?)
+}
+
+/// Returns the id that must become the user's avatar within an hour.
+pub async fn store_avatar_object(
+    state: &AppState,
+    user_id: Uuid,
+    file: NamedTempFile,
+) -> ApiResult<Uuid> {
     let avatar = run_processing(move || {
         fondmap_media::process_avatar(file.as_file())
             .map_err(|error| describe_media_error("file", error))
@@ -81,10 +104,7 @@ pub async fn store_avatar(state: &AppState, user_id: Uuid, file: NamedTempFile) 
         .object_store
         .put_object(&key, avatar.bytes.into())
         .await?;
-
-    let mut transaction = state.pool.begin().await?;
-    creators::replace_avatar(&mut transaction, user_id, Some(avatar_id)).await?;
-    Ok(transaction.commit().await?)
+    Ok(avatar_id)
 }
 
 fn process_media(file: NamedTempFile, poster: Option<NamedTempFile>) -> ApiResult<ProcessedMedia> {
