@@ -1,6 +1,6 @@
 use std::collections::HashSet;
 
-use fondmap_search::{Lexemes, Point, Scope, index_name, index_place, normalize};
+use fondmap_search::{Lexemes, Point, Scope, index_name, index_place, normalize, split_words};
 use rayon::prelude::*;
 
 /// Localities of at least this importance, about 3,000 inhabitants, are in [`Scope::Cities`].
@@ -24,6 +24,12 @@ pub enum Kind {
 }
 
 impl Kind {
+    pub fn parse(text: &str) -> Option<Self> {
+        [Self::Locality, Self::Venue, Self::Feature, Self::Street, Self::Address]
+            .into_iter()
+            .find(|kind| kind.as_str() == text)
+    }
+
     pub fn as_str(self) -> &'static str {
         match self {
             Self::Locality => "locality",
@@ -44,13 +50,30 @@ pub struct Entry {
     pub names: Vec<String>,
     pub address: Option<String>,
     /// One of the API's place categories.
-    pub category: Option<&'static str>,
+    pub category: Option<String>,
     pub point: Point,
     /// From 0 to 1.
     pub importance: f32,
 }
 
 impl Entry {
+    /// Returns whether both entries stand for one thing: a node and its building, two stretches of
+    /// a street, or a venue and a creator's place for it.
+    pub fn is_duplicate_of(&self, other: &Entry) -> bool {
+        let max_distance_meters = match (self.kind, other.kind) {
+            (Kind::Locality, Kind::Locality) => 10_000.0,
+            (Kind::Street, Kind::Street) => 3_000.0,
+            (Kind::Locality | Kind::Street, _) | (_, Kind::Locality | Kind::Street) => return false,
+            _ => 150.0,
+        };
+        let has_first_name_of = |entry: &Entry, source: &Entry| {
+            let words = sort_words(&source.names[0]);
+            entry.names.iter().any(|name| sort_words(name) == words)
+        };
+        self.point.measure_distance_meters(other.point) <= max_distance_meters
+            && (has_first_name_of(self, other) || has_first_name_of(other, self))
+    }
+
     fn build_lexemes(&self) -> Lexemes {
         // House numbers would crowd every search for their street's name.
         let names = if self.kind == Kind::Address {
@@ -94,6 +117,12 @@ pub(crate) fn collect_names<'a>(names: impl IntoIterator<Item = &'a str>) -> Vec
         .map(clean_text)
         .filter(|name| normalized_names.insert(normalize(name)))
         .collect()
+}
+
+fn sort_words(name: &str) -> Vec<String> {
+    let mut words = split_words(name);
+    words.sort();
+    words
 }
 
 /// Removes control characters and cuts `text` to the length of a place name.

@@ -133,7 +133,7 @@ fn parse_entry(columns: &[&str], area_names: &AreaNames) -> Result<Option<Entry>
         kind,
         names,
         address: area_names.format_address(country_code, division_code),
-        category,
+        category: category.map(str::to_owned),
         point,
         importance: match kind {
             Kind::Locality => get_locality_importance(population.parse().unwrap_or(0).max(100)),

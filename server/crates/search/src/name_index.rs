@@ -9,16 +9,16 @@ use crate::{Cell, CellSize, Lexemes, Point, TsQuery, hebrew, split_words};
 
 /// [`Scope::list_regions`] covers at least this distance around its centre.
 pub const REGION_RADIUS_METERS: f64 = 25_000.0;
-/// Words after this many are not indexed.
-const MAX_WORD_COUNT: usize = 24;
 
 /// A partition of the index.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, PartialOrd, Ord)]
 pub enum Scope {
-    /// Every document.
+    /// Everything with a position.
     World,
     /// Cities and other large localities.
     Cities,
+    /// Map titles and display names.
+    Titles,
     /// The documents in one [`CellSize::Region`] cell.
     Region(Cell),
 }
@@ -38,6 +38,7 @@ impl Scope {
         match self {
             Self::World => format!(":{form}{text}"),
             Self::Cities => format!("c:{form}{text}"),
+            Self::Titles => format!("t:{form}{text}"),
             Self::Region(cell) => format!("{cell}:{form}{text}"),
         }
     }
@@ -63,12 +64,11 @@ pub(crate) enum Form {
 
 /// Adds the lexemes of `name` in each scope.
 pub fn index_name(lexemes: &mut Lexemes, name: &str, scopes: &[Scope]) {
-    let mut words = split_words(name);
+    let words = split_words(name);
     if words.is_empty() {
         return;
     }
     let whole_name = words.concat();
-    words.truncate(MAX_WORD_COUNT);
     for scope in scopes {
         lexemes.insert(&scope.build_lexeme(Form::WholeName, &whole_name));
         for word in &words {
@@ -86,7 +86,7 @@ pub fn index_name(lexemes: &mut Lexemes, name: &str, scopes: &[Scope]) {
 
 /// Adds the lexemes of `address` in each scope.
 pub fn index_address(lexemes: &mut Lexemes, address: &str, scopes: &[Scope]) {
-    for word in split_words(address).iter().take(MAX_WORD_COUNT) {
+    for word in &split_words(address) {
         for scope in scopes {
             lexemes.insert(&scope.build_lexeme(Form::AddressWord, word));
         }

@@ -55,6 +55,12 @@ impl NameQuery {
             && self.words.iter().any(|word| !is_number(word))
     }
 
+    /// Returns the street of an address.
+    pub fn remove_numbers(&self) -> Option<Self> {
+        let words = self.words.iter().filter(|word| !is_number(word)).cloned();
+        Self::from_words(words.collect()).filter(|_| self.is_address())
+    }
+
     /// Matches names that equal the query.
     pub fn match_whole_name(&self, scopes: &[Scope]) -> TsQuery {
         match_in_any(scopes, |scope| {

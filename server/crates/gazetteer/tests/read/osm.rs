@@ -36,7 +36,7 @@ fn reads_a_named_node() {
         kind: Kind::Venue,
         names: vec!["Café Majestic".to_owned(), "קפה מג'סטיק".to_owned()],
         address: Some("Rua de Santa Catarina 112, Porto".to_owned()),
-        category: Some("cafe"),
+        category: Some("cafe".to_owned()),
         point: Point {
             lat: 41.147,
             lng: -8.606,
