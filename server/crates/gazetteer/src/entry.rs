@@ -25,9 +25,15 @@ pub enum Kind {
 
 impl Kind {
     pub fn parse(text: &str) -> Option<Self> {
-        [Self::Locality, Self::Venue, Self::Feature, Self::Street, Self::Address]
-            .into_iter()
-            .find(|kind| kind.as_str() == text)
+        [
+            Self::Locality,
+            Self::Venue,
+            Self::Feature,
+            Self::Street,
+            Self::Address,
+        ]
+        .into_iter()
+        .find(|kind| kind.as_str() == text)
     }
 
     pub fn as_str(self) -> &'static str {
@@ -63,7 +69,9 @@ impl Entry {
         let max_distance_meters = match (self.kind, other.kind) {
             (Kind::Locality, Kind::Locality) => 10_000.0,
             (Kind::Street, Kind::Street) => 3_000.0,
-            (Kind::Locality | Kind::Street, _) | (_, Kind::Locality | Kind::Street) => return false,
+            (Kind::Locality | Kind::Street, _) | (_, Kind::Locality | Kind::Street) => {
+                return false;
+            }
             _ => 150.0,
         };
         let has_first_name_of = |entry: &Entry, source: &Entry| {

@@ -116,7 +116,10 @@ impl<'a> Tags<'a> {
             kind,
             names,
             address: (!address_parts.is_empty()).then(|| clean_text(&address_parts.join(", "))),
-            category: self.get_category().filter(|_| kind == Kind::Venue).map(str::to_owned),
+            category: self
+                .get_category()
+                .filter(|_| kind == Kind::Venue)
+                .map(str::to_owned),
             point,
             importance: self.get_importance(kind),
         })
