@@ -2,6 +2,7 @@ use std::path::PathBuf;
 
 use clap::{Parser, Subcommand};
 use fondmap_server::config::{Config, Variables};
+use fondmap_server::geocoding::{ImportMode, import_gazetteer};
 use fondmap_server::state::AppState;
 use fondmap_server::{db, openapi, startup, telemetry};
 
@@ -19,6 +20,16 @@ enum Command {
     Serve,
     /// Apply pending migrations to the database at DATABASE_URL.
     Migrate,
+    /// Load OpenStreetMap extracts (.osm.pbf) and GeoNames files into the geocoder's gazetteer.
+    ImportGazetteer {
+        #[arg(required = true)]
+        files: Vec<PathBuf>,
+        /// Also delete the entries that are in none of the files.
+        #[arg(long)]
+        replace: bool,
+    },
+    /// Rebuild the search index of users, maps and places.
+    Reindex,
     /// Write the OpenAPI document to a file.
     Openapi { output_file: PathBuf },
 }
@@ -34,6 +45,25 @@ async fn main() -> anyhow::Result<()> {
             startup::serve(state).await
         }
         Command::Migrate => db::run_migrations(&connect_database(&variables).await?).await,
+        Command::ImportGazetteer { files, replace } => {
+            let pool = connect_database(&variables).await?;
+            db::check_migrations(&pool).await?;
+            let mode = if replace {
+                ImportMode::Replace
+            } else {
+                ImportMode::Merge
+            };
+            let summary =
+                import_gazetteer(&pool, files, mode, |progress| eprintln!("{progress}")).await?;
+            println!(
+                "imported {} entries, deleted {}",
+                summary.entry_count, summary.deleted_count
+            );
+            Ok(())
+        }
+        Command::Reindex => {
+            Ok(db::search_index::rebuild_index(&connect_database(&variables).await?).await?)
+        }
         Command::Openapi { output_file } => {
             Ok(std::fs::write(output_file, openapi::render_document()?)?)
         }

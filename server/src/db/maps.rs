@@ -3,7 +3,7 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use crate::db::media::{MediaRows, build_media};
-use crate::db::{places, users};
+use crate::db::{places, search_index, users};
 use crate::error::{ApiError, ApiResult};
 use crate::models::country::{ContinentCode, CountryCode};
 use crate::models::map::{MapDetail, MapInput, MapSource, MapSummary, Visibility};
@@ -34,9 +34,9 @@ pub async fn insert_map(
         map.country_code.as_str(),
         source as MapSource,
     )
-    .execute(connection)
+    .execute(&mut *connection)
     .await?;
-    Ok(())
+    search_index::index_maps(connection, &[map_id]).await
 }
 
 pub async fn load_map_summaries(

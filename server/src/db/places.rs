@@ -2,6 +2,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use crate::db::media::{MediaRows, build_media};
+use crate::db::search_index;
 use crate::error::{ApiError, ApiResult};
 use crate::models::country::find_country_code;
 use crate::models::place::{Category, MAX_PLACES_PER_MAP, Place, PlaceCredit, PlaceInput};
@@ -41,9 +42,10 @@ pub async fn insert_places(
         map_id,
         serde_json::Value::Array(rows),
     )
-    .execute(connection)
+    .execute(&mut *connection)
     .await?;
-    Ok(())
+    let place_ids: Vec<Uuid> = places.iter().map(|(id, _)| *id).collect();
+    Ok(search_index::index_places(connection, &place_ids).await?)
 }
 
 pub fn check_place_count(place_count: usize) -> ApiResult<()> {

@@ -1,6 +1,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use crate::db::search_index;
 use crate::models::text::DisplayName;
 use crate::models::user::{Creator, Language, UserSummary};
 use crate::models::viewer::Viewer;
@@ -13,14 +14,16 @@ pub async fn insert_user(
     display_name: &DisplayName,
     language: Language,
 ) -> sqlx::Result<Uuid> {
-    sqlx::query_scalar!(
+    let user_id = sqlx::query_scalar!(
         "INSERT INTO users (email, display_name, language) VALUES ($1, $2, $3) RETURNING id",
         email,
         display_name.as_str(),
         language as Language,
     )
-    .fetch_one(connection)
-    .await
+    .fetch_one(&mut *connection)
+    .await?;
+    search_index::index_users(connection, &[user_id]).await?;
+    Ok(user_id)
 }
 
 pub async fn load_creators(

@@ -1,5 +1,7 @@
 //! Black-box tests. Each starts the server on a free port, with a database of its own.
 
+mod geocoding;
+mod search;
 mod support;
 
 mod account;
