@@ -15,6 +15,8 @@ pub enum LiveEvent {
     Ready,
     /// The profile changed, or one of the user's sessions ended.
     AccountChanged,
+    /// The activity inbox has a new entry, or entries were read on another device.
+    ActivityChanged,
     LibraryChanged,
     /// One of the user's own maps, or one of its places, has changed.
     MapsChanged,

@@ -10,6 +10,7 @@ pub mod geocoding;
 pub mod http;
 pub mod jobs;
 pub mod models;
+pub mod moderation_commands;
 pub mod openapi;
 pub mod pages;
 pub mod passwords;

@@ -3,6 +3,7 @@ use std::path::PathBuf;
 use clap::{Parser, Subcommand};
 use fondmap_server::config::{Config, Variables};
 use fondmap_server::geocoding::{ImportMode, import_gazetteer};
+use fondmap_server::moderation_commands::ModerationCommand;
 use fondmap_server::state::AppState;
 use fondmap_server::{db, openapi, startup, telemetry};
 
@@ -32,6 +33,8 @@ enum Command {
     Reindex,
     /// Write the OpenAPI document to a file.
     Openapi { output_file: PathBuf },
+    #[command(flatten)]
+    Moderation(ModerationCommand),
 }
 
 #[tokio::main]
@@ -63,6 +66,11 @@ async fn main() -> anyhow::Result<()> {
         }
         Command::Reindex => {
             Ok(db::search_index::rebuild_index(&connect_database(&variables).await?).await?)
+        }
+        Command::Moderation(command) => {
+            command
+                .run(&connect_database(&variables).await?, &mut std::io::stdout())
+                .await
         }
         Command::Openapi { output_file } => {
             Ok(std::fs::write(output_file, openapi::render_document()?)?)

@@ -17,6 +17,19 @@ WITH records (section, record) AS (
     SELECT 'sessions', json_build_object('createdAt', created_at, 'expiresAt', expires_at)
     FROM sessions WHERE user_id = $1
     UNION ALL
+    SELECT 'followedUsers', json_build_object('userId', creator_id, 'createdAt', created_at)
+    FROM follows WHERE follower_id = $1
+    UNION ALL
+    SELECT 'likes', json_build_object('placeId', place_id, 'createdAt', created_at)
+    FROM likes WHERE user_id = $1
+    UNION ALL
+    SELECT 'comments', json_build_object('placeId', place_id, 'text', text, 'createdAt', created_at)
+    FROM comments WHERE author_id = $1
+    UNION ALL
+    SELECT 'reports', json_build_object('targetKind', target_kind, 'targetId', target_id,
+        'reason', reason, 'details', details, 'createdAt', created_at)
+    FROM reports WHERE reporter_id = $1
+    UNION ALL
     SELECT 'blockedUsers', json_build_object('userId', blocked_id, 'createdAt', created_at)
     FROM blocks WHERE blocker_id = $1
 )

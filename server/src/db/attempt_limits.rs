@@ -5,7 +5,9 @@ use sqlx::PgExecutor;
 
 use crate::error::{ApiError, ApiResult};
 use crate::models::account::EmailAddress;
+use crate::models::viewer::CurrentUser;
 use crate::signing::Signer;
+use crate::state::AppState;
 
 pub struct AttemptLimit {
     /// A plural noun for the error message. It also separates the limit's counters from others.
@@ -44,7 +46,33 @@ pub const PASSWORD_ATTEMPTS: AttemptLimit = AttemptLimit {
     window_minutes: 15,
 };
 
+pub const COMMENTS: AttemptLimit = AttemptLimit {
+    name: "comments",
+    error_code: "rate_limited",
+    max_count: 100,
+    window_minutes: 10,
+};
+
+pub const REACTIONS: AttemptLimit = AttemptLimit {
+    name: "likes, follows and blocks",
+    error_code: "rate_limited",
+    max_count: 600,
+    window_minutes: 10,
+};
+
+pub const REPORTS: AttemptLimit = AttemptLimit {
+    name: "reports",
+    error_code: "rate_limited",
+    max_count: 30,
+    window_minutes: 10,
+};
+
 impl AttemptLimit {
+    pub async fn count_user_attempt(&self, state: &AppState, user: CurrentUser) -> ApiResult<()> {
+        self.count_attempt(&state.pool, &state.signer, &user.id.to_string())
+            .await
+    }
+
     /// Counts one attempt by `subject`, and returns 429 when it is over the limit.
     pub async fn count_attempt(
         &self,

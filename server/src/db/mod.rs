@@ -7,6 +7,7 @@ pub mod attempt_limits;
 pub mod countries;
 pub mod creators;
 pub mod credits;
+pub mod feed;
 pub mod gazetteer;
 pub mod library;
 pub mod library_changes;
@@ -26,6 +27,7 @@ pub mod search;
 pub mod search_index;
 pub mod sessions;
 pub mod sharing;
+pub mod social;
 pub mod tiles;
 pub mod users;
 

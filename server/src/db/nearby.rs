@@ -15,6 +15,7 @@ use crate::state::AppState;
 pub struct NearbySearch<'a> {
     pub center: Coordinates,
     pub category: Option<Category>,
+    pub requires_media: bool,
     pub page_size: usize,
     pub cursor: Option<&'a str>,
 }
@@ -37,6 +38,7 @@ pub async fn find_nearby_places(
         after_distance,
         after_id,
         search.page_size as i64 + 1,
+        search.requires_media,
     )
     .fetch_all(&state.pool)
     .await?;

@@ -19,7 +19,7 @@ use crate::state::AppState;
 #[into_params(parameter_in = Query)]
 pub struct ShareTokenQuery {
     /// Grants read access to the non-public map that it names.
-    share_token: Option<String>,
+    pub share_token: Option<String>,
 }
 
 /// Returns the user of a session token, or 401 when the token is invalid or its session has ended.

@@ -11,6 +11,7 @@ use std::time::Duration;
 
 use serde::{Deserialize, Serialize};
 
+use crate::db::social::activity::notify_followers_of_map;
 use crate::state::AppState;
 
 const HOUR: Duration = Duration::from_secs(3600);
@@ -19,6 +20,7 @@ const HOUR: Duration = Duration::from_secs(3600);
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Job {
+    NotifyFollowers { map_id: uuid::Uuid },
     DeleteExpiredRows,
     PurgeDeletedAccounts,
     SendCode { request_id: uuid::Uuid },
@@ -36,6 +38,9 @@ impl Job {
     /// A job that returns an error is retried with backoff; see [`queue::QueuedJob`].
     pub async fn run(&self, state: &AppState) -> anyhow::Result<()> {
         match self {
+            Self::NotifyFollowers { map_id } => {
+                Ok(notify_followers_of_map(&state.pool, *map_id).await?)
+            }
             Self::DeleteOrphanedObjects => orphans::delete_orphaned_objects(state).await,
             Self::PurgeDeletedAccounts => purge_accounts::purge_deleted_accounts(state).await,
             Self::SendCode { request_id } => send_code::send_code(state, *request_id).await,

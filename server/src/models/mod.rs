@@ -3,6 +3,7 @@
 pub mod account;
 pub mod country;
 pub mod editing;
+pub mod feed;
 pub mod geo;
 pub mod geocoding;
 pub mod library;
@@ -13,6 +14,7 @@ pub mod page;
 pub mod place;
 pub mod quota;
 pub mod search;
+pub mod social;
 pub mod text;
 pub mod tile;
 pub mod travel;

@@ -12,6 +12,7 @@ use crate::http::input::ValidQuery;
 use crate::models::geo::{Coordinates, Latitude, Longitude};
 use crate::models::page::Page;
 use crate::models::place::{Category, Place};
+use crate::models::social::PlaceDetail;
 use crate::models::viewer::Viewer;
 use crate::state::AppState;
 
@@ -54,6 +55,7 @@ async fn list_nearby_places(
     let search = NearbySearch {
         center: Coordinates::new(query.lat, query.lng),
         category: query.category,
+        requires_media: false,
         page_size,
         cursor: query.cursor.as_deref(),
     };
@@ -65,15 +67,16 @@ async fn list_nearby_places(
 /// Returns a place.
 #[utoipa::path(
     params(ShareTokenQuery),
-    responses((status = 200, description = "The place", body = Place))
+    responses((status = 200, description = "The place", body = PlaceDetail))
 )]
 #[get("/places/{id}")]
 async fn get_place(
     state: web::Data<AppState>,
     viewer: Viewer,
     id: web::Path<Uuid>,
-) -> ApiResult<web::Json<Place>> {
-    db::places::load_place(&state, &viewer, *id)
-        .await
-        .map(web::Json)
+) -> ApiResult<web::Json<PlaceDetail>> {
+    let place = db::places::load_place(&state, &viewer, *id).await?;
+    let mut details =
+        db::social::likes::load_place_details(&state.pool, &viewer, vec![place]).await?;
+    Ok(web::Json(details.remove(0)))
 }

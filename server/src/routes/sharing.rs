@@ -7,6 +7,8 @@ use uuid::Uuid;
 use crate::db::{self, sharing};
 use crate::error::{ApiError, ApiResult};
 use crate::http::input::ValidJson;
+use crate::jobs::Job;
+use crate::jobs::queue::enqueue_job;
 use crate::models::map::MapDetail;
 use crate::models::viewer::CurrentUser;
 use crate::state::AppState;
@@ -81,6 +83,7 @@ async fn publish_map(
     }
     let mut transaction = state.pool.begin().await?;
     sharing::publish_map(&mut transaction, user.id, *id).await?;
+    enqueue_job(&mut transaction, Job::NotifyFollowers { map_id: *id }).await?;
     transaction.commit().await?;
     db::maps::load_map_detail(&state, &user.into(), *id)
         .await

@@ -7,7 +7,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::http::input::ValidQuery;
 use crate::models::map::MapSummary;
 use crate::models::page::{CursorQuery, Page};
-use crate::models::user::Creator;
+use crate::models::social::CreatorProfile;
 use crate::models::viewer::Viewer;
 use crate::state::AppState;
 
@@ -16,17 +16,19 @@ pub fn configure(config: &mut ServiceConfig) {
 }
 
 /// Returns a user's public profile.
-#[utoipa::path(responses((status = 200, description = "The profile", body = Creator)))]
+#[utoipa::path(responses((status = 200, description = "The profile", body = CreatorProfile)))]
 #[get("/users/{id}")]
 async fn get_creator(
     state: web::Data<AppState>,
     viewer: Viewer,
     id: web::Path<Uuid>,
-) -> ApiResult<web::Json<Creator>> {
-    let creator = db::users::load_creator(&state, &viewer, *id).await?;
-    creator
-        .map(web::Json)
-        .ok_or_else(|| ApiError::not_found("user"))
+) -> ApiResult<web::Json<CreatorProfile>> {
+    let creator = db::users::load_creator(&state, &viewer, *id)
+        .await?
+        .ok_or_else(|| ApiError::not_found("user"))?;
+    Ok(web::Json(
+        db::social::follows::load_creator_profile(&state.pool, &viewer, creator).await?,
+    ))
 }
 
 /// Lists a user's public maps, most recently published first.

@@ -1,5 +1,6 @@
 //! Black-box tests. Each starts the server on a free port, with a database of its own.
 
+mod feed;
 mod geocoding;
 mod search;
 mod support;
@@ -15,5 +16,6 @@ mod logging;
 mod nearby;
 mod requests;
 mod sign_in;
+mod social;
 mod tiles;
 mod visibility;
