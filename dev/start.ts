@@ -34,7 +34,7 @@ function getOsmFile(): string | undefined {
 runScript(async () => {
   const isPhone = parseArgs({ options: { phone: { type: 'boolean' } } }).values.phone;
   const host = isPhone ? getLanHost() : LOOPBACK_HOST;
-  getOsmFile();
+  const osmFile = getOsmFile();
   const databaseUrl = getDatabaseUrl();
   await checkDatabaseAccess(databaseUrl);
   const apiPort = await requireFreePort('DEV_API_PORT', host);
@@ -44,7 +44,7 @@ runScript(async () => {
   if (!isPhone) await buildBasemap();
 
   await runWithCleanup(async (cleanup) => {
-    const serverOptions = { binaryPath, databaseUrl, host, apiPort, mailPort };
+    const serverOptions = { binaryPath, databaseUrl, host, apiPort, mailPort, osmFile };
     const server = await spawnDevServer(serverOptions);
     cleanup.add(() => stopProcess(server.process));
     await waitUntilServing(server.process, `${server.apiUrl}/health`);

@@ -1,4 +1,4 @@
-import { ApiClient, expect, test } from './support';
+import { ApiClient, expect, signInSeedUser, test } from './support';
 
 interface Continent {
   code: string;
@@ -34,4 +34,24 @@ test('the preview shows seeded places from the server', async ({ openApp }) => {
   const page = await openApp();
 
   await expect(page.getByText('Café Guarany').first()).toBeVisible();
+});
+
+test('a seeded creator signs in to an account with maps', async () => {
+  const creator = await signInSeedUser('ines@example.com');
+
+  const { items } = await creator.api.get<{ items: { title: string }[] }>('/me/maps');
+
+  expect(items.map(({ title }) => title)).toContain('Porto after six');
+});
+
+test('the preview opens with the session of the given user', async ({ openApp, user }) => {
+  const authorizations: (string | undefined)[] = [];
+
+  await openApp({
+    user,
+    prepare: async (page) =>
+      page.on('request', (request) => authorizations.push(request.headers().authorization)),
+  });
+
+  await expect.poll(() => authorizations).toContain(`Bearer ${user.token}`);
 });

@@ -10,6 +10,7 @@ use fondmap_dev::local_s3::LocalS3;
 use fondmap_dev::mail_sink::{MailSink, Message};
 use fondmap_dev::variables::build_variables;
 use fondmap_server::config::Config;
+use fondmap_server::geocoding::{ImportMode, import_gazetteer};
 use fondmap_server::state::AppState;
 use fondmap_server::{startup, telemetry};
 
@@ -25,6 +26,9 @@ struct Arguments {
     /// Holds the S3 objects of the database at DATABASE_URL.
     #[arg(long)]
     data_directory: PathBuf,
+    /// An OpenStreetMap extract to merge into the gazetteer.
+    #[arg(long)]
+    osm_file: Option<PathBuf>,
     /// Leave an empty database empty.
     #[arg(long)]
     skip_seed: bool,
@@ -39,13 +43,19 @@ async fn main() -> anyhow::Result<()> {
 
     let public_url = format!("http://{}", arguments.api_address);
     let mut variables = build_variables(&get_database_url(), &public_url, &s3, &mail_sink);
-    variables.set("BIND_ADDRESS", arguments.api_address);
+    variables
+        .set("BIND_ADDRESS", arguments.api_address)
+        .set("PAGE_FONT_DIRECTORY", "node_modules/@expo-google-fonts");
     let config = Config::from_variables(&variables)?;
     create_and_migrate_database(&config.database).await?;
     let state = AppState::connect(config).await?;
 
     if !arguments.skip_seed {
         seed::seed_if_empty(&state).await?;
+    }
+    if let Some(osm_file) = arguments.osm_file {
+        println!("Loading {} into the gazetteer.", osm_file.display());
+        import_gazetteer(&state.pool, vec![osm_file], ImportMode::Merge, |_| {}).await?;
     }
     startup::serve(state).await
 }

@@ -19,6 +19,7 @@ pub struct SeedUser {
     pub display_name: DisplayName,
     pub is_creator: bool,
     pub bio: Option<Bio>,
+    pub avatar: Option<PathBuf>,
 }
 
 #[derive(Deserialize)]
@@ -40,11 +41,11 @@ pub struct SeedPlace {
     pub media: Vec<SeedMedia>,
 }
 
-#[derive(Clone, Deserialize)]
-#[serde(tag = "kind", rename_all = "lowercase")]
-pub enum SeedMedia {
-    Photo { file: PathBuf },
-    Video { file: PathBuf, poster: PathBuf },
+#[derive(Deserialize)]
+pub struct SeedMedia {
+    pub file: PathBuf,
+    /// Required when `file` is a video.
+    pub poster: Option<PathBuf>,
 }
 
 pub fn read_users(seed_directory: &Path) -> anyhow::Result<Vec<SeedUser>> {
@@ -65,11 +66,7 @@ pub fn read_maps(seed_directory: &Path) -> anyhow::Result<Vec<SeedMap>> {
     paths.iter().map(|path| read_json(path)).collect()
 }
 
-pub fn read_file(path: &Path) -> anyhow::Result<Vec<u8>> {
-    fs::read(path).with_context(|| format!("cannot read {}", path.display()))
-}
-
 fn read_json<T: DeserializeOwned>(path: &Path) -> anyhow::Result<T> {
-    serde_json::from_slice(&read_file(path)?)
-        .with_context(|| format!("{} is invalid", path.display()))
+    let bytes = fs::read(path).with_context(|| format!("cannot read {}", path.display()))?;
+    serde_json::from_slice(&bytes).with_context(|| format!("{} is invalid", path.display()))
 }

@@ -36,9 +36,11 @@ pub async fn seed_if_empty(state: &AppState) -> anyhow::Result<()> {
     let mut user_ids = HashMap::new();
     for user in files::read_users(Path::new(SEED_DIRECTORY))? {
         let user_id = insert_user(&mut transaction, &user).await?;
+        if let Some(avatar) = &user.avatar {
+            media::store_avatar(state, &mut transaction, user_id, avatar).await?;
+        }
         user_ids.insert(user.email, user_id);
     }
-    let mut attachments = Vec::new();
     for (map_index, map) in files::read_maps(Path::new(SEED_DIRECTORY))?
         .iter()
         .enumerate()
@@ -47,9 +49,8 @@ pub async fn seed_if_empty(state: &AppState) -> anyhow::Result<()> {
             .get(&map.owner_email)
             .with_context(|| format!("ownerEmail {} is not in users.json", map.owner_email))?;
         insert_public_map(&mut transaction, owner_id, map, map_index as i32).await?;
-        attachments.extend(media::list_attachments(owner_id, map));
+        media::store_map_media(state, &mut transaction, owner_id, map).await?;
     }
-    media::store_attachments(state, &mut transaction, attachments).await?;
     Ok(transaction.commit().await?)
 }
 
