@@ -3,6 +3,7 @@ import type { components } from './schema';
 /** Every type of the server's OpenAPI document, e.g. `Schemas['Tile']`. */
 export type Schemas = components['schemas'];
 
+export type Account = Schemas['Account'];
 export type Category = Schemas['Category'];
 export type Continent = Schemas['ContinentCode'];
 export type ContinentSummary = Schemas['Continent'];
@@ -13,12 +14,3 @@ export type MapSummary = Schemas['MapSummary'];
 export type Media = Schemas['Media'];
 export type Place = Schemas['Place'];
 export type UserSummary = Schemas['UserSummary'];
-
-export interface Account extends UserSummary {
-  email: string;
-  bio: string | null;
-  isCreator: boolean;
-  hasPassword: boolean;
-  termsAcceptedAt: string | null;
-  createdAt: string;
-}

@@ -9,8 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 
-import type { Account } from '../api';
-import { fetchAccount } from '../api/account';
+import { requestApi, type Account } from '../api';
 import { setApiCredentials } from '../api/client';
 import {
   guestSession,
@@ -86,7 +85,7 @@ export function SessionProvider({
   }, [account]);
 
   useEffect(() => {
-    if (token !== null && isOnline) fetchAccount().then(updateAccount, () => undefined);
+    if (token !== null && isOnline) requestApi('get', '/me').then(updateAccount, () => undefined);
   }, [token, isOnline, updateAccount]);
 
   const session = useMemo<Session>(() => {

@@ -9,6 +9,7 @@ import { CountryMapsScreen } from '../screens/explore/browse/CountryMapsScreen';
 import { MapDetailScreen } from '../screens/maps/MapDetailScreen';
 import { PlaceScreen } from '../screens/places/PlaceScreen';
 import { LegalScreen } from '../screens/profile/LegalScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -32,6 +33,7 @@ export function RootNavigator() {
       <Stack.Screen name="CountryMaps" component={CountryMapsScreen} />
       <Stack.Screen name="Creator" component={CreatorScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
       {/* Not a native modal presentation, which would cover the snackbar and dialogs on iOS. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Place" component={PlaceScreen} />

@@ -24,7 +24,6 @@ export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList
         Creator: 'users/:userId',
         MapDetail: { path: 'maps/:mapId?', alias: ['m/:shareToken', 'maps/:mapId/page'] },
         Place: 'places/:placeId',
-        Settings: 'settings',
         Legal: 'legal/:document',
       },
     },

@@ -20,7 +20,6 @@ export type RootStackParamList = {
   MapDetail: { mapId?: string; shareToken?: string };
   Place: { placeId: string; shareToken?: string };
   SignIn: undefined;
-  Settings: undefined;
   EditProfile: undefined;
   Password: undefined;
   DeleteAccount: undefined;

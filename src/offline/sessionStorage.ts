@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { hasErrorStatus, type Account } from '../api';
-import { fetchAccount } from '../api/account';
+import { hasErrorStatus, requestApi, type Account } from '../api';
 import { setApiCredentials } from '../api/client';
 import type { TokenStore } from '../services/types';
 
@@ -27,7 +26,7 @@ export async function loadSession(tokenStore: TokenStore): Promise<StoredSession
 async function recoverSession(tokenStore: TokenStore, token: string): Promise<StoredSession> {
   setApiCredentials({ token });
   try {
-    const account = await fetchAccount();
+    const account = await requestApi('get', '/me');
     await saveAccount(account);
     return { account, token };
   } catch (error) {
