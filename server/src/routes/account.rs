@@ -48,7 +48,10 @@ async fn get_account(
 }
 
 /// Changes the caller's name or bio.
-#[utoipa::path(responses((status = 200, description = "The account", body = Account)))]
+#[utoipa::path(
+    request_body = ProfileUpdate,
+    responses((status = 200, description = "The account", body = Account))
+)]
 #[patch("/me")]
 async fn update_profile(
     state: web::Data<AppState>,
@@ -102,7 +105,10 @@ async fn accept_terms(
 }
 
 /// Sets or replaces the password, and ends the user's other sessions.
-#[utoipa::path(responses((status = 200, description = "The account", body = Account)))]
+#[utoipa::path(
+    request_body = PasswordUpdate,
+    responses((status = 200, description = "The account", body = Account))
+)]
 #[put("/me/password")]
 async fn set_password(
     state: web::Data<AppState>,

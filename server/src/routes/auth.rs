@@ -51,7 +51,10 @@ struct Session {
 }
 
 /// Mails a six-digit sign-in code. The reply is the same whether or not the address has an account.
-#[utoipa::path(responses((status = 204, description = "The mail is queued")))]
+#[utoipa::path(
+    request_body = SignInCodeRequest,
+    responses((status = 204, description = "The mail is queued"))
+)]
 #[post("/auth/codes")]
 async fn request_sign_in_code(
     state: web::Data<AppState>,
@@ -64,7 +67,10 @@ async fn request_sign_in_code(
 }
 
 /// Signs in with a mailed code, which creates the account if needed, or with a password.
-#[utoipa::path(responses((status = 200, description = "The new session", body = Session)))]
+#[utoipa::path(
+    request_body = SessionRequest,
+    responses((status = 200, description = "The new session", body = Session))
+)]
 #[post("/auth/sessions")]
 async fn create_session(
     state: web::Data<AppState>,

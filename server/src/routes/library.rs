@@ -71,7 +71,10 @@ struct LibraryContentRequest {
 }
 
 /// Applies a device's operations in order. Repeating a request changes nothing.
-#[utoipa::path(responses((status = 200, description = "The results", body = LibrarySyncReply)))]
+#[utoipa::path(
+    request_body = LibrarySyncRequest,
+    responses((status = 200, description = "The results", body = LibrarySyncReply))
+)]
 #[post("/library/sync")]
 async fn sync_library(
     state: web::Data<AppState>,
@@ -109,7 +112,10 @@ async fn get_library(
 /// Returns the revisions of the given maps and of the caller's own. Guests may call it.
 ///
 /// A map that the reply omits is deleted or no longer shared with the caller.
-#[utoipa::path(responses((status = 200, description = "The revisions", body = MapRevisionsReply)))]
+#[utoipa::path(
+    request_body = MapRevisionsRequest,
+    responses((status = 200, description = "The revisions", body = MapRevisionsReply))
+)]
 #[post("/library/revisions")]
 async fn list_revisions(
     state: web::Data<AppState>,
@@ -123,6 +129,7 @@ async fn list_revisions(
 
 /// Returns those of the given maps and places that the caller may see. Guests may call it.
 #[utoipa::path(
+    request_body = LibraryContentRequest,
     params(ShareTokenQuery),
     responses((status = 200, description = "The maps and places", body = LibraryContent))
 )]
