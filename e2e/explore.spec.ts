@@ -82,7 +82,7 @@ for (const language of ['en', 'he'] as const) {
     await expect(cards.first()).toBeInViewport({ ratio: 0.99 });
 
     await cards.first().hover();
-    await page.mouse.wheel(language === 'he' ? -346 : 346, 0);
+    await page.mouse.wheel(language === 'he' ? -354 : 354, 0);
     await expect(cards.nth(1)).toBeInViewport({ ratio: 0.99 });
     await expect(getMarkers(page).and(page.getByLabel(secondPlace.name))).toBeInViewport();
   });

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { i18n } from '../src/i18n';
@@ -28,6 +29,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 setUpTests();
+// Queries notify their components from a timer, outside any `act` of the test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 configure({ asyncUtilTimeout: 20_000 });
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
 

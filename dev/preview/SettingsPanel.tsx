@@ -38,7 +38,10 @@ export function SettingsPanel() {
   return (
     <aside>
       <h1>Fondmap preview</h1>
-      <p>Simulates the phone. The map is an offline stand-in for Google Maps.</p>
+      <p>
+        Simulates the phone. The map is an offline stand-in for Google Maps; it draws streets when
+        DEV_OSM_FILE names an OpenStreetMap extract.
+      </p>
       {FIELDS.map(({ name, label, options }) => (
         <label key={name}>
           {label}

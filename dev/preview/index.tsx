@@ -14,6 +14,9 @@ const language = selectLanguage(services.languageTags);
 // `I18nManager` does nothing in a browser; react-native-web mirrors the layout under these props.
 const localeProps = { lang: language, dir: getLanguageDirection(language) };
 
+// Modals render outside the app's root element.
+document.body.dir = localeProps.dir;
+
 // Makes `useWindowDimensions` report the phone frame instead of the desktop window.
 Object.defineProperties(window.visualViewport, {
   width: { get: () => document.body.clientWidth },

@@ -22,7 +22,6 @@ export function useTravelEstimate({ lat, lng }: Coordinates): TravelEstimate | n
         ? () => fetchTravelEstimate(origin, { lat, lng })
         : skipToken,
     staleTime: CACHE_DURATION_MS,
-    gcTime: CACHE_DURATION_MS,
   });
   if (!origin) return null;
   return data ?? { distanceMeters, mode: null, durationSeconds: null };

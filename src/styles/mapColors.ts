@@ -14,13 +14,13 @@ const light = {
 export type MapColors = typeof light;
 
 const dark: MapColors = {
-  land: '#17252C',
-  building: '#1D2E36',
-  park: '#1A3A31',
-  water: '#0B3A4D',
-  road: '#2E434D',
-  highway: '#48503F',
-  border: '#465B65',
+  land: '#0C161B',
+  building: '#132027',
+  park: '#122C25',
+  water: '#0A3243',
+  road: '#24363F',
+  highway: '#3D4335',
+  border: '#34474F',
   label: '#A5B3B9',
   labelOutline: '#0D171C',
   userLocation: '#5A9BFF',

@@ -8,6 +8,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <div id="panel"></div>
+    <div id="panel" dir="ltr"></div>
   </body>
 </html>

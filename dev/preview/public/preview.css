@@ -36,7 +36,7 @@ html,
     display: grid;
     place-content: center;
     color-scheme: light dark;
-    background: light-dark(#dcd7cd, #070d10);
+    background: light-dark(#dcd7cd, #2b363b);
   }
 
   body {
@@ -45,7 +45,7 @@ html,
     margin-right: 300px;
     border-radius: 44px;
     box-shadow:
-      0 0 0 9px #1f2a2e,
+      0 0 0 9px #050a0c,
       0 24px 60px rgb(0 0 0 / 30%);
     /* Makes the body the containing block of fixed-position modals. */
     transform: translateZ(0);

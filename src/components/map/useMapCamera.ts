@@ -51,6 +51,8 @@ export function useMapCamera({ size, padding, initialCamera, points }: MapCamera
     clearSize,
     getFittedCamera,
     moveCamera(target: Camera, { isAnimated } = { isAnimated: true }) {
+      // A jump needs no confirmation, so its tiles can load while the native map starts.
+      if (!isAnimated) setCamera(target);
       mapViewRef.current?.moveCamera(target, { isAnimated: isAnimated && !isMotionReduced });
     },
   };

@@ -77,7 +77,12 @@ export function PlaceCardSkeleton({ style }: { style?: StyleProp<ViewStyle> }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
+  thumbnail: {
+    width: '30%',
+    maxWidth: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: radii.thumbnail,
+  },
   text: { flex: 1, gap: 3 },
   byline: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
   creator: { flexShrink: 1 },

@@ -17,7 +17,7 @@ export const explore = {
   },
   empty: {
     title: 'No places nearby yet',
-    message: 'Nobody has shared a favourite around here. See where they have.',
+    message: 'Nobody has shared a favourite within 25 km. Browse the world instead.',
     filteredMessage: 'Nothing in this category within 25 km.',
     clearFilter: 'Show all places',
   },

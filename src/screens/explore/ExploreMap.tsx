@@ -29,7 +29,7 @@ export function ExploreMap({ modeSwitch, onBrowse }: ExploreMapProps) {
   const [toolbarHeight, setToolbarHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const places = useExplorePlaces(category);
-  const { initialCamera, centerOnUser } = useUserCamera(mapRef, places.nearestPlace);
+  const { initialCamera, centerOnUser } = useUserCamera(mapRef, places);
 
   function openPin({ id }: MapPin) {
     const place = places.nearbyPlaces?.find((candidate) => candidate.id === id);

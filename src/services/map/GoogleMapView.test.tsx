@@ -129,7 +129,7 @@ test('reports a marker press by key, and not as a map press', () => {
 
 test('wraps the longitude of a marker that is dragged across the antimeridian', () => {
   const { onMarkerDragEnd } = renderMap();
-  fireEvent(getNativeMap(), 'markerDragEnd', {
+  fireEvent(screen.getByTestId('native-marker'), 'dragEnd', {
     nativeEvent: { coordinate: { latitude: 1, longitude: 181 } },
   });
   expect(onMarkerDragEnd).toHaveBeenCalledWith({ lat: 1, lng: -179 });

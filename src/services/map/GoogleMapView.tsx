@@ -88,12 +88,13 @@ export function GoogleMapView({
         if (nativeEvent.action !== 'marker-press') onPress?.(toCoordinates(nativeEvent.coordinate));
       }}
       onMarkerPress={({ nativeEvent }) => onMarkerPress(nativeEvent.id)}
-      onMarkerDragEnd={({ nativeEvent }) =>
-        onMarkerDragEnd?.(toCoordinates(nativeEvent.coordinate))
-      }
     >
       {markers.map((marker) => (
-        <GoogleMarker key={marker.key} marker={marker} />
+        <GoogleMarker
+          key={marker.key}
+          marker={marker}
+          onDragEnd={(position) => onMarkerDragEnd?.(toCoordinates(position))}
+        />
       ))}
     </MapView>
   );

@@ -1,6 +1,6 @@
 import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Marker } from 'react-native-maps';
+import { Marker, type LatLng } from 'react-native-maps';
 
 import type { MapMarker } from './types';
 
@@ -8,7 +8,13 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Long enough for the native view to lay out and draw its glyph. */
 const DRAW_DURATION_MS = 500;
 
-function GoogleMarkerView({ marker }: { marker: MapMarker }) {
+interface GoogleMarkerProps {
+  marker: MapMarker;
+  /** Set on the marker, because the iOS map does not report the drags of its markers. */
+  onDragEnd?(position: LatLng): void;
+}
+
+function GoogleMarkerView({ marker, onDragEnd }: GoogleMarkerProps) {
   // While it tracks changes, Google Maps copies the view to a bitmap on every frame.
   const [tracksViewChanges, setTracksViewChanges] = useState(true);
   useEffect(() => {
@@ -23,6 +29,7 @@ function GoogleMarkerView({ marker }: { marker: MapMarker }) {
       anchor={CENTER_ANCHOR}
       zIndex={marker.zIndex}
       draggable={marker.isDraggable}
+      onDragEnd={({ nativeEvent }) => onDragEnd?.(nativeEvent.coordinate)}
       tracksViewChanges={tracksViewChanges}
       accessibilityRole="button"
       accessibilityLabel={marker.accessibilityLabel}
@@ -36,9 +43,12 @@ function GoogleMarkerView({ marker }: { marker: MapMarker }) {
   );
 }
 
-/** The key covers everything about a marker except its position. */
+/** The key covers everything about a marker except its position and its drag handler. */
 export const GoogleMarker = memo(
   GoogleMarkerView,
   ({ marker: previous }, { marker: next }) =>
-    previous.key === next.key && previous.lat === next.lat && previous.lng === next.lng,
+    !next.isDraggable &&
+    previous.key === next.key &&
+    previous.lat === next.lat &&
+    previous.lng === next.lng,
 );

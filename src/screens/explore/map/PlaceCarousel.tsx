@@ -10,7 +10,7 @@ import { getPlaceQueryOptions } from '../../../hooks/usePlace';
 import { createThemedStyles, getCategoryStyle, SCREEN_MARGIN, spacing } from '../../../styles';
 
 /** How much of the next page shows beside the current one. */
-const PEEK_WIDTH = 44;
+const PEEK_WIDTH = 36;
 const MAX_PAGE_WIDTH = 400;
 
 interface PlaceCarouselProps {

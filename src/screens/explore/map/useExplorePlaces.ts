@@ -72,7 +72,8 @@ export function useExplorePlaces(category: Category | undefined) {
     points: tiles.points?.length ? tiles.points : (nearby.places ?? NO_POINTS),
     error: nearby.error ?? tiles.error,
     nearbyPlaces: nearby.places,
-    nearestPlace: isNearby ? nearby.places?.[0] : undefined,
+    nearestPlace: nearby.places?.[0],
+    viewport,
     isNearby,
     /** Undefined while loading. */
     cards,

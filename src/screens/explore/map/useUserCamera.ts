@@ -8,6 +8,8 @@ import {
   normalizeLongitude,
   type Coordinates,
 } from '../../../utils/geo/coordinates';
+import { isInViewport } from '../../../utils/geo/viewport';
+import type { ExplorePlaces } from './useExplorePlaces';
 
 const NEIGHBORHOOD_ZOOM = 15.3;
 /** Roughly half the width of a phone at `NEIGHBORHOOD_ZOOM`. */
@@ -18,7 +20,7 @@ const RECENTER_DISTANCE_METERS = 2_000;
 /** Centres the map on the user, far enough out to show `nearestPlace`. */
 export function useUserCamera(
   mapRef: RefObject<PlaceMapHandle | null>,
-  nearestPlace: (Coordinates & { id: string }) | undefined,
+  { nearestPlace, viewport }: Pick<ExplorePlaces, 'nearestPlace' | 'viewport'>,
 ) {
   const { position } = useLocation();
   const promptForLocation = useLocationPrompt();
@@ -47,8 +49,15 @@ export function useUserCamera(
     return true;
   }
 
-  const showNearestPlace = useEffectEvent(() => position && zoomOutToNearestPlace(position));
-  useEffect(() => void showNearestPlace(), [nearestPlace?.id]);
+  // A new result moves the camera only if the user is on screen and no place of it is.
+  const showNearestPlace = useEffectEvent(() => {
+    if (!position || !nearestPlace) return;
+    if (viewport && !isInViewport(position, viewport)) return;
+    // A square in the middle of the map is clear of the toolbar and the cards.
+    if (viewport && isInViewport(nearestPlace, { ...viewport, height: viewport.width })) return;
+    zoomOutToNearestPlace(position);
+  });
+  useEffect(() => showNearestPlace(), [nearestPlace?.id]);
 
   async function centerOnUser() {
     const center = await promptForLocation();

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,6 +46,9 @@ export function MapDetailView({ map, shareToken }: MapDetailViewProps) {
     () => map.places.map((place, index) => ({ ...place, number: index + 1 })),
     [map.places],
   );
+
+  const showAllPlaces = useEffectEvent(() => mapRef.current?.fitPoints(places));
+  useEffect(() => showAllPlaces(), [places.length]);
 
   function selectPin(pin: MapPin) {
     const index = places.findIndex((place) => place.id === pin.id);

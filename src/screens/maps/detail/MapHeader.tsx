@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MapDetail } from '../../../api';
 import { OfflineBanner } from '../../../components/feedback';
@@ -8,9 +8,13 @@ import { Avatar, Flag, Text, Touchable } from '../../../components/ui';
 import { getCountryName, joinDetails } from '../../../i18n';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../../styles';
 
+/** A title that would not fit on one line at this width a character takes the smaller style. */
+const TITLE_CHARACTER_WIDTH = 14;
+
 /** The top of Map Detail's list: country, title, owner and description. */
 export function MapHeader({ map }: { map: MapDetail }) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.header}>
       <View>
@@ -23,7 +27,12 @@ export function MapHeader({ map }: { map: MapDetail }) {
             )}
           </Text>
         </View>
-        <Text accessibilityRole="header" variant="title" userText style={styles.title}>
+        <Text
+          accessibilityRole="header"
+          variant={map.title.length * TITLE_CHARACTER_WIDTH > width ? 'heading' : 'title'}
+          userText
+          style={styles.title}
+        >
           {map.title}
         </Text>
       </View>
