@@ -10,6 +10,7 @@ use sqlx::postgres::PgConnectOptions;
 use url::Url;
 
 use crate::clients::mailer::MailConfig;
+use crate::clients::stores::StoreClients;
 
 use crate::pages::config::PagesConfig;
 
@@ -75,6 +76,8 @@ pub struct Config {
     pub http_worker_count: Option<std::num::NonZeroUsize>,
     pub mail: MailConfig,
     pub s3: S3Config,
+    /// Purchases from a store that is absent here grant nothing.
+    pub stores: StoreClients,
     pub pages: PagesConfig,
 }
 
@@ -101,6 +104,7 @@ impl Config {
             http_worker_count: variables.get("HTTP_WORKER_COUNT")?,
             pages: PagesConfig::from_variables(variables)?,
             mail: MailConfig::from_variables(variables)?,
+            stores: StoreClients::from_variables(variables)?,
             s3: S3Config {
                 endpoint: variables.require("S3_ENDPOINT")?,
                 region: variables.require("S3_REGION")?,

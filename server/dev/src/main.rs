@@ -6,6 +6,7 @@ use std::path::PathBuf;
 use anyhow::Context;
 use clap::Parser;
 use fondmap_dev::database::{create_and_migrate_database, get_database_url};
+use fondmap_dev::fake_store::create_fake_stores;
 use fondmap_dev::local_s3::LocalS3;
 use fondmap_dev::mail_sink::{MailSink, Message};
 use fondmap_dev::variables::build_variables;
@@ -46,7 +47,10 @@ async fn main() -> anyhow::Result<()> {
     variables
         .set("BIND_ADDRESS", arguments.api_address)
         .set("PAGE_FONT_DIRECTORY", "node_modules/@expo-google-fonts");
-    let config = Config::from_variables(&variables)?;
+    let config = Config {
+        stores: create_fake_stores(),
+        ..Config::from_variables(&variables)?
+    };
     create_and_migrate_database(&config.database).await?;
     let state = AppState::connect(config).await?;
 

@@ -3,3 +3,4 @@
 pub mod link_fetcher;
 pub mod mailer;
 pub mod object_store;
+pub mod stores;

@@ -32,6 +32,10 @@ WITH records (section, record) AS (
     UNION ALL
     SELECT 'blockedUsers', json_build_object('userId', blocked_id, 'createdAt', created_at)
     FROM blocks WHERE blocker_id = $1
+    UNION ALL
+    SELECT 'purchases', json_build_object('store', store, 'productId', product_id,
+        'credits', credits, 'status', status, 'createdAt', created_at)
+    FROM purchases WHERE user_id = $1
 )
 SELECT coalesce(json_object_agg(section, items), '{}') AS "records!"
 FROM (SELECT section, json_agg(record) AS items FROM records GROUP BY section) sections

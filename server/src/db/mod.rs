@@ -23,6 +23,7 @@ pub mod ownership;
 pub mod pages;
 pub mod place_writes;
 pub mod places;
+pub mod purchases;
 pub mod search;
 pub mod search_index;
 pub mod sessions;

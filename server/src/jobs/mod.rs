@@ -2,6 +2,7 @@
 
 mod cleanup;
 mod orphans;
+mod purchases;
 mod purge_accounts;
 pub mod queue;
 mod send_code;
@@ -10,11 +11,13 @@ pub mod worker;
 use std::time::Duration;
 
 use serde::{Deserialize, Serialize};
+use uuid::Uuid;
 
 use crate::db::social::activity::notify_followers_of_map;
 use crate::state::AppState;
 
 const HOUR: Duration = Duration::from_secs(3600);
+const DAY: Duration = Duration::from_secs(24 * 3600);
 
 /// Payloads are stored in `apalis.jobs`: they hold ids only, and a variant is never renamed.
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize)]
@@ -25,6 +28,8 @@ pub enum Job {
     PurgeDeletedAccounts,
     SendCode { request_id: uuid::Uuid },
     DeleteOrphanedObjects,
+    FinishPurchase { purchase_id: Uuid },
+    ReconcileRefunds,
 }
 
 /// Each of these runs once per interval, however many processes there are.
@@ -32,6 +37,7 @@ const RECURRING_JOBS: &[(Job, Duration)] = &[
     (Job::DeleteExpiredRows, HOUR),
     (Job::PurgeDeletedAccounts, HOUR),
     (Job::DeleteOrphanedObjects, HOUR),
+    (Job::ReconcileRefunds, DAY),
 ];
 
 impl Job {
@@ -45,6 +51,10 @@ impl Job {
             Self::PurgeDeletedAccounts => purge_accounts::purge_deleted_accounts(state).await,
             Self::SendCode { request_id } => send_code::send_code(state, *request_id).await,
             Self::DeleteExpiredRows => cleanup::delete_expired_rows(&state.pool).await,
+            Self::FinishPurchase { purchase_id } => {
+                purchases::finish_purchase(state, *purchase_id).await
+            }
+            Self::ReconcileRefunds => purchases::reconcile_refunds(state).await,
         }
     }
 }

@@ -12,6 +12,7 @@ pub mod map;
 pub mod media;
 pub mod page;
 pub mod place;
+pub mod purchase;
 pub mod quota;
 pub mod search;
 pub mod social;

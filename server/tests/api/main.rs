@@ -1,7 +1,9 @@
 //! Black-box tests. Each starts the server on a free port, with a database of its own.
 
+mod exports;
 mod feed;
 mod geocoding;
+mod purchases;
 mod search;
 mod support;
 

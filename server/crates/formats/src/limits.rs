@@ -19,5 +19,5 @@ pub(crate) const MAX_TITLE_LENGTH: usize = 80;
 pub(crate) const MAX_DESCRIPTION_LENGTH: usize = 500;
 pub(crate) const MAX_NAME_LENGTH: usize = 200;
 pub(crate) const MAX_NOTE_LENGTH: usize = 1_000;
-pub(crate) const MAX_ADDRESS_LENGTH: usize = 300;
+pub(crate) const MAX_ADDRESS_LENGTH: usize = 500;
 pub(crate) const MAX_LINK_LENGTH: usize = 2_048;
