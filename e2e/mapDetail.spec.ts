@@ -45,3 +45,20 @@ for (const path of [
     await expect(page.getByText('Map not available')).toBeVisible();
   });
 }
+
+test('the handle drags the list down, and a tap brings it back', async ({ openApp, api }) => {
+  const map = await findSeededMap(api, 'Café Guarany');
+  const page = await openApp({ path: `/maps/${map.id}` });
+  const handle = page.getByRole('button', { name: 'Expand the list' });
+  const firstRow = page.getByTestId('place-row').first();
+  await expect(firstRow).toBeInViewport();
+
+  await handle.hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 780, { steps: 60 });
+  await page.mouse.up();
+  await expect.poll(async () => (await handle.boundingBox()).y).toBe(706);
+
+  await handle.click();
+  await expect(firstRow).toBeInViewport();
+});

@@ -40,9 +40,9 @@ interface BubbleViewProps {
   theme: Theme;
 }
 
-/** Abbreviates a count to at most 4 characters: 999, 12K, 3M. */
+/** Abbreviates a count to at most 4 characters: 9999, 12K, 3M. */
 function formatCount(count: number): string {
-  if (count < 1_000) return String(count);
+  if (count < 10_000) return String(count);
   return count < 1_000_000 ? `${Math.floor(count / 1e3)}K` : `${Math.floor(count / 1e6)}M`;
 }
 

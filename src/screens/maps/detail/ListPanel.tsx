@@ -52,9 +52,13 @@ export function ListPanel({ heights, stop, onStopChange, children }: ListPanelPr
   const height = useSharedValue(stopHeight);
   useEffect(() => height.set(withTiming(stopHeight)), [height, stopHeight]);
   const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
+  // The handle moves with the pointer, so the end of a drag can also count as a press on it.
+  const hasDragged = useSharedValue(false);
 
   const drag = Gesture.Pan()
     .activeOffsetY([-4, 4])
+    .onBegin(() => hasDragged.set(false))
+    .onStart(() => hasDragged.set(true))
     .onChange(({ changeY }) =>
       height.set(clamp(height.get() - changeY, heights.peek, heights.full)),
     )
@@ -76,7 +80,10 @@ export function ListPanel({ heights, stop, onStopChange, children }: ListPanelPr
           <Touchable
             accessibilityLabel={t(stop === 'full' ? 'mapDetail.showMap' : 'mapDetail.expandList')}
             hitSlop={8}
-            onPress={() => onStopChange(stop === 'half' ? 'full' : 'half')}
+            onPress={() => {
+              if (!hasDragged.get()) onStopChange(stop === 'half' ? 'full' : 'half');
+              hasDragged.set(false);
+            }}
             style={styles.handleArea}
           >
             <View style={styles.handle} />
