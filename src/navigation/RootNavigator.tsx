@@ -10,6 +10,7 @@ import { MapDetailScreen } from '../screens/maps/MapDetailScreen';
 import { PlaceScreen } from '../screens/places/PlaceScreen';
 import { LegalScreen } from '../screens/profile/LegalScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -37,6 +38,7 @@ export function RootNavigator() {
       {/* Not a native modal presentation, which would cover the snackbar and dialogs on iOS. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Place" component={PlaceScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
