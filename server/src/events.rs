@@ -17,6 +17,10 @@ pub enum LiveEvent {
     AccountChanged,
     /// The activity inbox has a new entry, or entries were read on another device.
     ActivityChanged,
+    /// A forward job changed its status or was deleted.
+    ForwardChanged {
+        id: Uuid,
+    },
     LibraryChanged,
     /// One of the user's own maps, or one of its places, has changed.
     MapsChanged,

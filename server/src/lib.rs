@@ -6,6 +6,7 @@ pub mod db;
 pub mod error;
 pub mod event_hub;
 pub mod events;
+pub mod forwards;
 pub mod geocoding;
 pub mod http;
 pub mod jobs;

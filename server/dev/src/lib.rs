@@ -2,6 +2,7 @@
 
 pub mod database;
 pub mod fake_store;
+pub mod fixture_link_fetcher;
 pub mod local_s3;
 pub mod mail_sink;
 pub mod variables;

@@ -2,11 +2,13 @@ mod seed;
 
 use std::net::{SocketAddr, TcpListener};
 use std::path::PathBuf;
+use std::sync::Arc;
 
 use anyhow::Context;
 use clap::Parser;
 use fondmap_dev::database::{create_and_migrate_database, get_database_url};
 use fondmap_dev::fake_store::create_fake_stores;
+use fondmap_dev::fixture_link_fetcher::FixtureLinkFetcher;
 use fondmap_dev::local_s3::LocalS3;
 use fondmap_dev::mail_sink::{MailSink, Message};
 use fondmap_dev::variables::build_variables;
@@ -52,7 +54,8 @@ async fn main() -> anyhow::Result<()> {
         ..Config::from_variables(&variables)?
     };
     create_and_migrate_database(&config.database).await?;
-    let state = AppState::connect(config).await?;
+    let mut state = AppState::connect(config).await?;
+    state.link_fetcher = Arc::new(FixtureLinkFetcher::load("dev/seed/links".as_ref())?);
 
     if !arguments.skip_seed {
         seed::seed_if_empty(&state).await?;

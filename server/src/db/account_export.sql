@@ -14,6 +14,14 @@ WITH records (section, record) AS (
     LEFT JOIN places own_places ON own_places.id = target_id AND own_places.owner_id = $1
     WHERE user_id = $1 AND is_present AND collection <> 'saved_maps'
     UNION ALL
+    SELECT 'forwards', json_build_object('sourceUrl', source_url, 'title', title, 'label', label,
+        'caption', caption, 'status', status, 'places', result -> 'items', 'createdAt', created_at)
+    FROM forward_jobs WHERE user_id = $1
+    UNION ALL
+    SELECT 'creditCharges', json_build_object('freeDay', free_day, 'packId', pack_id,
+        'createdAt', created_at, 'returnedAt', returned_at)
+    FROM credit_charges WHERE user_id = $1
+    UNION ALL
     SELECT 'sessions', json_build_object('createdAt', created_at, 'expiresAt', expires_at)
     FROM sessions WHERE user_id = $1
     UNION ALL

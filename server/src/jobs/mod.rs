@@ -1,6 +1,7 @@
 //! Background jobs on apalis. A job can run more than once, so every handler is idempotent.
 
 mod cleanup;
+mod forwards;
 mod orphans;
 mod purchases;
 mod purge_accounts;
@@ -25,6 +26,8 @@ const DAY: Duration = Duration::from_secs(24 * 3600);
 pub enum Job {
     NotifyFollowers { map_id: uuid::Uuid },
     DeleteExpiredRows,
+    FailOverdueForwards,
+    RunForward { id: uuid::Uuid },
     PurgeDeletedAccounts,
     SendCode { request_id: uuid::Uuid },
     DeleteOrphanedObjects,
@@ -35,6 +38,7 @@ pub enum Job {
 /// Each of these runs once per interval, however many processes there are.
 const RECURRING_JOBS: &[(Job, Duration)] = &[
     (Job::DeleteExpiredRows, HOUR),
+    (Job::FailOverdueForwards, Duration::from_secs(60)),
     (Job::PurgeDeletedAccounts, HOUR),
     (Job::DeleteOrphanedObjects, HOUR),
     (Job::ReconcileRefunds, DAY),
@@ -44,6 +48,8 @@ impl Job {
     /// A job that returns an error is retried with backoff; see [`queue::QueuedJob`].
     pub async fn run(&self, state: &AppState) -> anyhow::Result<()> {
         match self {
+            Self::RunForward { id } => forwards::run_forward(state, *id).await,
+            Self::FailOverdueForwards => forwards::fail_overdue_forwards(state).await,
             Self::NotifyFollowers { map_id } => {
                 Ok(notify_followers_of_map(&state.pool, *map_id).await?)
             }

@@ -4,6 +4,8 @@ pub mod account;
 pub mod country;
 pub mod editing;
 pub mod feed;
+pub mod forward;
+pub mod forward_result;
 pub mod geo;
 pub mod geocoding;
 pub mod library;

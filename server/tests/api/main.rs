@@ -10,6 +10,7 @@ mod support;
 mod account;
 mod browse;
 mod configuration;
+mod forwards;
 mod jobs;
 mod library_content;
 mod library_sync;

@@ -1,0 +1,58 @@
+//! The maps that forwarded places are saved to.
+
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+pub struct ExistingPlace {
+    pub id: Uuid,
+    pub name: String,
+    pub lat: f64,
+    pub lng: f64,
+    pub provider_place_id: Option<String>,
+}
+
+pub async fn is_map_public(connection: &mut PgConnection, map_id: Uuid) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT visibility = 'public' AS "is_public!" FROM maps WHERE id = $1"#,
+        map_id
+    )
+    .fetch_one(connection)
+    .await
+}
+
+pub async fn is_map_id_taken(connection: &mut PgConnection, map_id: Uuid) -> sqlx::Result<bool> {
+    Ok(sqlx::query!("SELECT id FROM maps WHERE id = $1", map_id)
+        .fetch_optional(connection)
+        .await?
+        .is_some())
+}
+
+pub async fn list_map_places(
+    connection: &mut PgConnection,
+    map_id: Uuid,
+) -> sqlx::Result<Vec<ExistingPlace>> {
+    sqlx::query_as!(
+        ExistingPlace,
+        "SELECT id, name, lat, lng, provider_place_id FROM places
+         WHERE map_id = $1 AND deleted_at IS NULL",
+        map_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+/// The user's saved places, whoever created them.
+pub async fn list_saved_places(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> sqlx::Result<Vec<ExistingPlace>> {
+    sqlx::query_as!(
+        ExistingPlace,
+        "SELECT id, places.name, places.lat, places.lng, provider_place_id
+         FROM library_entries JOIN places ON places.id = target_id
+         WHERE user_id = $1 AND collection = 'saved_places' AND is_present AND deleted_at IS NULL",
+        user_id,
+    )
+    .fetch_all(connection)
+    .await
+}
