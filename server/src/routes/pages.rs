@@ -1,6 +1,6 @@
 use actix_web::http::StatusCode;
-use actix_web::http::header::{self, AcceptLanguage, ContentType, Preference};
-use actix_web::{HttpMessage, HttpRequest, HttpResponse, get, web};
+use actix_web::http::header::{self, ContentType};
+use actix_web::{HttpRequest, HttpResponse, get, web};
 use askama::Template;
 use serde::Deserialize;
 use utoipa::IntoParams;
@@ -10,6 +10,7 @@ use uuid::Uuid;
 use crate::db;
 use crate::error::{ApiError, ApiResult};
 use crate::http::input::parse_query;
+use crate::http::language::find_preferred_language;
 use crate::models::user::Language;
 use crate::models::viewer::{ShareToken, Viewer};
 use crate::pages::text::{Text, get_text};
@@ -29,8 +30,8 @@ pub fn configure(config: &mut ServiceConfig) {
 #[derive(Default, Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 struct PageQuery {
-    /// `en` or `he`. Overrides `Accept-Language`.
-    lang: Option<String>,
+    /// Overrides `Accept-Language`.
+    lang: Option<Language>,
     /// Each page holds 50 places. The first is 1.
     page: Option<usize>,
 }
@@ -91,25 +92,7 @@ async fn get_public_map_page(
 
 fn parse_page_request(request: &HttpRequest) -> PageRequest {
     let query: PageQuery = parse_query(request.query_string()).unwrap_or_default();
-    let preferences = request
-        .get_header::<AcceptLanguage>()
-        .map(|header| header.ranked())
-        .unwrap_or_default();
-    let accepted_codes = preferences
-        .iter()
-        .filter_map(Preference::item)
-        .map(|tag| tag.primary_language());
-    let language = query
-        .lang
-        .as_deref()
-        .into_iter()
-        .chain(accepted_codes)
-        .find_map(|code| match code {
-            "en" => Some(Language::En),
-            // Android reports Hebrew by its former code.
-            "he" | "iw" => Some(Language::He),
-            _ => None,
-        });
+    let language = query.lang.or_else(|| find_preferred_language(request));
     PageRequest {
         path: request.path().to_owned(),
         text: get_text(language.unwrap_or_default()),
