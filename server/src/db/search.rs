@@ -138,6 +138,15 @@ pub async fn list_area_maps(
     .await
 }
 
+/// Returns each country's code with its English name, and again with its Hebrew name.
+pub async fn list_country_names(pool: &PgPool) -> sqlx::Result<Vec<(String, String)>> {
+    let rows =
+        sqlx::query!(r#"SELECT code, unnest(ARRAY[name, hebrew_name]) AS "name!" FROM countries"#)
+            .fetch_all(pool)
+            .await?;
+    Ok(rows.into_iter().map(|row| (row.code, row.name)).collect())
+}
+
 fn convert_to_sql(conditions: &[TsQuery]) -> Vec<String> {
     conditions
         .iter()

@@ -1,1 +1,20 @@
+//! Finds the places that a social post's caption names, in English or Hebrew.
+//!
+//! The crate does no I/O. A caller parses a [`Caption`], looks its area names up to build a
+//! [`Context`], looks its phrases up, and passes the entries it found to [`select_places`].
 
+mod caption;
+mod clauses;
+mod context;
+mod names;
+mod phrases;
+mod selection;
+mod similarity;
+mod vocabulary;
+
+pub use caption::{AreaName, Caption};
+pub use context::Context;
+pub use phrases::Phrase;
+pub use selection::{
+    CHECKED_CONFIDENCE, Candidate, MAX_CANDIDATE_COUNT, Selection, UnresolvedName, select_places,
+};

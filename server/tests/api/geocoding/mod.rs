@@ -1,3 +1,4 @@
+mod detect;
 mod import;
 mod locate;
 mod reverse;
