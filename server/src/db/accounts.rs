@@ -3,6 +3,7 @@
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
+use crate::db::search_index::index_users;
 use crate::error::ApiResult;
 use crate::events::{LiveEvent, publish_event};
 use crate::jobs::Job;
@@ -91,6 +92,7 @@ pub async fn update_profile(
     )
     .execute(&mut *connection)
     .await?;
+    index_users(connection, &[user_id]).await?;
     publish_event(connection, user_id, LiveEvent::AccountChanged).await
 }
 

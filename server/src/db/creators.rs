@@ -4,6 +4,7 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use crate::db::orphans::{self, ObjectKind};
+use crate::db::search_index::index_users;
 use crate::error::ApiResult;
 use crate::models::text::{Bio, DisplayName};
 
@@ -23,7 +24,7 @@ pub async fn become_creator(
     )
     .execute(&mut *connection)
     .await?;
-    Ok(())
+    Ok(index_users(connection, &[user_id]).await?)
 }
 
 /// Sets or clears the avatar, and schedules the removal of the file that it replaces.

@@ -6,6 +6,7 @@ use uuid::Uuid;
 
 use crate::db::maps::{insert_map, load_map_summaries};
 use crate::db::ownership::lock_owned_map;
+use crate::db::search_index::index_maps;
 use crate::error::{ApiError, ApiResult};
 use crate::events::{LiveEvent, publish_event};
 use crate::models::editing::{check_version, create_id_conflict};
@@ -97,7 +98,8 @@ pub async fn update_map(
     )
     .fetch_optional(&mut *connection)
     .await?;
-    check_version(version, replaced_version.unwrap_or(version))
+    check_version(version, replaced_version.unwrap_or(version))?;
+    Ok(index_maps(connection, &[map_id]).await?)
 }
 
 /// Keeps the row, to which other users' saves refer, and invalidates the share link.

@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use crate::db::ownership::{lock_map_of_place, lock_owned_map, lock_owned_place};
 use crate::db::places::{check_place_count, insert_places, serialize_place};
+use crate::db::search_index::index_places;
 use crate::error::{ApiError, ApiResult};
 use crate::models::editing::{check_permutation, check_version, create_id_conflict};
 use crate::models::place::{Category, PlaceInput};
@@ -139,7 +140,8 @@ pub async fn update_place(
     )
     .fetch_optional(&mut *connection)
     .await?;
-    check_version(version, replaced_version.unwrap_or(version))
+    check_version(version, replaced_version.unwrap_or(version))?;
+    Ok(index_places(connection, &[place_id]).await?)
 }
 
 /// Permutes the `sort_order` values in use, so a deleted place is restored to its former index.

@@ -211,3 +211,50 @@ async fn rebuilding_indexes_rows_written_by_plain_sql() {
     let results = search(&server.guest(), "mantei").await;
     assert_eq!(collect_strings(&results["places"], "name"), ["Manteigaria"]);
 }
+
+#[tokio::test]
+async fn edited_place_is_found_by_its_new_text_only() {
+    let (server, ana, map) = start_server().await;
+    let place_id = server.add_place(&map, "Nicola", LISBON).await;
+    let mut edit = build_place("Brasileira", LISBON);
+    edit["version"] = 1.into();
+    edit["address"] = "Chiado".into();
+
+    ana.put(&format!("/places/{place_id}"), edit)
+        .await
+        .expect_ok();
+
+    assert_empty(&search(&ana, "nicola").await);
+    for text in ["brasileira", "chiado"] {
+        assert_eq!(
+            collect_strings(&search(&ana, text).await["places"], "name"),
+            ["Brasileira"],
+            "{text}"
+        );
+    }
+}
+
+#[tokio::test]
+async fn renamed_map_is_found_by_its_new_title() {
+    let (_server, ana, map) = start_server().await;
+    let edit = serde_json::json!({ "title": "Late nights", "countryCode": "PT", "version": 1 });
+    ana.put(&format!("/maps/{}", map.id), edit)
+        .await
+        .expect_ok();
+    assert_eq!(
+        collect_strings(&search(&ana, "nights").await["maps"], "title"),
+        ["Late nights"]
+    );
+}
+
+#[tokio::test]
+async fn renamed_creator_is_found_by_their_new_name() {
+    let (_server, ana, _) = start_server().await;
+    ana.patch("/me", serde_json::json!({ "displayName": "Beatriz" }))
+        .await
+        .expect_ok();
+    assert_eq!(
+        collect_strings(&search(&ana, "beat").await["creators"], "displayName"),
+        ["Beatriz"]
+    );
+}
