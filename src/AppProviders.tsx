@@ -6,6 +6,7 @@ import { PaperProvider, Portal } from 'react-native-paper';
 import { ConfirmProvider, SnackbarProvider } from './components/feedback';
 import { AppearanceProvider } from './contexts/AppearanceContext';
 import { ConnectivityProvider } from './contexts/ConnectivityContext';
+import { LibraryProvider } from './contexts/LibraryContext';
 import { LiveEventsProvider } from './contexts/LiveEventsContext';
 import { LocationProvider } from './contexts/LocationContext';
 import { SessionProvider } from './contexts/SessionContext';
@@ -85,7 +86,9 @@ function InterfaceProviders({
 function FeatureProviders({ children }: { children: ReactNode }) {
   return (
     <SignInGateProvider>
-      <LiveEventsProvider>{children}</LiveEventsProvider>
+      <LiveEventsProvider>
+        <LibraryProvider>{children}</LibraryProvider>
+      </LiveEventsProvider>
     </SignInGateProvider>
   );
 }

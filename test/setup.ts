@@ -18,6 +18,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 // The real component loads its font asynchronously, which updates state after a test has ended.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 // Jest has no layout engine: a list gets a viewport of 400 by 900 and items of 100 by 100.

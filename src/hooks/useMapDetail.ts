@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { requestApi, type MapDetail } from '../api';
+import { useOfflineCopy } from './useOfflineCopy';
 
 /** Names a map by its id, by its share token, or by both. */
 export interface MapReference {
@@ -16,9 +17,16 @@ function fetchMapDetail({ mapId, shareToken }: MapReference, signal: AbortSignal
 
 /** Invalidate `['maps']` after changing a map or its places. */
 export function useMapDetail({ mapId, shareToken }: MapReference) {
+  const fetchWithOfflineCopy = useOfflineCopy();
   return useQuery({
     queryKey: ['maps', mapId, 'detail', shareToken],
-    queryFn: ({ signal }): Promise<MapDetail> => fetchMapDetail({ mapId, shareToken }, signal),
+    queryFn: (context): Promise<MapDetail> =>
+      fetchWithOfflineCopy(
+        context,
+        shareToken,
+        (library) => library.readCachedMap(mapId, shareToken),
+        () => fetchMapDetail({ mapId, shareToken }, context.signal),
+      ),
     // Each visit checks that the map is still shared.
     refetchOnMount: 'always',
   });

@@ -1,13 +1,21 @@
 import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 
 import { requestApi, type Place } from '../api';
+import { useOfflineCopy } from './useOfflineCopy';
+
+function fetchPlace(placeId: string, shareToken: string | undefined, signal: AbortSignal) {
+  return requestApi('get', '/places/{id}', {
+    path: { id: placeId },
+    query: { shareToken },
+    signal,
+  });
+}
 
 /** Invalidate `['places']` after changing a place. */
 export function getPlaceQueryOptions(placeId: string, shareToken?: string) {
   return queryOptions({
     queryKey: ['places', placeId, 'detail', shareToken],
-    queryFn: ({ signal }): Promise<Place> =>
-      requestApi('get', '/places/{id}', { path: { id: placeId }, query: { shareToken }, signal }),
+    queryFn: ({ signal }): Promise<Place> => fetchPlace(placeId, shareToken, signal),
   });
 }
 
@@ -17,5 +25,16 @@ export function cachePlace(queryClient: QueryClient, place: Place, shareToken?: 
 }
 
 export function usePlace(placeId: string, shareToken?: string) {
-  return useQuery({ ...getPlaceQueryOptions(placeId, shareToken), refetchOnMount: 'always' });
+  const fetchWithOfflineCopy = useOfflineCopy();
+  return useQuery({
+    ...getPlaceQueryOptions(placeId, shareToken),
+    queryFn: (context): Promise<Place> =>
+      fetchWithOfflineCopy(
+        context,
+        shareToken,
+        (library) => library.readCachedPlace(placeId),
+        () => fetchPlace(placeId, shareToken, context.signal),
+      ),
+    refetchOnMount: 'always',
+  });
 }

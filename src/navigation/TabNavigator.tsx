@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { ExploreScreen } from '../screens/explore/ExploreScreen';
+import { SavedScreen } from '../screens/saved/SavedScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -10,6 +11,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Explore" component={ExploreScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
     </Tab.Navigator>
   );
 }

@@ -8,15 +8,20 @@ import type { MapPin } from './types';
 /** The side of a marker's view: its touch target, with room for the halo or shadow. */
 export const MARKER_SIZE = 58;
 
+/** What the user's library says about a place. */
+export type PinMark = 'saved' | 'visited';
+
 interface PinViewProps {
   pin: Pick<MapPin, 'category' | 'number'>;
+  mark?: PinMark;
   isSelected: boolean;
   theme: Theme;
 }
 
-export function PinView({ pin, isSelected, theme: { colors } }: PinViewProps) {
+export function PinView({ pin, mark, isSelected, theme: { colors } }: PinViewProps) {
   const { icon, color } = getCategoryStyle(pin.category);
   const size = isSelected ? 48 : 34;
+  const markOffset = (MARKER_SIZE - size) / 2 - 4;
   const circleStyle = { backgroundColor: color, borderColor: colors.onMedia };
   return (
     <View style={styles.frame}>
@@ -27,6 +32,21 @@ export function PinView({ pin, isSelected, theme: { colors } }: PinViewProps) {
           <MarkerLabel text={String(pin.number)} circleSize={size} color={colors.onMedia} />
         )}
       </View>
+      {mark && (
+        <View
+          style={[
+            styles.mark,
+            { top: markOffset, end: markOffset, backgroundColor: colors.surface },
+          ]}
+        >
+          <Ionicons
+            name={mark === 'visited' ? 'checkmark-circle' : 'bookmark'}
+            size={mark === 'visited' ? 17 : 11}
+            color={mark === 'visited' ? colors.success : colors.primary}
+            allowFontScaling={false}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -88,6 +108,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
     borderWidth: 2.5,
+    boxShadow: MARKER_SHADOW,
+  },
+  mark: {
+    position: 'absolute',
+    width: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
     boxShadow: MARKER_SHADOW,
   },
   label: { fontFamily: fontFamilies.semiBold },

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useLibrarySelector } from '../../contexts/LibraryContext';
 import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../styles';
 import type { Camera, Size } from '../../utils/geo/camera';
@@ -77,6 +78,7 @@ function MeasuredPlaceMap({ ref, points, size, ...props }: PlaceMapProps & { siz
   const { padding = NO_PADDING, initialCamera, isStatic = false, onPinPress } = props;
   const { MapView } = useServices();
   const theme = useTheme();
+  const libraryItems = useLibrarySelector(({ items }) => items);
   const [listedPins, setListedPins] = useState<MapPin[]>([]);
   const { mapViewRef, camera, viewport, clearSize, moveCamera, getFittedCamera, ...cameraState } =
     useMapCamera({ size, padding, initialCamera, points });
@@ -85,9 +87,9 @@ function MeasuredPlaceMap({ ref, points, size, ...props }: PlaceMapProps & { siz
   const clusterMarkers = useMemo(
     () =>
       filterByViewport(clusters, expandViewport(viewport, OVERSCAN_PIXELS)).map((cluster) =>
-        createClusterMarker(cluster, props.selectedId, theme),
+        createClusterMarker(cluster, props.selectedId, theme, libraryItems),
       ),
-    [clusters, viewport, props.selectedId, theme],
+    [clusters, viewport, props.selectedId, theme, libraryItems],
   );
   const draftMarkers = props.draftPin ? [createDraftMarker(props.draftPin, theme)] : [];
 

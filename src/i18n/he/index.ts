@@ -3,6 +3,7 @@ import { browse } from './browse';
 import { common } from './common';
 import { explore } from './explore';
 import { legal } from './legal';
+import { library } from './library';
 import { location } from './location';
 import { mapDetail } from './mapDetail';
 import { place } from './place';
@@ -13,6 +14,7 @@ export const he = {
   common,
   explore,
   legal,
+  library,
   location,
   mapDetail,
   place,

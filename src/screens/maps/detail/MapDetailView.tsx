@@ -102,12 +102,13 @@ export function MapDetailView({ map, shareToken }: MapDetailViewProps) {
           renderItem={({ item }) => (
             <PlaceRow
               place={item}
+              shareToken={shareToken}
               isSelected={item.id === selectedId}
               onOpen={openPlace}
               onShowOnMap={showOnMap}
             />
           )}
-          ListHeaderComponent={<MapHeader map={map} />}
+          ListHeaderComponent={<MapHeader map={map} shareToken={shareToken} />}
           ListEmptyComponent={
             <StateView
               icon="location-outline"

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MapDetail } from '../../../api';
 import { OfflineBanner } from '../../../components/feedback';
+import { MapProgress, SaveMapButton } from '../../../components/library';
 import { Avatar, Flag, Text, Touchable } from '../../../components/ui';
 import { getCountryName, joinDetails } from '../../../i18n';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../../styles';
@@ -12,7 +13,7 @@ import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../../styles';
 const TITLE_CHARACTER_WIDTH = 14;
 
 /** The top of Map Detail's list: country, title, owner and description. */
-export function MapHeader({ map }: { map: MapDetail }) {
+export function MapHeader({ map, shareToken }: { map: MapDetail; shareToken: string | undefined }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   return (
@@ -38,12 +39,14 @@ export function MapHeader({ map }: { map: MapDetail }) {
       </View>
       <View style={styles.row}>
         <OwnerLink map={map} />
+        <SaveMapButton map={map} shareToken={shareToken} />
       </View>
       {map.description ? (
         <Text variant="noteSmall" color="textSecondary" userText>
           {map.description}
         </Text>
       ) : null}
+      <MapProgress map={map} />
       <OfflineBanner />
     </View>
   );

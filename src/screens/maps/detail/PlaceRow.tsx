@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Place } from '../../../api';
+import { VisitedCheckbox } from '../../../components/library';
 import { CategoryLabel, TravelTime } from '../../../components/place';
 import { Photo, Text, Touchable } from '../../../components/ui';
 import { createThemedStyles, radii, SCREEN_MARGIN, spacing } from '../../../styles';
@@ -13,12 +14,13 @@ export interface NumberedPlace extends Place {
 
 interface PlaceRowProps {
   place: NumberedPlace;
+  shareToken: string | undefined;
   isSelected: boolean;
   onOpen(place: Place): void;
   onShowOnMap(place: NumberedPlace): void;
 }
 
-export function PlaceRow({ place, isSelected, onOpen, onShowOnMap }: PlaceRowProps) {
+export function PlaceRow({ place, shareToken, isSelected, onOpen, onShowOnMap }: PlaceRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -56,6 +58,7 @@ export function PlaceRow({ place, isSelected, onOpen, onShowOnMap }: PlaceRowPro
             {place.note || place.address}
           </Text>
         </Touchable>
+        <VisitedCheckbox place={place} shareToken={shareToken} />
       </View>
     </View>
   );

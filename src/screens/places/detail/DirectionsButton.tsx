@@ -1,28 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
-import { ActionMenu, Button } from '../../../components/ui';
-import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { DirectionsMenu } from '../../../components/place/DirectionsMenu';
+import { Button } from '../../../components/ui';
 import type { Coordinates } from '../../../utils/geo/coordinates';
-
-/** Universal links: each opens its app if installed, else its website. None names the origin. */
-const NAVIGATION_APPS = [
-  { name: 'apple', icon: 'logo-apple', urlPrefix: 'https://maps.apple.com/?daddr=' },
-  {
-    name: 'google',
-    icon: 'logo-google',
-    urlPrefix: 'https://www.google.com/maps/dir/?api=1&destination=',
-  },
-  { name: 'waze', icon: 'car', urlPrefix: 'https://waze.com/ul?navigate=yes&ll=' },
-] as const;
 
 export function DirectionsButton({ destination }: { destination: Coordinates }) {
   const { t } = useTranslation();
-  const openUrl = useOpenUrl();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const position = `${destination.lat.toFixed(6)}%2C${destination.lng.toFixed(6)}`;
-  const apps = NAVIGATION_APPS.filter(({ name }) => name !== 'apple' || Platform.OS === 'ios');
   return (
     <>
       <Button
@@ -30,15 +15,10 @@ export function DirectionsButton({ destination }: { destination: Coordinates }) 
         label={t('place.directions')}
         onPress={() => setIsMenuVisible(true)}
       />
-      <ActionMenu
+      <DirectionsMenu
+        destination={destination}
         visible={isMenuVisible}
-        title={t('place.directions')}
         onClose={() => setIsMenuVisible(false)}
-        actions={apps.map(({ name, icon, urlPrefix }) => ({
-          icon,
-          label: t(`place.directionsApps.${name}`),
-          onPress: () => openUrl(urlPrefix + position),
-        }))}
       />
     </>
   );

@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Place } from '../../../api';
 import { OfflineBanner } from '../../../components/feedback';
-import { CategoryLabel, TravelTime } from '../../../components/place';
+import { SavePlaceButton, VisitedTile } from '../../../components/library';
+import { ActionTileRow, CategoryLabel, TravelTime } from '../../../components/place';
 import { BackButton, Flag, Text } from '../../../components/ui';
 import { getCountryName } from '../../../i18n';
 import { createThemedStyles, radii, SCREEN_MARGIN, spacing } from '../../../styles';
@@ -64,6 +65,9 @@ export function PlaceView({ place, shareToken }: PlaceViewProps) {
             </Text>
           </View>
           <NoteCard place={place} shareToken={shareToken} />
+          <ActionTileRow>
+            <VisitedTile place={place} shareToken={shareToken} />
+          </ActionTileRow>
           <BookingCard place={place} />
           <PlaceAddress place={place} />
         </View>
@@ -71,6 +75,7 @@ export function PlaceView({ place, shareToken }: PlaceViewProps) {
       {!isMediaVisible && <View style={[styles.statusBarFill, { height: insets.top }]} />}
       <View style={[styles.toolbar, { top: insets.top + spacing.sm }]}>
         <BackButton kind="close" variant="media" />
+        <SavePlaceButton place={place} shareToken={shareToken} />
       </View>
       <OfflineBanner />
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>

@@ -1,0 +1,4 @@
+export * from './SaveButtons';
+export * from './SyncBadge';
+export * from './VisitedControls';
+export * from './VisitedProgress';
