@@ -5,9 +5,11 @@ import { requestApi, type Category, type Place } from '../api';
 import { useIsOnline } from '../contexts/ConnectivityContext';
 import { useLocation } from '../contexts/LocationContext';
 import { readLastNearbyPlaces, writeLastNearbyPlaces } from '../offline/lastNearbyPlaces';
-import type { Coordinates } from '../utils/geo/coordinates';
+import { getDistanceMeters, type Coordinates } from '../utils/geo/coordinates';
 
 const NEARBY_PLACE_COUNT = 20;
+/** Within this distance of its first place, the last result stands in while the new one loads. */
+const SAME_AREA_METERS = 2_000;
 
 async function fetchNearbyPlaces(
   roundedPosition: Coordinates,
@@ -22,8 +24,8 @@ async function fetchNearbyPlaces(
 }
 
 /**
- * Returns the public places nearest to the user. When the server cannot be reached, `places` is the
- * last result, even from an earlier launch.
+ * Returns the public places nearest to the user. When the server is slow or cannot be reached,
+ * `places` is the last result, even from an earlier launch.
  */
 export function useNearbyPlaces(category: Category | undefined) {
   const { roundedPosition } = useLocation();
@@ -34,17 +36,20 @@ export function useNearbyPlaces(category: Category | undefined) {
       ? ({ signal }) => fetchNearbyPlaces(roundedPosition, category, signal)
       : skipToken,
   });
-  const needsLastResult = !data && roundedPosition !== null && (failureCount > 0 || !isOnline);
+  const isUnreachable = failureCount > 0 || !isOnline;
   const { data: lastPlaces } = useQuery({
     queryKey: ['places', 'last-nearby'],
     queryFn: readLastNearbyPlaces,
-    enabled: needsLastResult,
+    enabled: !data && roundedPosition !== null,
     staleTime: 0,
   });
 
   const places = useMemo(() => {
-    if (!needsLastResult) return data;
-    return lastPlaces?.filter((place) => !category || place.category === category);
-  }, [data, needsLastResult, lastPlaces, category]);
+    if (data || !roundedPosition || !lastPlaces?.[0]) return data;
+    if (isUnreachable)
+      return lastPlaces.filter((place) => !category || place.category === category);
+    const isSameArea = getDistanceMeters(roundedPosition, lastPlaces[0]) < SAME_AREA_METERS;
+    return isSameArea && !category ? lastPlaces : undefined;
+  }, [data, roundedPosition, isUnreachable, lastPlaces, category]);
   return { places, error, refetch };
 }

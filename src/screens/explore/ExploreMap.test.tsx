@@ -121,12 +121,19 @@ describe('without location', () => {
   });
 });
 
-describe('when the server is unreachable', () => {
+describe('when the server is slow or unreachable', () => {
   test('shows the last result of an earlier launch', async () => {
     await writeLastNearbyPlaces([PLACE]);
     await renderExplore(undefined, { isOnline: false });
     expect(await screen.findByText(PLACE.note)).toBeOnTheScreen();
     expect(screen.getByText(/These are the last places we found/)).toBeOnTheScreen();
+  });
+
+  test('shows the last result of the same area while the request is pending', async () => {
+    await writeLastNearbyPlaces([PLACE]);
+    mockApi({ [NEARBY_ROUTE]: () => new Promise(() => {}) });
+    await renderExplore();
+    expect(await screen.findByText(PLACE.note)).toBeOnTheScreen();
   });
 
   test('the stored result holds no distance from the user', async () => {

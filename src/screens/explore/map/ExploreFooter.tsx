@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { MapPin } from '../../../components/map';
 import { PlaceCardSkeleton } from '../../../components/place';
 import { Text } from '../../../components/ui';
+import { useIsOnline } from '../../../contexts/ConnectivityContext';
 import { useLocation } from '../../../contexts/LocationContext';
 import { createThemedStyles, radii, SCREEN_MARGIN, spacing } from '../../../styles';
 import { MapMessage } from './MapMessage';
@@ -33,6 +34,7 @@ export function ExploreFooter({
   const { t } = useTranslation();
   const styles = useStyles();
   const { problem, requestLocation } = useLocation();
+  const isOnline = useIsOnline();
   const { cards } = places;
   const browseAction = { label: t('explore.chooseCountry'), onPress: onBrowse };
 
@@ -49,7 +51,7 @@ export function ExploreFooter({
         />
       );
     }
-    if (places.error) return null;
+    if (places.error || !isOnline) return null;
     if (!cards) return <PlaceCardSkeleton />;
     if (places.isNearby) {
       return (
