@@ -21,7 +21,10 @@ export function getPlaceQueryOptions(placeId: string, shareToken?: string) {
 
 /** Stores a place that a list already holds, so that its sheet opens at once and offline. */
 export function cachePlace(queryClient: QueryClient, place: Place, shareToken?: string) {
-  queryClient.setQueryData(getPlaceQueryOptions(place.id, shareToken).queryKey, place);
+  queryClient.setQueryData(getPlaceQueryOptions(place.id, shareToken).queryKey, (cached) => ({
+    ...cached,
+    ...place,
+  }));
 }
 
 export function usePlace(placeId: string, shareToken?: string) {

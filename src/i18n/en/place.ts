@@ -8,6 +8,7 @@ export const place = {
   travelMode: { walking: '{{duration}} on foot', driving: '{{duration}} by car' },
   droppedPin: 'Dropped pin',
   openMap: 'Open map',
+  credit: 'Found thanks to {{name}}',
   copyAddress: 'Copy address',
   addressCopied: 'Address copied',
   directions: 'Directions',

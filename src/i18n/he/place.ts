@@ -8,6 +8,7 @@ export const place = {
   travelMode: { walking: '{{duration}} ברגל', driving: '{{duration}} ברכב' },
   droppedPin: 'הסיכה שנעצתם',
   openMap: 'פתיחת המפה',
+  credit: 'התגלה בזכות {{name}}',
   copyAddress: 'העתקת הכתובת',
   addressCopied: 'הכתובת הועתקה',
   directions: 'ניווט',

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildMedia, buildPlace } from '../../../test/builders';
+import { buildMedia, buildPlace, buildUserSummary } from '../../../test/builders';
 import { createErrorReply, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
 import { PlaceScreen } from './PlaceScreen';
@@ -41,6 +41,13 @@ test('the byline opens the map with the share token', async () => {
   const { navigate, place } = await renderPlace({}, { shareToken: 'token-1' });
   fireEvent.press(screen.getByText(place.mapTitle));
   expect(navigate).toHaveBeenCalledWith('MapDetail', { mapId: 'map-1', shareToken: 'token-1' });
+});
+
+test('a copied place credits and opens its source', async () => {
+  const creator = buildUserSummary({ displayName: 'Kenji Sato' });
+  const { navigate } = await renderPlace({ credit: { creator, placeId: 'source-1' } });
+  fireEvent.press(screen.getByText('Found thanks to Kenji Sato'));
+  expect(navigate).toHaveBeenCalledWith('Place', { placeId: 'source-1' });
 });
 
 test('a booking link shows its domain, the discount and the commission notice', async () => {

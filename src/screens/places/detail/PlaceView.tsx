@@ -16,6 +16,7 @@ import { DirectionsButton } from './DirectionsButton';
 import { MediaCarousel } from './MediaCarousel';
 import { NoteCard } from './NoteCard';
 import { PlaceAddress } from './PlaceAddress';
+import { PlaceCredit } from './PlaceCredit';
 
 /** The share of the window's height that the media takes, with and without any media. */
 const MEDIA_HEIGHT_RATIO = 0.42;
@@ -68,6 +69,7 @@ export function PlaceView({ place, shareToken }: PlaceViewProps) {
           <ActionTileRow>
             <VisitedTile place={place} shareToken={shareToken} />
           </ActionTileRow>
+          <PlaceCredit place={place} />
           <BookingCard place={place} />
           <PlaceAddress place={place} />
         </View>
