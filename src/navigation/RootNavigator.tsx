@@ -8,7 +8,10 @@ import { CountriesScreen } from '../screens/explore/browse/CountriesScreen';
 import { CountryMapsScreen } from '../screens/explore/browse/CountryMapsScreen';
 import { MapDetailScreen } from '../screens/maps/MapDetailScreen';
 import { PlaceScreen } from '../screens/places/PlaceScreen';
+import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { LegalScreen } from '../screens/profile/LegalScreen';
+import { PasswordScreen } from '../screens/profile/PasswordScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { TabNavigator } from './TabNavigator';
@@ -35,6 +38,9 @@ export function RootNavigator() {
       <Stack.Screen name="Creator" component={CreatorScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="Password" component={PasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       {/* Not a native modal presentation, which would cover the snackbar and dialogs on iOS. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Place" component={PlaceScreen} />

@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+
+import { generateEmail, signInUser } from '../support';
+import type { Fixtures } from '../support/fixtures';
+import { defineScene } from './defineScene';
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function openProfile(openApp: Fixtures['openApp']) {
+  const user = await signInUser();
+  await user.api.patch('/me', {
+    displayName: 'Maya Ross',
+    bio: 'Night trains, bakeries and anywhere with a ferry.',
+  });
+  const page = await openApp({ path: '/profile', user });
+  await page.getByText('Maya Ross').waitFor();
+  return page;
+}
+
+defineScene('account-guest', async ({ openApp, t }) => {
+  const page = await openApp({ path: '/profile' });
+  await page.getByText(t('account.profile.guestName')).waitFor();
+  return page;
+});
+
+defineScene('account-sign-in', async ({ openApp, t }) => {
+  const page = await openApp({ path: '/profile' });
+  await pressButton(page, t('common.signIn'));
+  await page.getByText(t('account.signIn.emailTitle')).waitFor();
+  return page;
+});
+
+defineScene('account-code', async ({ openApp, t }) => {
+  const page = await openApp({ path: '/profile' });
+  await pressButton(page, t('common.signIn'));
+  await page.getByRole('textbox').fill(generateEmail());
+  await pressButton(page, t('account.signIn.sendCode'));
+  await page.getByLabel(t('account.signIn.code')).fill('4821');
+  return page;
+});
+
+defineScene('account-profile', ({ openApp }) => openProfile(openApp));
+
+defineScene('account-sign-out', async ({ openApp, t }) => {
+  const page = await openProfile(openApp);
+  await pressButton(page, t('account.signOut.action'));
+  return page;
+});
+
+defineScene('account-edit', async ({ openApp, t }) => {
+  const page = await openProfile(openApp);
+  await pressButton(page, t('account.profile.edit'));
+  return page;
+});
+
+defineScene('account-delete', async ({ openApp, t }) => {
+  const page = await openProfile(openApp);
+  await pressButton(page, t('account.deletion.title'));
+  return page;
+});
+
+defineScene('account-attributions', async ({ openApp, t }) => {
+  const page = await openApp({ path: '/legal/attributions' });
+  await page.getByText(t('legal.attributions.title')).first().waitFor();
+  return page;
+});

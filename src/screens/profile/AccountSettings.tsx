@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import type { Account } from '../../api';
+import { useConfirm, useSnackbar } from '../../components/feedback';
+import { ListGroup, ListRow } from '../../components/ui';
+import { useLibrarySummary } from '../../contexts/LibraryContext';
+import { useRequireAccount } from '../../contexts/SignInGateContext';
+import { useExportAccount } from '../../hooks/useAccount';
+import { useSignOut } from '../../hooks/useSignOut';
+import { getErrorMessage } from '../../i18n';
+import { useTheme } from '../../styles';
+
+export function AccountSettings({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
+  const requireAccount = useRequireAccount();
+  const { pendingOperationCount } = useLibrarySummary();
+  const exportAccount = useExportAccount();
+  const signOut = useSignOut();
+
+  function showError(error: unknown) {
+    showSnackbar({ message: getErrorMessage(error) });
+  }
+
+  async function confirmSignOut() {
+    const hasPendingOperations = pendingOperationCount > 0;
+    const isConfirmed = await confirm({
+      title: t('account.signOut.title'),
+      message: hasPendingOperations
+        ? t('account.signOut.pending', { count: pendingOperationCount })
+        : t('account.signOut.message'),
+      confirmLabel: t(
+        hasPendingOperations ? 'account.signOut.confirmPending' : 'account.signOut.action',
+      ),
+      destructive: hasPendingOperations,
+    });
+    if (isConfirmed)
+      signOut().then(() => showSnackbar({ message: t('account.signOut.done') }), showError);
+  }
+
+  return (
+    <ListGroup title={t('account.settings.account')}>
+      <ListRow
+        icon="key-outline"
+        title={t(account.hasPassword ? 'account.password.change' : 'account.password.set')}
+        onPress={() => requireAccount(() => navigation.navigate('Password'))}
+      />
+      <ListRow
+        icon="download-outline"
+        title={t('account.settings.exportData')}
+        subtitle={t('account.settings.exportHint')}
+        disabled={exportAccount.isPending}
+        trailing={
+          exportAccount.isPending ? <ActivityIndicator color={colors.primary} /> : undefined
+        }
+        onPress={() =>
+          requireAccount(() => exportAccount.mutate(undefined, { onError: showError }))
+        }
+      />
+      <ListRow
+        icon="log-out-outline"
+        title={t('account.signOut.action')}
+        trailing={null}
+        onPress={confirmSignOut}
+      />
+      <ListRow
+        destructive
+        icon="trash-outline"
+        title={t('account.deletion.title')}
+        onPress={() => requireAccount(() => navigation.navigate('DeleteAccount'))}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,144 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { buildAccount } from '../../../test/builders';
+import { createErrorReply, getRequests, mockApi, networkFailure } from '../../../test/mockApi';
+import { renderScreen, TEST_TOKEN } from '../../../test/render';
+import { loadAppearancePreference } from '../../contexts/AppearanceContext';
+import { loadSession } from '../../offline/sessionStorage';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { EditProfileScreen } from './EditProfileScreen';
+import { PasswordScreen } from './PasswordScreen';
+import { ProfileScreen } from './ProfileScreen';
+
+const user = buildAccount();
+const screens = {
+  EditProfile: EditProfileScreen,
+  Password: PasswordScreen,
+  DeleteAccount: DeleteAccountScreen,
+};
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function confirmDialog(name) {
+  fireEvent.press(
+    within(await screen.findByTestId('confirm-dialog')).getByRole('button', { name }),
+  );
+}
+
+function renderProfile() {
+  return renderScreen(ProfileScreen, { user, screens });
+}
+
+test('a guest is offered sign-in and no account settings', async () => {
+  const { navigate } = renderScreen(ProfileScreen);
+
+  await pressButton('Sign in');
+
+  expect(navigate).toHaveBeenCalledWith('SignIn', undefined);
+  expect(screen.queryByText('Delete account')).toBeNull();
+});
+
+test('the chosen appearance is stored', async () => {
+  renderScreen(ProfileScreen);
+  fireEvent.press(await screen.findByRole('tab', { name: 'Dark' }));
+  await waitFor(async () => expect(await loadAppearancePreference()).toBe('dark'));
+});
+
+test('the export is offered as a file', async () => {
+  mockApi({ 'GET /me/export': { account: user } });
+  const { services } = renderProfile();
+
+  await pressButton(/^Export my data/);
+
+  await waitFor(() => expect(services.shareFile).toHaveBeenCalled());
+  expect(JSON.parse(services.shareFile.mock.calls[0][0].text)).toEqual({ account: user });
+});
+
+describe('editing the profile', () => {
+  async function typeName(name) {
+    renderProfile();
+    await pressButton('Edit profile');
+    fireEvent.changeText(screen.getByLabelText('Name'), name);
+  }
+
+  test('a saved name shows on Profile', async () => {
+    mockApi({ 'PATCH /me': ({ body }) => ({ ...user, ...body }) });
+    await typeName('Dana Cohen');
+    await pressButton('Save');
+    expect(await screen.findByRole('header', { name: 'Dana Cohen' })).toBeOnTheScreen();
+  });
+
+  test('a failed save keeps the text', async () => {
+    mockApi({ 'PATCH /me': networkFailure });
+    await typeName('Dana Cohen');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^We can’t reach Fondmap/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dana Cohen');
+  });
+
+  test('leaving with unsaved text asks first', async () => {
+    await typeName('Dana Cohen');
+    await pressButton('Back');
+    await confirmDialog('Keep editing');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dana Cohen');
+  });
+});
+
+test('a short password is refused without a request', async () => {
+  renderProfile();
+  await pressButton('Set a password');
+
+  fireEvent.changeText(screen.getByLabelText('New password'), '🔑🔑🔑🔑');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Use 8 to 128 characters.');
+  expect(getRequests('PUT /me/password')).toEqual([]);
+});
+
+describe('signing out', () => {
+  async function signOut() {
+    const result = renderProfile();
+    await pressButton('Sign out');
+    await confirmDialog('Sign out');
+    await screen.findByText('You’re signed out');
+    return result;
+  }
+
+  test('the phone forgets the account even when the server is unreachable', async () => {
+    const { services } = await signOut();
+    expect(await loadSession(services.tokenStore)).toEqual({ account: null, token: null });
+  });
+
+  test('the server is asked to revoke the token', async () => {
+    await signOut();
+    expect(getRequests('DELETE /auth/sessions/current')).toMatchObject([
+      { authorization: `Bearer ${TEST_TOKEN}` },
+    ]);
+  });
+});
+
+describe('deleting the account', () => {
+  async function deleteAccount(reply) {
+    mockApi({ 'DELETE /me': reply });
+    const result = renderProfile();
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+    await confirmDialog('Delete');
+    return result;
+  }
+
+  test('success returns to a guest’s Profile', async () => {
+    await deleteAccount(null);
+    expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  test('a failure keeps the session', async () => {
+    const { services } = await deleteAccount(createErrorReply(500, 'internal_error'));
+    await screen.findByText(/^Fondmap is having trouble/);
+    expect(await services.tokenStore.readToken()).toBe(TEST_TOKEN);
+  });
+});
