@@ -1,5 +1,6 @@
 //! The Fondmap HTTP API and its background jobs.
 
+pub mod assistant;
 pub mod clients;
 pub mod config;
 pub mod db;

@@ -38,6 +38,9 @@ WITH records (section, record) AS (
         'reason', reason, 'details', details, 'createdAt', created_at)
     FROM reports WHERE reporter_id = $1
     UNION ALL
+    SELECT 'assistantQueries', json_build_object('text', text, 'createdAt', created_at)
+    FROM assistant_queries WHERE user_id = $1
+    UNION ALL
     SELECT 'blockedUsers', json_build_object('userId', blocked_id, 'createdAt', created_at)
     FROM blocks WHERE blocker_id = $1
     UNION ALL

@@ -3,6 +3,7 @@
 
 pub mod account_export;
 pub mod accounts;
+pub mod assistant;
 pub mod attempt_limits;
 pub mod countries;
 pub mod creators;

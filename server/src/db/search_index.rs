@@ -1,6 +1,6 @@
 //! Keeps the search index in step with users, maps and places. Call an `index_*` function in the
-//! transaction that writes a display name, a map's text or country, or a place's name, address or
-//! position. Visibility changes and deletions need no call.
+//! transaction that writes a display name, a map's text or country, or any field of
+//! a place. Visibility changes and deletions need no call.
 
 use fondmap_search::{
     Cell, CellSize, Lexemes, Point, Scope, index_name, index_place, list_locality_names,
@@ -8,6 +8,7 @@ use fondmap_search::{
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
+use crate::db::assistant::index_notes;
 use crate::models::search::list_map_names;
 
 const REBUILD_BATCH_SIZE: i64 = 5000;
@@ -113,9 +114,9 @@ pub async fn index_places(connection: &mut PgConnection, place_ids: &[Uuid]) -> 
         &area_map_ids,
         &area_place_ids,
     )
-    .execute(connection)
+    .execute(&mut *connection)
     .await?;
-    Ok(())
+    index_notes(connection, place_ids).await
 }
 
 /// Indexes every user, map and place again, in short transactions while the server keeps running.

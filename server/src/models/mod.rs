@@ -1,6 +1,7 @@
 //! Validated input types, reply types and pure rules.
 
 pub mod account;
+pub mod assistant;
 pub mod country;
 pub mod editing;
 pub mod feed;

@@ -1,6 +1,7 @@
 //! HTTP handlers, one module a resource. A handler parses, authorises and responds.
 
 mod account;
+mod assistant;
 mod auth;
 mod countries;
 mod creators;
@@ -33,6 +34,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 /// Routes match in order, so a literal path goes before a pattern that would also match it.
 pub fn configure(config: &mut ServiceConfig) {
     account::configure(config);
+    assistant::configure(config);
     auth::configure(config);
     countries::configure(config);
     creators::configure(config);

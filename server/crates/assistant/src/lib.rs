@@ -1,0 +1,21 @@
+//! The assistant's language rules, with no HTTP or SQL.
+//!
+//! Notes and requests are reduced to the same terms: concepts of a bilingual lexicon, and the
+//! stems of other words. [`index_place`] gives a place's lexemes, [`Request`] the conditions that
+//! select and score places, and [`select_reason`] the passage to show.
+
+mod analysis;
+mod destination;
+mod document;
+mod lexicon;
+mod morphology;
+mod reason;
+mod request;
+mod scoring;
+
+pub use destination::{
+    DestinationPhrase, find_known_city, list_destination_phrases, remove_destination,
+};
+pub use document::{PlaceText, build_country_lexeme, index_place};
+pub use reason::{Reason, select_reason};
+pub use request::{Correction, Request, list_corrections};

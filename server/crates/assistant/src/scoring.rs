@@ -1,0 +1,112 @@
+//! Which places answer a request, and how well.
+
+use fondmap_search::TsQuery;
+
+use crate::document::{build_definite_kind_lexeme, build_kind_lexeme};
+use crate::request::{Request, Term};
+
+const KIND_WEIGHT: f64 = 1.0;
+/// A place must meet this share of a request's weight.
+const MIN_COVERAGE: f64 = 0.75;
+/// A request heavier than this lists more than one note can say, and needs a lower share.
+const LONG_REQUEST_WEIGHT: f64 = 3.0;
+const LONG_REQUEST_MIN_COVERAGE: f64 = 0.6;
+
+impl Request {
+    /// One condition for each term. `matches` arguments have one element for each.
+    pub fn list_term_conditions(&self) -> Vec<TsQuery> {
+        self.terms.iter().map(Term::to_condition).collect()
+    }
+
+    /// Matches places whose name or category, and not only their note, gives the kind.
+    pub fn match_definite_kind(&self) -> TsQuery {
+        TsQuery::any(
+            self.kind
+                .map(|kind| TsQuery::exact(&build_definite_kind_lexeme(kind))),
+        )
+    }
+
+    /// Matches places that have something the request rules out.
+    pub fn match_exclusions(&self) -> TsQuery {
+        TsQuery::any(
+            self.excluded_lexemes
+                .iter()
+                .map(|lexeme| TsQuery::exact(lexeme)),
+        )
+    }
+
+    /// Conditions from the strictest to the loosest, which matches exactly the acceptable places.
+    pub fn list_tiers(&self) -> Vec<TsQuery> {
+        let kind = self
+            .kind
+            .map(|kind| TsQuery::exact(&build_kind_lexeme(kind)));
+        let join_terms = |matches: &[bool]| {
+            let terms = self.select_terms(matches).map(Term::to_condition);
+            TsQuery::all(kind.clone().into_iter().chain(terms))
+        };
+        let all_terms = join_terms(&vec![true; self.terms.len()]);
+        let definite_kind = self
+            .kind
+            .map(|_| TsQuery::all([self.match_definite_kind(), all_terms.clone()]));
+        let any_acceptable = TsQuery::any(
+            self.list_minimal_matches()
+                .iter()
+                .map(|matches| join_terms(matches)),
+        );
+        let mut tiers: Vec<_> = definite_kind
+            .into_iter()
+            .chain([all_terms, any_acceptable])
+            .collect();
+        tiers.dedup();
+        tiers
+    }
+
+    /// The share of the request's weight that a place of the right kind meets, from 0 to 1.
+    pub fn compute_coverage(&self, matches: &[bool]) -> f64 {
+        self.sum_weights(self.select_terms(matches)) / self.sum_weights(self.terms.iter())
+    }
+
+    fn is_acceptable(&self, matches: &[bool]) -> bool {
+        let is_long = self.sum_weights(self.terms.iter()) > LONG_REQUEST_WEIGHT;
+        let min_coverage = if is_long {
+            LONG_REQUEST_MIN_COVERAGE
+        } else {
+            MIN_COVERAGE
+        };
+        let has_quality = matches.contains(&true) || self.terms.iter().all(|term| term.is_optional);
+        has_quality && self.compute_coverage(matches) >= min_coverage
+    }
+
+    /// The acceptable combinations of terms from which no term can be removed.
+    fn list_minimal_matches(&self) -> Vec<Vec<bool>> {
+        let term_count = self.terms.len();
+        let to_matches =
+            |bits: u32| Vec::from_iter((0..term_count).map(|index| bits >> index & 1 == 1));
+        let acceptable: Vec<u32> = (0..1 << term_count)
+            .filter(|bits| self.is_acceptable(&to_matches(*bits)))
+            .collect();
+        let is_minimal = |bits: &u32| {
+            acceptable
+                .iter()
+                .all(|other| other == bits || other & bits != *other)
+        };
+        acceptable
+            .iter()
+            .copied()
+            .filter(is_minimal)
+            .map(to_matches)
+            .collect()
+    }
+
+    fn select_terms(&self, matches: &[bool]) -> impl Iterator<Item = &Term> {
+        self.terms
+            .iter()
+            .zip(matches)
+            .filter(|(_, is_match)| **is_match)
+            .map(|(term, _)| term)
+    }
+
+    fn sum_weights<'a>(&self, terms: impl Iterator<Item = &'a Term>) -> f64 {
+        self.kind.map_or(0.0, |_| KIND_WEIGHT) + terms.map(|term| term.weight).sum::<f64>()
+    }
+}
