@@ -9,12 +9,12 @@ use fondmap_links::{
 use fondmap_search::Point;
 
 use crate::db::forward_runs::{self, Extraction, ForwardRun};
-use crate::forwards::detect::{LocationTag, detect_places};
 use crate::forwards::items::{
     APPROXIMATE_CONFIDENCE, convert_detection, convert_list, convert_source_place, format_title,
     parse_file, shorten_text,
 };
 use crate::forwards::locate::locate_items;
+use crate::geocoding::{LocationTag, detect_places};
 use crate::models::forward::{Caption, ForwardSourceType};
 use crate::models::forward_result::ForwardResult;
 use crate::state::AppState;

@@ -5,8 +5,7 @@ use fondmap_formats::{Entry, ImportError, ImportedFile, import_file};
 use fondmap_links::{Link, PlaceList, Position, Service, SourcePlace, find_link};
 use tokio::sync::Semaphore;
 
-use crate::forwards::detect::Detection;
-use crate::geocoding::LocatedPlace;
+use crate::geocoding::{Detection, LocatedPlace};
 use crate::models::country::find_country_code;
 use crate::models::forward::{ImportReport, LatLng};
 use crate::models::forward_result::{ForwardItem, ForwardResult};

@@ -1,7 +1,6 @@
 //! Turns forwarded links and imported files into places: `submit` creates a job,
 //! `crate::jobs::forwards` runs `extract`, and `save` stores the places that the user chose.
 
-mod detect;
 mod duplicates;
 pub mod extract;
 mod items;
