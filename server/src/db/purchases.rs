@@ -65,6 +65,16 @@ pub async fn record_purchase(
     }
     let status = row.status.apply_payment_state(verified.payment_state);
     set_status(&mut transaction, &row, status).await?;
+    // Also for a repeated receipt: the app repeats one while its store lists it as unfinished.
+    if status == PurchaseStatus::Granted {
+        enqueue_job(
+            &mut transaction,
+            Job::FinishPurchase {
+                purchase_id: row.id,
+            },
+        )
+        .await?;
+    }
     transaction.commit().await?;
     Ok(Purchase {
         id: row.id,
@@ -174,13 +184,6 @@ async fn set_status(
             credits::grant_pack(connection, row.id, user_id, row.credits).await?;
             // After a reversal, the pack may already exist in its revoked state.
             credits::restore_pack(connection, row.id).await?;
-            enqueue_job(
-                connection,
-                Job::FinishPurchase {
-                    purchase_id: row.id,
-                },
-            )
-            .await?;
         }
         (PurchaseStatus::Refunded, Some(_)) => {
             credits::revoke_pack(connection, row.id).await?;

@@ -1,6 +1,6 @@
 use base64::prelude::{BASE64_URL_SAFE_NO_PAD, Engine};
 use chrono::{TimeZone, Utc};
-use jsonwebtoken::{EncodingKey, Header};
+use jsonwebtoken::{Algorithm, EncodingKey, Header};
 use serde_json::json;
 use wiremock::matchers::{method, path};
 use wiremock::{Mock, ResponseTemplate};
@@ -104,7 +104,7 @@ async fn another_algorithm_is_invalid() {
     let user = server.create_user("Ana").await;
     let transaction = build_transaction("1", &user);
     store.register_transaction(&transaction).await;
-    let mut header = Header::default();
+    let mut header = Header::new(Algorithm::HS256);
     header.x5c = Some(store.chain.certificates.clone());
     let key = EncodingKey::from_secret(store.chain.certificates[0].as_bytes()).unwrap();
 

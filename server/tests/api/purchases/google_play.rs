@@ -138,6 +138,26 @@ async fn consumption_is_retried_until_it_succeeds() {
 }
 
 #[tokio::test]
+async fn a_repeated_receipt_restarts_a_consumption_that_ran_out_of_retries() {
+    let (store, server) = MockGooglePlay::start().await;
+    let user = server.create_user("Ana").await;
+    store
+        .register_purchase("token-1", build_purchase(&user))
+        .await;
+    post_receipt(&user, "google_play", "token-1")
+        .await
+        .expect_ok();
+    server.execute_sql("DELETE FROM apalis.jobs").await;
+
+    post_receipt(&user, "google_play", "token-1")
+        .await
+        .expect_ok();
+    server.run_due_jobs().await;
+
+    assert_eq!(store.count_requests(CONSUME_PATH).await, 1);
+}
+
+#[tokio::test]
 async fn a_purchase_that_is_already_consumed_is_not_retried() {
     let (store, server) = MockGooglePlay::start().await;
     let user = server.create_user("Ana").await;
