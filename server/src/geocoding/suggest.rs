@@ -16,12 +16,15 @@ use crate::models::geocoding::Location;
 
 const MAX_RESULT_COUNT: usize = 8;
 const CANDIDATE_LIMIT: i32 = 16;
+/// A city has dozens of names to rank.
+const CITY_CANDIDATE_LIMIT: i32 = 4;
 /// Typo conditions are loose, and only the ranking here can tell their rows apart.
 const TYPO_CANDIDATE_LIMIT: i32 = 200;
 const NEIGHBOURHOOD_RADIUS_METERS: f64 = 2_000.0;
 const MAX_CITY_WORD_COUNT: usize = 3;
 /// A name with this score has all of the query's words and little else.
 const CLOSE_MATCH_SCORE: f64 = 0.9;
+const CITY_ALIAS_PENALTY: f64 = 0.2;
 const PROXIMITY_WEIGHT: f64 = 0.3;
 const HALF_PROXIMITY_METERS: f64 = 20_000.0;
 const IMPORTANCE_WEIGHT: f64 = 0.25;
@@ -43,7 +46,7 @@ pub async fn suggest_locations(
         matches: Vec::new(),
     };
 
-    let mut lookups = list_name_lookups(&query, &[Scope::Cities], bias);
+    let mut lookups = list_city_lookups(&query, bias);
     lookups.extend(
         bias.into_iter()
             .flat_map(|center| list_local_lookups(&query, center)),
@@ -94,6 +97,22 @@ fn list_name_lookups(query: &NameQuery, scopes: &[Scope], center: Option<Point>)
         limit: CANDIDATE_LIMIT,
     };
     conditions.into_iter().map(build_lookup).collect()
+}
+
+fn list_city_lookups(query: &NameQuery, center: Option<Point>) -> Vec<Lookup> {
+    let scopes = [Scope::Cities];
+    let build_lookup = |condition| Lookup {
+        condition,
+        center,
+        limit: CITY_CANDIDATE_LIMIT,
+    };
+    Vec::from(
+        [
+            query.match_whole_name(&scopes),
+            query.match_name_start(&scopes),
+        ]
+        .map(build_lookup),
+    )
 }
 
 fn list_local_lookups(query: &NameQuery, center: Point) -> Vec<Lookup> {
@@ -171,7 +190,8 @@ impl Search<'_> {
             });
             let rank = name_match.score
                 + PROXIMITY_WEIGHT * proximity
-                + IMPORTANCE_WEIGHT * f64::from(entry.importance);
+                + IMPORTANCE_WEIGHT * f64::from(entry.importance)
+                - CITY_ALIAS_PENALTY * f64::from(is_partial_city_alias(&entry, name_match));
             self.seen_ids.insert(entry.id.clone());
             self.matches.push(RankedEntry {
                 entry,
@@ -254,25 +274,27 @@ impl Search<'_> {
             }
         }
         let build_location = |found: RankedEntry| {
-            let name_index = select_name_index(&found);
+            let is_hidden = is_partial_city_alias(&found.entry, found.name_match);
+            let name_index = if is_hidden {
+                0
+            } else {
+                found.name_match.name_index
+            };
             Location::new(found.entry, name_index, bias)
         };
         results.into_iter().map(build_location).collect()
     }
 }
 
-/// A city has dozens of spellings, so one of them is shown only if it was typed in full or is in
-/// another script than the city's main name.
-fn select_name_index(
-    RankedEntry {
-        entry, name_match, ..
-    }: &RankedEntry,
-) -> usize {
+/// A city has dozens of spellings. One counts as its name only if it was typed in full or is in
+/// another script than the main name.
+fn is_partial_city_alias(
+    entry: &Entry,
+    NameMatch {
+        name_index, score, ..
+    }: NameMatch,
+) -> bool {
     let is_latin = |name: &str| name.contains(|character: char| character.is_ascii_alphabetic());
-    let is_same_script = is_latin(&entry.names[0]) == is_latin(&entry.names[name_match.name_index]);
-    if entry.kind == Kind::Locality && is_same_script && name_match.score < 1.0 {
-        0
-    } else {
-        name_match.name_index
-    }
+    let is_same_script = is_latin(&entry.names[0]) == is_latin(&entry.names[name_index]);
+    entry.kind == Kind::Locality && name_index > 0 && is_same_script && score < 1.0
 }

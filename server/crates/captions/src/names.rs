@@ -3,7 +3,9 @@
 use std::ops::Range;
 
 use crate::clauses::{Clause, Marker, Word};
-use crate::vocabulary::{is_article, is_connector, is_function_word, is_ordinary, is_street_type};
+use crate::vocabulary::{
+    is_article, is_connector, is_function_word, is_ordinary, is_street_type, is_venue_cue,
+};
 
 /// A longer marked clause is a sentence that starts with a name.
 const MAX_MARKED_WORD_COUNT: usize = 6;
@@ -83,7 +85,9 @@ fn trim_run(
     clause: &Clause,
     is_name_word: impl Fn(&Word) -> bool,
 ) -> Option<Range<usize>> {
-    let is_edge = |word: &Word| is_name_word(word) && !is_function_word(&word.text);
+    let is_edge = |word: &Word| {
+        is_name_word(word) && !is_function_word(&word.text) && !is_venue_cue(&word.text)
+    };
     run.start = run.clone().find(|index| {
         is_edge(&words[*index])
             || (*index == 0 && clause.marker != Marker::None && is_name_word(&words[0]))

@@ -2,7 +2,7 @@
 
 use std::ops::Range;
 
-use fondmap_gazetteer::{Entry, Kind};
+use fondmap_gazetteer::{Entry, Kind, get_locality_radius_meters};
 use fondmap_search::NameQuery;
 
 use crate::caption::Caption;
@@ -232,12 +232,22 @@ fn has_rival(found: &Match, matches: &[Match]) -> bool {
     })
 }
 
-/// A town is a place to save in a list of towns. Otherwise it only says where the post is from.
+/// A pinned town is a place to save among other towns. Alone, or with venues in it, it only says
+/// where the post is from.
 fn remove_setting(selected: &mut Vec<Match>) {
-    let is_locality = |found: &Match| found.entry.kind == Kind::Locality;
-    if selected.iter().filter(|found| is_locality(found)).count() < 2 {
-        selected.retain(|found| !is_locality(found) || found.phrase.marker != Marker::Pin);
-    }
+    let (towns, venues): (Vec<Match>, Vec<Match>) = selected
+        .iter()
+        .partition(|found| found.entry.kind == Kind::Locality);
+    selected.retain(|Match { entry, phrase, .. }| {
+        if entry.kind != Kind::Locality || phrase.marker != Marker::Pin {
+            return true;
+        }
+        let is_far = |other: &Match| {
+            entry.point.measure_distance_meters(other.entry.point)
+                > get_locality_radius_meters(entry.importance)
+        };
+        towns.iter().any(is_far) && venues.iter().all(is_far)
+    });
 }
 
 fn list_unresolved<'a>(

@@ -86,7 +86,7 @@ define_word_list!(
     is_frequent_word,
     "all any some every one two three four five first last next new old big little small good great \
      best better perfect favorite favourite amazing beautiful nice real free fresh hot sweet local \
-     famous hidden secret special happy top must more most only ever never always now today tonight \
+     famous iconic legendary hidden secret special happy top must more most only ever never always now today tonight \
      day days night nights morning evening weekend week year time hour hours summer winter spring \
      fall sunday monday tuesday wednesday thursday friday saturday sunrise sunset go going went come \
      get got make made take took see look love like need want know think eat eats drink drinks walk \

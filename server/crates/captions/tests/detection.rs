@@ -201,6 +201,12 @@ fn pinned_city_is_only_the_setting() {
 }
 
 #[test]
+fn pinned_city_above_its_venues_is_only_a_heading() {
+    let outcome = detect("📍Porto\n- Casa Guedes\n📍Tokyo", &["Casa Guedes"]);
+    assert_eq!(outcome.checked, ["Casa Guedes", "Tokyo"]);
+}
+
+#[test]
 fn list_of_towns_is_a_list_of_places() {
     assert_eq!(detect("1. Porto 2. Tokyo", &[]).checked, ["Porto", "Tokyo"]);
 }

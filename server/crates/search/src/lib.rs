@@ -18,6 +18,6 @@ pub use edit_distance::count_edits;
 pub use grid::{Cell, CellSize, Point};
 pub use name_index::{REGION_RADIUS_METERS, Scope, index_address, index_name, index_place};
 pub use name_query::NameQuery;
-pub use name_score::{NameMatch, TYPO_SCORE};
+pub use name_score::NameMatch;
 pub use text::{Token, normalize, split_words, tokenize};
 pub use ts_query::{Lexemes, TsQuery};

@@ -4,7 +4,7 @@ use crate::name_query::{ABBREVIATIONS, MIN_TYPO_LENGTH, is_number, is_optional};
 use crate::{NameQuery, count_edits, hebrew, split_words};
 
 /// The score of a whole name that is one edit away from the query.
-pub const TYPO_SCORE: f64 = 0.8;
+const TYPO_SCORE: f64 = 0.8;
 const ADDRESS_WORD_WEIGHT: f64 = 0.75;
 
 /// The name that answers a query best.
