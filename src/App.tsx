@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createQueryClient } from './api/queryClient';
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './components/feedback';
+import { IncomingShareListener } from './components/forwards/IncomingShareListener';
 import { useStartupState } from './hooks/useStartupState';
 import { createLinking } from './navigation/linking';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -41,6 +42,7 @@ function AppContent({ services }: { services: Services }) {
       >
         <ThemedStatusBar />
         <RootNavigator />
+        <IncomingShareListener />
       </AppProviders>
     </SafeAreaProvider>
   );

@@ -9,6 +9,7 @@ import { ConnectivityProvider } from './contexts/ConnectivityContext';
 import { LibraryProvider } from './contexts/LibraryContext';
 import { LiveEventsProvider } from './contexts/LiveEventsContext';
 import { LocationProvider } from './contexts/LocationContext';
+import { PendingForwardsProvider } from './contexts/PendingForwardsContext';
 import { SessionProvider } from './contexts/SessionContext';
 import { SignInGateProvider } from './contexts/SignInGateContext';
 import type { StartupState } from './hooks/useStartupState';
@@ -87,7 +88,9 @@ function FeatureProviders({ children }: { children: ReactNode }) {
   return (
     <SignInGateProvider>
       <LiveEventsProvider>
-        <LibraryProvider>{children}</LibraryProvider>
+        <LibraryProvider>
+          <PendingForwardsProvider>{children}</PendingForwardsProvider>
+        </LibraryProvider>
       </LiveEventsProvider>
     </SignInGateProvider>
   );

@@ -52,6 +52,8 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     languageTags: ['en-US'],
     tokenStore: createMemoryTokenStore(),
     shareFile: jest.fn(async () => undefined),
+    incomingShares: { subscribe: () => () => {} },
+    pickDocument: async () => null,
     connectivity: createFakeConnectivity(),
     // Never answers, so that a test that ignores location gets no state update from it.
     location: { ...createFakeLocation('undetermined'), getPermission: () => new Promise(() => {}) },

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
+import { SampleLinks } from './SampleLinks';
 import { simulateReturnToApp } from './services/fakeLocation';
 import {
   getSettings,
@@ -58,6 +59,7 @@ export function SettingsPanel() {
           </select>
         </label>
       ))}
+      <SampleLinks />
     </aside>
   );
 }

@@ -6,6 +6,8 @@ import { ErrorBoundary } from '../components/feedback';
 import { CreatorScreen } from '../screens/creator/CreatorScreen';
 import { CountriesScreen } from '../screens/explore/browse/CountriesScreen';
 import { CountryMapsScreen } from '../screens/explore/browse/CountryMapsScreen';
+import { ForwardReviewScreen } from '../screens/forwards/ForwardReviewScreen';
+import { ForwardsScreen } from '../screens/forwards/ForwardsScreen';
 import { MapDetailScreen } from '../screens/maps/MapDetailScreen';
 import { PlaceScreen } from '../screens/places/PlaceScreen';
 import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
@@ -41,6 +43,8 @@ export function RootNavigator() {
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="ForwardReview" component={ForwardReviewScreen} />
+      <Stack.Screen name="Forwards" component={ForwardsScreen} />
       {/* Not a native modal presentation, which would cover the snackbar and dialogs on iOS. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Place" component={PlaceScreen} />

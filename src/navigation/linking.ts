@@ -24,6 +24,8 @@ export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList
         Creator: 'users/:userId',
         MapDetail: { path: 'maps/:mapId?', alias: ['m/:shareToken', 'maps/:mapId/page'] },
         Place: 'places/:placeId',
+        Forwards: 'forwards',
+        ForwardReview: 'forwards/:jobId?/review',
         Legal: 'legal/:document',
       },
     },

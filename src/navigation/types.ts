@@ -2,11 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Continent } from '../api';
+import type { Collection } from '../offline/types';
 
 export type TabParamList = {
   Explore: { mode?: 'map' | 'browse' } | undefined;
   Feed: undefined;
-  Saved: undefined;
+  Saved: { collection?: Collection } | undefined;
   MyMaps: undefined;
   Profile: undefined;
 };
@@ -19,6 +20,9 @@ export type RootStackParamList = {
   Creator: { userId: string };
   MapDetail: { mapId?: string; shareToken?: string };
   Place: { placeId: string; shareToken?: string };
+  ForwardReview: { jobId: string } | { pendingId: string };
+  Forwards: undefined;
+  Store: undefined;
   SignIn: undefined;
   EditProfile: undefined;
   Password: undefined;

@@ -1,5 +1,7 @@
 import { getLocales } from 'expo-localization';
 
+import { pickDeviceDocument } from './documentPicker';
+import { systemIncomingShares } from './incomingShares';
 import { deviceLocation } from './location/deviceLocation';
 import { GoogleMapView } from './map/GoogleMapView';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
@@ -14,6 +16,8 @@ export function createPhoneServices(apiUrl: string): Services {
     tokenStore: secureTokenStore,
     shareFile: shareDeviceFile,
     connectivity: createNetInfoConnectivity(apiUrl),
+    incomingShares: systemIncomingShares,
+    pickDocument: pickDeviceDocument,
     location: deviceLocation,
     MapView: GoogleMapView,
   };

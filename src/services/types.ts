@@ -1,3 +1,5 @@
+import type { PickedDocument } from './documentPicker';
+import type { IncomingShares } from './incomingShares';
 import type { LocationService } from './location/types';
 import type { MapViewComponent } from './map/types';
 
@@ -29,6 +31,9 @@ export interface Services {
   connectivity: ConnectivityMonitor;
   /** Offers `file` in the system share sheet. */
   shareFile: (file: TextFile) => Promise<void>;
+  incomingShares: IncomingShares;
+  /** Resolves to null when the user cancels. */
+  pickDocument: () => Promise<PickedDocument | null>;
   location: LocationService;
   MapView: MapViewComponent;
 }

@@ -1,8 +1,10 @@
 import type { Services, TokenStore } from '../../../src/services/types';
 import { LeafletMapView } from '../map/LeafletMapView';
 import { getSettings } from '../settings';
+import { pickBrowserDocument } from './browserDocumentPicker';
 import { downloadFile } from './downloadFile';
 import { createFakeConnectivity } from './fakeConnectivity';
+import { fakeIncomingShares } from './fakeIncomingShares';
 import { fakeLocation } from './fakeLocation';
 
 const TOKEN_KEY = 'fondmap.preview.token';
@@ -21,6 +23,8 @@ export function createPreviewServices(apiUrl: string): Services {
     tokenStore: localStorageTokenStore,
     shareFile: downloadFile,
     connectivity: createFakeConnectivity(),
+    incomingShares: fakeIncomingShares,
+    pickDocument: pickBrowserDocument,
     location: fakeLocation,
     MapView: LeafletMapView,
   };

@@ -1,12 +1,21 @@
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSnackbar } from '../../components/feedback';
+import { PasteLinkField } from '../../components/forwards/PasteLinkField';
+import { RecentForwards } from '../../components/forwards/RecentForwards';
 import { IconButton, Screen, SearchField, SegmentedControl } from '../../components/ui';
 import { useLibraryAccess } from '../../contexts/LibraryContext';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import type { TabParamList } from '../../navigation/types';
 import type { Collection } from '../../offline/types';
 import { SCREEN_MARGIN, spacing } from '../../styles';
 import { FilterChips } from './FilterChips';
@@ -23,7 +32,9 @@ export function SavedScreen() {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const { library } = useLibraryAccess();
-  const [collection, setCollection] = useState<Collection>('savedMaps');
+  const navigation = useNavigation<NavigationProp<TabParamList, 'Saved'>>();
+  const { params } = useRoute<RouteProp<TabParamList, 'Saved'>>();
+  const collection = COLLECTIONS.find((value) => value === params?.collection) ?? 'savedMaps';
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const list = useSavedRows(collection);
   const hasRows = list.allRows.length > 0;
@@ -56,10 +67,12 @@ export function SavedScreen() {
   const listHeader = (
     <View style={styles.listHeader}>
       <View style={styles.controls}>
+        {!isSearchOpen && <PasteLinkField />}
+        {!isSearchOpen && <RecentForwards />}
         <SegmentedControl
           options={COLLECTIONS.map((value) => ({ value, label: t(`library.tabs.${value}`) }))}
           value={collection}
-          onChange={setCollection}
+          onChange={(value) => navigation.setParams({ collection: value })}
         />
         {hasRows && <SignInNotice />}
       </View>

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useGeocode, type GeocodeResult } from '../../hooks/useGeocode';
+import { getErrorMessage } from '../../i18n';
+import { getCategoryStyle, spacing, useTheme } from '../../styles';
+import type { Coordinates } from '../../utils/geo/coordinates';
+import { Notice } from '../feedback';
+import { Card, ListRow, Text } from '../ui';
+
+interface GeocodeResultsProps {
+  query: string;
+  near?: Coordinates;
+  onSelect: (result: GeocodeResult) => void;
+}
+
+export function GeocodeResults({ query, near, onSelect }: GeocodeResultsProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { data: results, error, refetch } = useGeocode(useDebouncedValue(query), near);
+
+  if (error) {
+    return (
+      <Notice
+        tone="error"
+        message={getErrorMessage(error)}
+        action={{ label: t('common.retry'), onPress: () => void refetch() }}
+      />
+    );
+  }
+  if (results?.length === 0) return <Notice message={t('pickers.place.noResults')} />;
+  return (
+    <Card padded={false} style={styles.card}>
+      {results ? (
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {results.map((result, index) => (
+            <ListRow
+              key={index}
+              icon={getCategoryStyle(result.category).icon}
+              title={result.name}
+              subtitle={result.address ?? undefined}
+              trailing={null}
+              onPress={() => onSelect(result)}
+            />
+          ))}
+          <Text variant="tab" color="textSecondary" align="end" style={styles.attribution}>
+            {t('pickers.place.attribution')}
+          </Text>
+        </ScrollView>
+      ) : (
+        <ActivityIndicator
+          accessibilityLabel={t('common.loading')}
+          color={colors.primary}
+          style={styles.spinner}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1 },
+  spinner: { padding: spacing.lg },
+  attribution: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,145 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Category } from '../../api';
+import type { GeocodeResult } from '../../hooks/useGeocode';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { createThemedStyles, SCREEN_MARGIN, spacing, ThemeContext, useTheme } from '../../styles';
+import type { Coordinates } from '../../utils/geo/coordinates';
+import { PLACE_ZOOM, PlaceMap, WORLD_CAMERA, type MapPin, type PlaceMapHandle } from '../map';
+import { Button, Header, IconButton, SearchField, Text } from '../ui';
+import { GeocodeResults } from './GeocodeResults';
+
+/** `name`, `address` and `category` are null for a pin that the user dropped. */
+export interface PickedPlace extends Coordinates {
+  name: string | null;
+  address: string | null;
+  category: Category | null;
+}
+
+interface PlacePickerProps {
+  title: string;
+  initialQuery?: string;
+  /** Where the map starts, and around which the search prefers places. */
+  near?: Coordinates;
+  onPick: (place: PickedPlace) => void;
+  onClose: () => void;
+}
+
+const NEIGHBOURHOOD_ZOOM = 14;
+const NO_PINS: MapPin[] = [];
+
+/** Covers its screen while the user searches the geocoder or drops a pin. */
+export function PlacePicker(props: PlacePickerProps) {
+  const theme = useTheme();
+  return (
+    <Portal>
+      <ThemeContext value={theme}>
+        <PlacePickerContent {...props} />
+      </ThemeContext>
+    </Portal>
+  );
+}
+
+function PlacePickerContent({ title, initialQuery = '', near, onPick, onClose }: PlacePickerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const mapRef = useRef<PlaceMapHandle>(null);
+  const [query, setQuery] = useState(initialQuery);
+  const [areResultsShown, setAreResultsShown] = useState(true);
+  const [place, setPlace] = useState<PickedPlace | null>(null);
+  useHardwareBack(onClose);
+
+  function showPlace(nextPlace: PickedPlace) {
+    Keyboard.dismiss();
+    setAreResultsShown(false);
+    setPlace(nextPlace);
+  }
+
+  function selectResult({ name, address, category, lat, lng }: GeocodeResult) {
+    showPlace({ name, address, category, lat, lng });
+    mapRef.current?.moveCamera({ center: { lat, lng }, zoom: PLACE_ZOOM });
+  }
+
+  return (
+    <KeyboardAvoidingView
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.screen]}
+    >
+      <Header
+        title={title}
+        leading="none"
+        actions={
+          <IconButton
+            icon="close"
+            variant="header"
+            accessibilityLabel={t('common.close')}
+            onPress={onClose}
+          />
+        }
+      />
+      <View style={styles.body}>
+        <PlaceMap
+          ref={mapRef}
+          points={NO_PINS}
+          initialCamera={near ? { center: near, zoom: NEIGHBOURHOOD_ZOOM } : WORLD_CAMERA}
+          draftPin={place}
+          onDraftPinChange={({ lat, lng }) =>
+            showPlace({ name: null, address: null, category: null, lat, lng })
+          }
+        />
+        <View style={styles.search}>
+          <SearchField
+            placeholder={t('pickers.place.searchPlaceholder')}
+            value={query}
+            onChangeText={(text) => {
+              setQuery(text);
+              setAreResultsShown(true);
+            }}
+            onFocus={() => setAreResultsShown(true)}
+          />
+          {areResultsShown && query.trim() !== '' && (
+            <GeocodeResults query={query} near={near} onSelect={selectResult} />
+          )}
+        </View>
+      </View>
+      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+        <View>
+          <Text variant="bodyStrong" userText numberOfLines={2}>
+            {place ? (place.name ?? t('pickers.place.droppedPin')) : t('pickers.place.prompt')}
+          </Text>
+          <Text variant="caption" color="textSecondary" userText numberOfLines={2}>
+            {place ? (place.address ?? t('pickers.place.adjustHint')) : t('pickers.place.dropHint')}
+          </Text>
+        </View>
+        <Button
+          label={t('pickers.place.confirm')}
+          disabled={!place}
+          onPress={() => place && onPick(place)}
+        />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { backgroundColor: colors.background },
+  body: { flex: 1 },
+  search: { maxHeight: '80%', gap: spacing.sm, padding: SCREEN_MARGIN, pointerEvents: 'box-none' },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorStatus, isNetworkError } from '../../api';
+import { ErrorState, StateView } from '../../components/feedback';
+import { QuotaRow } from '../../components/forwards/QuotaRow';
+import { Screen } from '../../components/ui';
+import { usePendingForwards } from '../../contexts/PendingForwardsContext';
+import { useSession } from '../../contexts/SessionContext';
+import { useForwardJob } from '../../hooks/useForwards';
+import type { RootScreenProps } from '../../navigation/types';
+import { ForwardProgress } from './ForwardProgress';
+import { NoPlacesView } from './NoPlacesView';
+import { PendingForwardView } from './PendingForwardView';
+import { ReviewView } from './ReviewView';
+
+/** Follows one forward from the waiting link to its places. */
+export function ForwardReviewScreen({
+  route: { params },
+  navigation,
+}: RootScreenProps<'ForwardReview'>) {
+  const { t } = useTranslation();
+  const { status } = useSession();
+  const { pendingForwards, jobIdByPendingId } = usePendingForwards();
+  const pendingId = 'pendingId' in params ? params.pendingId : '';
+  const jobId = 'jobId' in params ? params.jobId : jobIdByPendingId[pendingId];
+  const pendingForward = pendingForwards.find((forward) => forward.id === pendingId);
+
+  if (status !== 'signedIn') {
+    return (
+      <Screen title={t('forwards.titles.pending')}>
+        <StateView
+          icon="person-circle-outline"
+          title={t('forwards.signIn.title')}
+          message={t('forwards.signIn.message')}
+          action={{ label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') }}
+        />
+      </Screen>
+    );
+  }
+  if (jobId !== undefined) return <JobView key={jobId} jobId={jobId} />;
+  if (pendingForward) return <PendingForwardView key={pendingId} forward={pendingForward} />;
+  return <RemovedView />;
+}
+
+function JobView({ jobId }: { jobId: string }) {
+  const { t } = useTranslation();
+  const { data: job, error, isFetching, refetch } = useForwardJob(jobId);
+
+  if (hasErrorStatus(error, 404)) return <RemovedView />;
+  if (job?.status === 'ready' && job.candidateCount + job.unresolvedCount > 0)
+    return <ReviewView job={job} />;
+  if (job?.status === 'ready' || job?.status === 'failed') return <NoPlacesView job={job} />;
+
+  const isErrorShown = error !== null && (job ? !isNetworkError(error) : !isFetching);
+  return (
+    <Screen title={t(`forwards.titles.${job?.sourceType ?? 'pending'}`)} footer={<QuotaRow />}>
+      {isErrorShown ? (
+        <ErrorState error={error} onRetry={() => void refetch()} />
+      ) : (
+        <ForwardProgress job={job} />
+      )}
+    </Screen>
+  );
+}
+
+function RemovedView() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('forwards.titles.pending')}>
+      <StateView
+        icon="link"
+        title={t('forwards.removed.title')}
+        message={t('forwards.removed.message')}
+      />
+    </Screen>
+  );
+}
