@@ -7,6 +7,9 @@ const METERS_PER_DEGREE: f64 = 111_195.0;
 /// The scale of a diagram whose places are all at one position.
 const MIN_METERS_PER_UNIT: f64 = 0.5;
 const MAX_SCALE_LENGTH: f64 = 80.0;
+const PIN_DIAMETER: f64 = 25.0;
+const SPIRAL_POINT_COUNT: u32 = 2000;
+const GOLDEN_ANGLE: f64 = 2.399_963;
 
 /// Positions are in the units of the `viewBox` in `map.html`.
 pub struct Overview {
@@ -38,19 +41,45 @@ pub fn create_overview(positions: &[(f64, f64)]) -> Option<Overview> {
         .max(span_y / (HEIGHT - 2.0 * PADDING))
         .max(MIN_METERS_PER_UNIT);
     let scale_meters = round_down_to_scale_step(MAX_SCALE_LENGTH * meters_per_unit);
+    let mut points = Vec::new();
+    for (x, y) in offsets_meters {
+        let exact_point = (
+            WIDTH / 2.0 + (x - center_x) / meters_per_unit,
+            HEIGHT / 2.0 + (y - center_y) / meters_per_unit,
+        );
+        points.push(find_free_point(exact_point, &points));
+    }
     Some(Overview {
-        points: offsets_meters
-            .iter()
-            .map(|(x, y)| {
-                (
-                    (WIDTH / 2.0 + (x - center_x) / meters_per_unit).round(),
-                    (HEIGHT / 2.0 + (y - center_y) / meters_per_unit).round(),
-                )
-            })
-            .collect(),
+        points,
         scale_length: (scale_meters / meters_per_unit).round(),
         scale_meters: scale_meters as u64,
     })
+}
+
+/// Searches along a sunflower spiral for the nearest point where a pin covers no other pin.
+fn find_free_point((exact_x, exact_y): (f64, f64), occupied_points: &[(f64, f64)]) -> (f64, f64) {
+    let is_free = |(x, y): &(f64, f64)| {
+        occupied_points
+            .iter()
+            .all(|point| (point.0 - x).hypot(point.1 - y) >= PIN_DIAMETER)
+    };
+    (0..SPIRAL_POINT_COUNT)
+        .map(|index| {
+            let (radius, angle) = (
+                4.0 * f64::from(index).sqrt(),
+                GOLDEN_ANGLE * f64::from(index),
+            );
+            (
+                (exact_x + radius * angle.cos())
+                    .clamp(PIN_DIAMETER, WIDTH - PIN_DIAMETER)
+                    .round(),
+                (exact_y + radius * angle.sin())
+                    .clamp(PIN_DIAMETER, HEIGHT - PADDING)
+                    .round(),
+            )
+        })
+        .find(is_free)
+        .unwrap_or((exact_x.round(), exact_y.round()))
 }
 
 /// Returns the centre and the span of `values`.
@@ -87,8 +116,12 @@ mod tests {
     }
 
     #[test]
-    fn identical_positions_are_centred() {
-        let overview = create_overview(&[(1.0, 2.0), (1.0, 2.0)]).unwrap();
-        assert_eq!(overview.points, [(176.0, 110.0), (176.0, 110.0)]);
+    fn pins_at_one_position_do_not_cover_each_other() {
+        let points = create_overview(&[(1.0, 2.0); 20]).unwrap().points;
+        for (index, (x, y)) in points.iter().enumerate() {
+            for point in &points[..index] {
+                assert!((point.0 - x).hypot(point.1 - y) >= PIN_DIAMETER);
+            }
+        }
     }
 }

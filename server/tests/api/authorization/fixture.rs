@@ -3,6 +3,8 @@
 //! Variables: `$owner`, `$avatar`, `$map`, `$place` and `$media` are its ids; `$token` is the
 //! caller's share token; `$own_map` is a private map of the caller; `$new_id` is a new UUID.
 
+use std::collections::HashMap;
+
 use fondmap_server::models::map::Visibility;
 use fondmap_server::models::viewer::ShareToken;
 use serde_json::Value;
@@ -38,7 +40,7 @@ struct Caller {
 pub struct Fixture {
     /// In the order of [`ROLES`].
     callers: [Caller; 5],
-    variables: Vec<(&'static str, String)>,
+    variables: HashMap<&'static str, String>,
     owner_email: String,
     /// The title of the map and the name of the place. It is unique, because rows share a server.
     secret_name: String,
@@ -92,13 +94,13 @@ impl Fixture {
                 create_caller(&server.create_creator("Revoked").await, &revoked_token).await,
                 create_caller(&owner, current_token).await,
             ],
-            variables: vec![
+            variables: HashMap::from([
                 ("$owner", owner.id.to_string()),
                 ("$avatar", avatar_id.to_owned()),
                 ("$map", map.id.to_string()),
                 ("$place", place_id.to_string()),
                 ("$media", media_id.to_string()),
-            ],
+            ]),
             owner_email: owner.email,
             secret_name,
         }
@@ -106,8 +108,9 @@ impl Fixture {
 
     pub async fn run_setup(&mut self, request: &Request) {
         let body = self.send_request(Role::Owner, request).await.expect_ok();
-        self.variables
-            .extend(body["id"].as_str().map(|id| ("$created", id.to_owned())));
+        if let Some(id) = body["id"].as_str() {
+            self.variables.insert("$created", id.to_owned());
+        }
     }
 
     /// The two roles that have a link send its token with every request.
@@ -139,11 +142,11 @@ impl Fixture {
     }
 
     fn substitute_variables(&self, caller: &Caller, template: &str) -> String {
-        let caller_variables = [
+        let caller_variables = HashMap::from([
             ("$token", caller.share_token.clone()),
             ("$own_map", caller.own_map_id.to_string()),
             ("$new_id", Uuid::new_v4().to_string()),
-        ];
+        ]);
         let variables = self.variables.iter().chain(&caller_variables);
         variables.fold(template.to_owned(), |text, (name, value)| {
             text.replace(name, value)

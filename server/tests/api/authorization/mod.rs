@@ -32,8 +32,8 @@ fn list_documented_routes() -> BTreeSet<String> {
 /// Returns a description of each wrong reply.
 async fn check_row(server: &TestServer, row: Row) -> Vec<String> {
     let mut fixture = Fixture::create(server).await;
-    if let Some(setup) = &row.setup {
-        fixture.run_setup(setup).await;
+    for request in &row.setup_requests {
+        fixture.run_setup(request).await;
     }
     let mut failures = Vec::new();
     for (role, expected_status) in ROLES.into_iter().zip(row.expected_statuses) {

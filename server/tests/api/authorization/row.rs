@@ -60,7 +60,7 @@ pub struct Row {
     pub route: &'static str,
     pub expected_statuses: Statuses,
     pub request: Request,
-    pub setup: Option<Request>,
+    pub setup_requests: Vec<Request>,
 }
 
 impl Row {
@@ -70,7 +70,7 @@ impl Row {
             route,
             expected_statuses,
             request: Request::parse(route, Body::Empty),
-            setup: None,
+            setup_requests: Vec::new(),
         }
     }
 
@@ -92,7 +92,8 @@ impl Row {
 
     /// A request that the owner sends first. The `id` in its reply becomes `$created`.
     pub fn with_setup(mut self, route: &str, body: Value) -> Self {
-        self.setup = Some(Request::parse(route, Body::Json(body)));
+        self.setup_requests
+            .push(Request::parse(route, Body::Json(body)));
         self
     }
 }

@@ -10,6 +10,8 @@ pub fn list_rows() -> Vec<Row> {
         Row::new("POST /maps", allow_signed_in(201)).with_json(map.clone()),
         Row::new("PUT /maps/{id}", allow_owner(200)).with_json(map),
         Row::new("DELETE /maps/{id}", allow_owner(204)),
+        Row::new("GET /maps/{id}/export", allow_owner(200))
+            .with_path("/maps/$map/export?format=csv"),
         Row::new("PUT /maps/{id}/share", allow_owner(200)),
         Row::new("DELETE /maps/{id}/share", allow_owner(204)),
         Row::new("PUT /maps/{id}/publication", allow_owner(200))

@@ -1,6 +1,9 @@
 mod accounts;
 mod authoring;
+mod forwards;
+mod purchases;
 mod reads;
+mod social;
 
 use super::row::Row;
 
@@ -8,7 +11,10 @@ pub fn list_rows() -> Vec<Row> {
     let areas = [
         accounts::list_rows(),
         authoring::list_rows(),
+        forwards::list_rows(),
+        purchases::list_rows(),
         reads::list_rows(),
+        social::list_rows(),
     ];
     areas.into_iter().flatten().collect()
 }
