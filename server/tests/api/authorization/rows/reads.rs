@@ -15,6 +15,7 @@ pub fn list_rows() -> Vec<Row> {
         Row::new("POST /travel-times", allow_everyone(200))
             .with_json(json!({ "lat": 1, "lng": 2, "destinations": [{ "lat": 1, "lng": 3 }] })),
         Row::new("GET /search", allow_everyone(200)).with_path("/search?query=secret"),
+        Row::new("POST /assistant", allow_everyone(200)).with_json(json!({ "text": "secret" })),
         Row::new("GET /geocode", allow_everyone(200)).with_path("/geocode?query=secret"),
         Row::new("GET /geocode/reverse", allow_everyone(200))
             .with_path("/geocode/reverse?lat=41.146&lng=-8.611"),
