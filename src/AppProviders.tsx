@@ -10,6 +10,7 @@ import { LibraryProvider } from './contexts/LibraryContext';
 import { LiveEventsProvider } from './contexts/LiveEventsContext';
 import { LocationProvider } from './contexts/LocationContext';
 import { PendingForwardsProvider } from './contexts/PendingForwardsContext';
+import { PurchasesProvider } from './contexts/PurchasesContext';
 import { SessionProvider } from './contexts/SessionContext';
 import { SignInGateProvider } from './contexts/SignInGateContext';
 import type { StartupState } from './hooks/useStartupState';
@@ -89,7 +90,9 @@ function FeatureProviders({ children }: { children: ReactNode }) {
     <SignInGateProvider>
       <LiveEventsProvider>
         <LibraryProvider>
-          <PendingForwardsProvider>{children}</PendingForwardsProvider>
+          <PendingForwardsProvider>
+            <PurchasesProvider>{children}</PurchasesProvider>
+          </PendingForwardsProvider>
         </LibraryProvider>
       </LiveEventsProvider>
     </SignInGateProvider>

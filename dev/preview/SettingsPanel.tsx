@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
+import { BILLING_OUTCOMES } from '../billing/FakeBilling';
 import { SampleLinks } from './SampleLinks';
 import { simulateReturnToApp } from './services/fakeLocation';
 import {
@@ -24,12 +25,14 @@ const FIELDS: { name: keyof PreviewSettings; label: string; options: Record<stri
   },
   { name: 'lang', label: 'System language', options: { English: 'en', עברית: 'he' } },
   { name: 'offline', label: 'Network', options: { Online: '0', 'Airplane mode': '1' } },
+  { name: 'billing', label: 'Store', options: { ...BILLING_OUTCOMES, 'Not on sale': 'none' } },
 ];
 
 function changeSetting(name: keyof PreviewSettings, value: string) {
+  const togglesBilling = name === 'billing' && [value, getSettings().billing].includes('none');
   updateSettings({ [name]: value });
-  // A phone restarts the app when its language changes.
-  if (name === 'lang') window.location.reload();
+  // A phone restarts the app when its language changes, and services are created at the start.
+  if (name === 'lang' || togglesBilling) window.location.reload();
   else simulateReturnToApp();
 }
 

@@ -1,6 +1,7 @@
 import { selectLanguage } from '../../src/i18n/language';
 import type { LocationPermission } from '../../src/services/location/types';
 import type { Coordinates } from '../../src/utils/geo/coordinates';
+import type { BillingOutcome } from '../billing/FakeBilling';
 
 /** The simulated phone's state. Each field is also a URL parameter. */
 export interface PreviewSettings {
@@ -11,6 +12,8 @@ export interface PreviewSettings {
   permission: LocationPermission;
   /** `1` cuts the app off from the API. */
   offline: string;
+  /** What the next purchase does. `none` passes no billing, like the release app. */
+  billing: BillingOutcome | 'none';
 }
 
 export const LOCATION_PRESETS = {
@@ -29,6 +32,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   location: LOCATION_PRESETS.Porto,
   permission: 'granted',
   offline: '0',
+  billing: 'purchased',
 };
 
 /** Navigation rewrites the URL, so the tab's session storage carries the settings over a reload. */

@@ -16,6 +16,7 @@ import { LegalScreen } from '../screens/profile/LegalScreen';
 import { PasswordScreen } from '../screens/profile/PasswordScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { StoreScreen } from '../screens/store/StoreScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -47,6 +48,7 @@ export function RootNavigator() {
       <Stack.Screen name="Forwards" component={ForwardsScreen} />
       {/* Not a native modal presentation, which would cover the snackbar and dialogs on iOS. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="Store" component={StoreScreen} />
         <Stack.Screen name="Place" component={PlaceScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>

@@ -26,6 +26,7 @@ export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList
         Place: 'places/:placeId',
         Forwards: 'forwards',
         ForwardReview: 'forwards/:jobId?/review',
+        Store: 'store',
         Legal: 'legal/:document',
       },
     },

@@ -1,3 +1,4 @@
+import type { Billing } from './billing';
 import type { PickedDocument } from './documentPicker';
 import type { IncomingShares } from './incomingShares';
 import type { LocationService } from './location/types';
@@ -36,4 +37,6 @@ export interface Services {
   pickDocument: () => Promise<PickedDocument | null>;
   location: LocationService;
   MapView: MapViewComponent;
+  /** Absent in a build that sells no packs. `accountId` ties each purchase to its buyer. */
+  createBilling?: (accountId: string) => Billing;
 }

@@ -1,4 +1,5 @@
 import type { Services, TokenStore } from '../../../src/services/types';
+import { FakeBilling, type BillingOutcome } from '../../billing/FakeBilling';
 import { LeafletMapView } from '../map/LeafletMapView';
 import { getSettings } from '../settings';
 import { pickBrowserDocument } from './browserDocumentPicker';
@@ -15,6 +16,10 @@ const localStorageTokenStore: TokenStore = {
   deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
 };
 
+function createFakeBilling(accountId: string): FakeBilling {
+  return new FakeBilling(accountId, () => getSettings().billing as BillingOutcome);
+}
+
 /** The browser's stand-in for each of the phone's services. */
 export function createPreviewServices(apiUrl: string): Services {
   return {
@@ -27,5 +32,6 @@ export function createPreviewServices(apiUrl: string): Services {
     pickDocument: pickBrowserDocument,
     location: fakeLocation,
     MapView: LeafletMapView,
+    createBilling: getSettings().billing === 'none' ? undefined : createFakeBilling,
   };
 }

@@ -9,6 +9,7 @@ import { location } from './location';
 import { mapDetail } from './mapDetail';
 import { pickers } from './pickers';
 import { place } from './place';
+import { store } from './store';
 
 export const en = {
   account,
@@ -22,4 +23,5 @@ export const en = {
   mapDetail,
   pickers,
   place,
+  store,
 };

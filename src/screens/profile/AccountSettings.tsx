@@ -11,6 +11,7 @@ import { useExportAccount } from '../../hooks/useAccount';
 import { useSignOut } from '../../hooks/useSignOut';
 import { getErrorMessage } from '../../i18n';
 import { useTheme } from '../../styles';
+import { StoreRow } from '../store/StoreRow';
 
 export function AccountSettings({ account }: { account: Account }) {
   const { t } = useTranslation();
@@ -45,6 +46,7 @@ export function AccountSettings({ account }: { account: Account }) {
 
   return (
     <ListGroup title={t('account.settings.account')}>
+      <StoreRow />
       <ListRow
         icon="key-outline"
         title={t(account.hasPassword ? 'account.password.change' : 'account.password.set')}

@@ -5,6 +5,7 @@ import { Button, ListGroup, ListRow, Screen, Text } from '../../components/ui';
 import { useSession } from '../../contexts/SessionContext';
 import { useDeleteAccount } from '../../hooks/useSignOut';
 import type { RootScreenProps } from '../../navigation/types';
+import { UnspentCreditsNotice } from '../store/UnspentCreditsNotice';
 
 const consequences = [
   { key: 'maps', icon: 'map-outline' },
@@ -53,6 +54,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       }
     >
       <Text color="textSecondary">{t('account.deletion.intro')}</Text>
+      <UnspentCreditsNotice />
       <ListGroup>
         {consequences.map(({ key, icon }) => (
           <ListRow

@@ -1,0 +1,56 @@
+export const store = {
+  title: 'Forward packs',
+  balance: {
+    free: 'Free today',
+    resetsAt: 'Renews at {{time}}',
+    pack: 'From packs',
+    noExpiry: 'Never expire',
+    loadFailed: 'We couldn’t load your balance.',
+  },
+  choosePack: 'Choose a pack',
+  forwards: 'forwards',
+  packSize: '{{credits}} forwards',
+  saving: 'Save {{percent}}%',
+  bestValue: 'Best value',
+  buy: 'Buy {{credits}} forwards for {{price}}',
+  benefits: {
+    posts: 'One forward turns a post or a reel into places',
+    freeFirst: 'Your 3 free forwards a day are used first',
+    noCharge: 'If we find no places, you keep the forward',
+    mapLinks: 'Google Maps links and files are always free',
+  },
+  paymentTerms: 'One payment in your app store. No subscription.',
+  restore: 'Restore purchases',
+  terms: 'Terms of use',
+  granted: '{{credits}} forwards added',
+  newBalance_one: 'You have {{count}} forward from packs, on top of your free ones.',
+  newBalance_other: 'You have {{count, number}} forwards from packs, on top of your free ones.',
+  results: {
+    pending: 'Your payment is waiting for approval. We’ll add the forwards once it goes through.',
+    unverified:
+      'We’re still confirming your purchase. It’s saved, so there’s no need to buy again.',
+    cancelled: 'Purchase cancelled. You weren’t charged.',
+    refused: 'The store declined the payment. Check your payment method and try again.',
+    interrupted: 'The store stopped responding. If you were charged, tap Restore purchases.',
+    refunded: 'That purchase was refunded or cancelled, so no forwards were added.',
+    nothingToRestore: 'Nothing to restore. Everything you bought is already in your account.',
+    restoreFailed: 'We can’t reach the store. Try again in a moment.',
+  },
+  unavailable: 'The store isn’t available right now.',
+  offline: 'Connect to the internet to buy a pack.',
+  notOnSale: 'Packs aren’t on sale in this version. You get 3 free forwards every day.',
+  signedOut: {
+    title: 'Sign in to buy a pack',
+    message: 'Forwards belong to your account, so they follow you to any phone.',
+  },
+  unspentWarning_one: 'You have {{count}} paid forward left. It will be lost with your account.',
+  unspentWarning_other:
+    'You have {{count, number}} paid forwards left. They will be lost with your account.',
+  errors: {
+    invalid_receipt: 'The store didn’t confirm this purchase, so no forwards were added.',
+    unknown_product: 'This pack is no longer on sale. Ask the store for a refund.',
+    purchase_of_another_account:
+      'This purchase belongs to another Fondmap account. Sign in to that one to use it.',
+    sandbox_limit_reached: 'This account has reached its limit of test purchases.',
+  },
+} as const;
