@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { getRetryDelayMs } from '../offline/backoff';
+
 const SESSION_ENDED_CLOSE_CODE = 4401;
-const INITIAL_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 const liveEventSchema = z.looseObject({ type: z.string() });
 
@@ -38,9 +38,8 @@ export function connectLiveEvents({
     };
     socket.onclose = ({ code }) => {
       if (code === SESSION_ENDED_CLOSE_CODE) return onSessionEnded();
-      const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
       failureCount += 1;
-      retryTimer = setTimeout(openSocket, delayMs * (0.5 + Math.random() / 2));
+      retryTimer = setTimeout(openSocket, getRetryDelayMs(failureCount));
     };
   }
 

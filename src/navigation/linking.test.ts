@@ -13,3 +13,13 @@ test.each([
     { name: 'MapDetail', params },
   ]);
 });
+
+test.each(['/legal/unknown', '/continents/XX'])('%s opens no screen', (path) => {
+  expect(getStateFromPath(path, config)).toBeUndefined();
+});
+
+test('a continent link opens its countries', () => {
+  expect(getStateFromPath('/continents/EU', config).routes.at(-1).params).toEqual({
+    continent: 'EU',
+  });
+});

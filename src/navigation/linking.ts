@@ -18,7 +18,7 @@ export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList
             Profile: 'profile',
           },
         },
-        Countries: 'continents/:continent',
+        Countries: 'continents/:continent(AF|AN|AS|EU|NA|OC|SA)',
         CountryMaps: 'countries/:countryCode',
         Search: 'search',
         Creator: 'users/:userId',
@@ -27,7 +27,7 @@ export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList
         Forwards: 'forwards',
         ForwardReview: 'forwards/:jobId?/review',
         Store: 'store',
-        Legal: 'legal/:document',
+        Legal: 'legal/:document(privacy|terms|attributions)',
       },
     },
   };

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice, useConfirm, useSnackbar } from '../../components/feedback';
+import { ErrorNotice, Notice, useConfirm, useSnackbar } from '../../components/feedback';
 import { Button, ListGroup, ListRow, Screen, Text } from '../../components/ui';
 import { useSession } from '../../contexts/SessionContext';
+import { useForwardQuota } from '../../hooks/useForwards';
 import { useDeleteAccount } from '../../hooks/useSignOut';
 import type { RootScreenProps } from '../../navigation/types';
 import { UnspentCreditsNotice } from '../store/UnspentCreditsNotice';
@@ -19,6 +20,8 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
   const showSnackbar = useSnackbar();
   const { account } = useSession();
   const deleteAccount = useDeleteAccount();
+  const quotaQuery = useForwardQuota();
+  const creditCount = quotaQuery.data?.packBalance ?? 0;
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
@@ -48,6 +51,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
             icon="trash-outline"
             label={t('account.deletion.action')}
             loading={deleteAccount.isPending}
+            disabled={quotaQuery.isLoading}
             onPress={confirmDeletion}
           />
         </>
@@ -55,6 +59,13 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
     >
       <Text color="textSecondary">{t('account.deletion.intro')}</Text>
       <UnspentCreditsNotice />
+      {creditCount > 0 && (
+        <Notice
+          tone="accent"
+          icon="warning"
+          message={t('account.deletion.credits', { count: creditCount })}
+        />
+      )}
       <ListGroup>
         {consequences.map(({ key, icon }) => (
           <ListRow

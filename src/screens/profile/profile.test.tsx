@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { buildAccount } from '../../../test/builders';
+import { buildAccount, buildMapDetail } from '../../../test/builders';
+import { openTestLibrary } from '../../../test/libraryFixtures';
 import { createErrorReply, getRequests, mockApi, networkFailure } from '../../../test/mockApi';
 import { renderScreen, TEST_TOKEN } from '../../../test/render';
 import { loadAppearancePreference } from '../../contexts/AppearanceContext';
@@ -112,6 +114,34 @@ describe('signing out', () => {
     expect(await loadSession(services.tokenStore)).toEqual({ account: null, token: null });
   });
 
+  async function queueSave() {
+    const { library } = await openTestLibrary(AsyncStorage, user.id);
+    await library.saveMap(buildMapDetail(), null);
+    library.close();
+  }
+
+  test('a change that has not synced is named in the warning', async () => {
+    await queueSave();
+    renderProfile();
+    await screen.findByLabelText('Saved maps: 1');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/^1 change hasn’t synced yet/)).toBeOnTheScreen();
+  });
+
+  test('no stored key of the account remains', async () => {
+    await queueSave();
+    renderProfile();
+    await screen.findByLabelText('Saved maps: 1');
+
+    await pressButton('Sign out');
+    await confirmDialog('Sign out anyway');
+    await screen.findByText('You’re signed out');
+
+    expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(user.id))).toEqual([]);
+  });
+
   test('the server is asked to revoke the token', async () => {
     await signOut();
     expect(getRequests('DELETE /auth/sessions/current')).toMatchObject([
@@ -125,10 +155,19 @@ describe('deleting the account', () => {
     mockApi({ 'DELETE /me': reply });
     const result = renderProfile();
     await pressButton('Delete account');
+    await screen.findByRole('button', { name: 'Delete my account', disabled: false });
     await pressButton('Delete my account');
     await confirmDialog('Delete');
     return result;
   }
+
+  test('unspent credits are named first', async () => {
+    const resetsAt = new Date(Date.now() + 3_600_000).toISOString();
+    mockApi({ 'GET /forwards/quota': { packBalance: 7, resetsAt } });
+    renderProfile();
+    await pressButton('Delete account');
+    expect(await screen.findByText(/^You have 7 unused forwards/)).toBeOnTheScreen();
+  });
 
   test('success returns to a guest’s Profile', async () => {
     await deleteAccount(null);
