@@ -61,6 +61,7 @@ function createAppConfig({ apiUrl, iosMapsApiKey, androidMapsApiKey, rootDirecto
       ...linkConfig.android,
     },
     plugins: [
+      `${rootDirectory}/config/withAsyncStorageSize`,
       'expo-font',
       'expo-image',
       'expo-video',

@@ -65,7 +65,8 @@ Fondmap is running. Press Ctrl-C to stop.
   API       ${server.apiUrl}
   Mail      ${server.mailUrl}/messages
   Database  ${getDatabaseName(databaseUrl)}
-Sign in as sam@example.com (traveller) or ines@example.com (creator). The code is printed here.
+Test logins: sam@example.com (traveller) and ines@example.com (creator), password fondmap-dev.
+Any address can sign in with a code, which is printed here.
 `);
     await Promise.race([server.process, expo].map(waitForSuccess));
   });

@@ -34,6 +34,7 @@
   --primary: #0e7490;
   --on-primary: #fff;
   --primary-container: #e3f3f8;
+  --error: #b23a48;
   --accent: #7a5c14;
   --accent-container: #f7edd2;
   --header-start: #58bedb;
@@ -58,6 +59,7 @@
     --primary: #5cc4e2;
     --on-primary: #06222c;
     --primary-container: #15384a;
+    --error: #f2929b;
     --accent: #e5c77f;
     --accent-container: #3a3118;
     --header-start: #134b5e;
@@ -472,6 +474,38 @@ body:has(.cover img) .top-bar {
 .notice .button {
   justify-self: stretch;
   margin-top: 10px;
+}
+.notice form:not([hidden]) {
+  display: grid;
+  justify-self: stretch;
+  gap: 8px;
+  text-align: start;
+}
+.notice input {
+  min-width: 0;
+  min-height: 48px;
+  padding: 0 16px;
+  border: 1px solid var(--text-secondary);
+  border-radius: 16px;
+  background: var(--background);
+  color: inherit;
+  font: inherit;
+}
+.notice label {
+  font-weight: 500;
+}
+.notice button {
+  border: 0;
+  font: inherit;
+  font-weight: 500;
+  cursor: pointer;
+}
+.notice .danger {
+  background: var(--error);
+  color: var(--surface);
+}
+.notice .error {
+  color: var(--error);
 }
 .notice-icon {
   display: grid;

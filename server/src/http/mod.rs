@@ -1,6 +1,7 @@
 //! Request extractors and reply helpers that routes share.
 
 pub mod auth;
+pub mod html_response;
 pub mod input;
 pub mod language;
 pub mod object_response;

@@ -1,5 +1,6 @@
 //! Server-rendered web pages for people without the app. askama escapes every value.
 
+pub mod account_deletion;
 pub mod config;
 mod overview;
 pub mod text;

@@ -1,6 +1,7 @@
 //! HTTP handlers, one module a resource. A handler parses, authorises and responds.
 
 mod account;
+mod account_deletion;
 mod assistant;
 mod auth;
 mod countries;
@@ -35,6 +36,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub fn configure(config: &mut ServiceConfig) {
     account::configure(config);
     assistant::configure(config);
+    account_deletion::configure(config);
     auth::configure(config);
     countries::configure(config);
     creators::configure(config);

@@ -1,5 +1,4 @@
 use actix_web::http::StatusCode;
-use actix_web::http::header::{self, ContentType};
 use actix_web::{HttpRequest, HttpResponse, get, web};
 use askama::Template;
 use serde::Deserialize;
@@ -9,6 +8,7 @@ use uuid::Uuid;
 
 use crate::db;
 use crate::error::{ApiError, ApiResult};
+use crate::http::html_response::build_html_response;
 use crate::http::input::parse_query;
 use crate::http::language::find_preferred_language;
 use crate::models::user::Language;
@@ -157,17 +157,5 @@ fn build_response(
         }
         html => (StatusCode::OK, html?),
     };
-    // Media URLs name `PUBLIC_URL`, which can differ from the host that served the page.
-    let media_sources = format!("'self' {}", state.urls.build_url(""));
-    let policy = format!(
-        "default-src 'none'; style-src 'self'; font-src 'self'; img-src {media_sources}; \
-         media-src {media_sources}; base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
-    );
-    Ok(HttpResponse::build(status)
-        .content_type(ContentType::html())
-        .insert_header((header::CONTENT_SECURITY_POLICY, policy))
-        .insert_header((header::REFERRER_POLICY, "no-referrer"))
-        .insert_header((header::CACHE_CONTROL, "no-store"))
-        .insert_header(("X-Robots-Tag", robots_directive))
-        .body(html))
+    Ok(build_html_response(state, status, html, robots_directive))
 }

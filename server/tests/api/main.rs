@@ -1,5 +1,6 @@
 //! Black-box tests. Each starts the server on a free port, with a database of its own.
 
+mod account_deletion;
 mod assistant;
 mod exports;
 mod feed;

@@ -10,12 +10,15 @@ use anyhow::Context;
 use fondmap_server::db;
 use fondmap_server::models::map::MapSource;
 use fondmap_server::models::user::Language;
+use fondmap_server::passwords::hash_password;
 use fondmap_server::state::AppState;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
 use files::{SeedMap, SeedUser};
 
+/// The password of every seeded account. `dev/start.ts` prints it.
+const TEST_PASSWORD: &str = "fondmap-dev";
 const SEED_DIRECTORY: &str = "dev/seed";
 
 /// Every row is written in one transaction, so an interrupted run leaves the database empty.
@@ -33,9 +36,11 @@ pub async fn seed_if_empty(state: &AppState) -> anyhow::Result<()> {
     }
 
     println!("Loading the sample content. This happens once.");
+    let password_hash = hash_password(TEST_PASSWORD).await?;
     let mut user_ids = HashMap::new();
     for user in files::read_users(Path::new(SEED_DIRECTORY))? {
         let user_id = insert_user(&mut transaction, &user).await?;
+        db::accounts::set_password_hash(&mut *transaction, user_id, &password_hash).await?;
         if let Some(avatar) = &user.avatar {
             media::store_avatar(state, &mut transaction, user_id, avatar).await?;
         }

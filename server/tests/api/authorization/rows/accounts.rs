@@ -20,6 +20,9 @@ pub fn list_rows() -> Vec<Row> {
         Row::new("PUT /me/terms", allow_signed_in(200)),
         Row::new("PUT /me/password", allow_signed_in(200))
             .with_json(json!({ "password": "$new_id" })),
+        Row::new("GET /account/delete", allow_everyone(200)),
+        // An empty form has no address.
+        Row::new("POST /account/delete", allow_everyone(422)),
         Row::new("GET /me/export", allow_signed_in(200)),
         // The socket authenticates with its first message, and a plain request is no handshake.
         Row::new("GET /events", allow_everyone(400)),
