@@ -35,8 +35,8 @@ use utoipa_actix_web::service_config::ServiceConfig;
 /// Routes match in order, so a literal path goes before a pattern that would also match it.
 pub fn configure(config: &mut ServiceConfig) {
     account::configure(config);
-    assistant::configure(config);
     account_deletion::configure(config);
+    assistant::configure(config);
     auth::configure(config);
     countries::configure(config);
     creators::configure(config);
