@@ -143,7 +143,9 @@ impl<'a> Search<'a> {
         let (ranges, scores): (Vec<_>, Vec<f64>) = areas.into_iter().unzip();
         for map in db::search::list_area_maps(self.pool, self.viewer_id, ranges).await? {
             let score = scores[map.area_index as usize];
-            self.places.raise(map.place_id, score);
+            for place_id in map.place_ids {
+                self.places.raise(place_id, score);
+            }
             self.add_map(map.id, map.owner_id, score, map.place_count);
         }
         Ok(())

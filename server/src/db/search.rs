@@ -8,7 +8,8 @@ use crate::models::search::list_map_names;
 
 /// The most rows that one condition contributes.
 const CONDITION_ROW_LIMIT: i32 = 40;
-const AREA_MAP_LIMIT: i64 = 60;
+const AREA_MAP_LIMIT: i64 = 40;
+const AREA_PLACE_LIMIT: i64 = 4;
 
 pub struct CreatorCandidate {
     pub id: Uuid,
@@ -37,7 +38,8 @@ pub struct AreaMap {
     pub id: Uuid,
     pub owner_id: Uuid,
     pub place_count: i32,
-    pub place_id: Uuid,
+    /// A few of the map's places in the area.
+    pub place_ids: Vec<Uuid>,
 }
 
 pub async fn match_creators(
@@ -116,23 +118,27 @@ pub async fn list_area_maps(
         AreaMap,
         r#"SELECT ranges.ordinality - 1 AS "area_index!", map.id AS "id!",
                map.owner_id AS "owner_id!", map.place_count AS "place_count!",
-               place.id AS "place_id!"
+               sample.place_ids AS "place_ids!"
            FROM unnest($2::text[], $3::text[]) WITH ORDINALITY ranges (first_area, last_area)
            CROSS JOIN LATERAL list_area_maps(first_area, last_area) pairs
            CROSS JOIN LATERAL (
                SELECT id, owner_id, place_count FROM listed_maps($1) WHERE id = pairs.map_id LIMIT 1
            ) map
            CROSS JOIN LATERAL (
-               SELECT place_id AS id FROM place_areas
-               WHERE area = pairs.area AND map_id = map.id
-                   AND (SELECT is_public FROM places WHERE id = place_id)
-               LIMIT 1
-           ) place
+               SELECT array_agg(place_id) AS place_ids FROM (
+                   SELECT place_id FROM place_areas
+                   WHERE area = pairs.area AND map_id = map.id
+                       AND (SELECT is_public FROM places WHERE id = place_id)
+                   LIMIT $5
+               ) first_places
+               HAVING count(*) > 0
+           ) sample
            LIMIT $4"#,
         viewer_id,
         &first_areas,
         &last_areas,
         AREA_MAP_LIMIT,
+        AREA_PLACE_LIMIT,
     )
     .fetch_all(pool)
     .await
