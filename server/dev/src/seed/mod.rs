@@ -8,6 +8,7 @@ use std::path::Path;
 
 use anyhow::Context;
 use fondmap_server::db;
+use fondmap_server::geocoding::{ImportMode, import_gazetteer};
 use fondmap_server::models::map::MapSource;
 use fondmap_server::models::user::Language;
 use fondmap_server::passwords::hash_password;
@@ -21,7 +22,7 @@ use files::{SeedMap, SeedUser};
 const TEST_PASSWORD: &str = "fondmap-dev";
 const SEED_DIRECTORY: &str = "dev/seed";
 
-/// Every row is written in one transaction, so an interrupted run leaves the database empty.
+/// Users and maps are written in one transaction, so an interrupted run is repeated in full.
 pub async fn seed_if_empty(state: &AppState) -> anyhow::Result<()> {
     let mut transaction = state.pool.begin().await?;
     // A second process waits here until the first one has committed.
@@ -37,6 +38,8 @@ pub async fn seed_if_empty(state: &AppState) -> anyhow::Result<()> {
 
     println!("Loading the sample content. This happens once.");
     let password_hash = hash_password(TEST_PASSWORD).await?;
+    let cities = vec![Path::new(SEED_DIRECTORY).join("cities.txt")];
+    import_gazetteer(&state.pool, cities, ImportMode::Merge, |_| {}).await?;
     let mut user_ids = HashMap::new();
     for user in files::read_users(Path::new(SEED_DIRECTORY))? {
         let user_id = insert_user(&mut transaction, &user).await?;
