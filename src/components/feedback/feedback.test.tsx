@@ -8,7 +8,7 @@ function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
-test('Undo runs its action and hides the snackbar', () => {
+test('Undo runs its action and hides the snackbar', async () => {
   const onUndo = jest.fn();
   function RemoveButton() {
     const showSnackbar = useSnackbar();
@@ -17,7 +17,7 @@ test('Undo runs its action and hides the snackbar', () => {
   renderWithProviders(<RemoveButton />);
 
   pressButton('Remove');
-  pressButton('Undo');
+  fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
 
   expect(onUndo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Removed')).toBeNull();
@@ -45,7 +45,7 @@ test.each([
   await waitFor(() => expect(onAnswer).toHaveBeenCalledWith(expectedAnswer));
 });
 
-test('Retry mounts a crashed subtree again', () => {
+test('Retry mounts a crashed subtree again', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const getText = jest.fn(() => {
     throw new Error('render failed');
@@ -60,6 +60,6 @@ test('Retry mounts a crashed subtree again', () => {
   getText.mockImplementation(() => 'Recovered');
   pressButton('Retry');
 
-  expect(screen.getByText('Recovered')).toBeOnTheScreen();
+  expect(await screen.findByText('Recovered')).toBeOnTheScreen();
   consoleError.mockRestore();
 });

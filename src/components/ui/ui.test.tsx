@@ -12,19 +12,19 @@ import { ActionMenu, Button, Photo, Screen, Text, TextField } from '.';
 afterEach(() => jest.restoreAllMocks());
 
 describe('Text', () => {
-  test('a Hebrew note runs right to left in the English app', () => {
+  test('a Hebrew note runs right to left in the English app', async () => {
     renderWithProviders(
       <Text variant="note" userText>
         שלום Porto
       </Text>,
     );
-    expect(screen.getByText('שלום Porto')).toHaveStyle({
+    expect(await screen.findByText('שלום Porto')).toHaveStyle({
       writingDirection: 'rtl',
       textAlign: 'right',
     });
   });
 
-  test('an English note aligns to the end edge of a mirrored layout', () => {
+  test('an English note aligns to the end edge of a mirrored layout', async () => {
     jest.spyOn(I18nManager, 'getConstants').mockReturnValue({ isRTL: true });
     renderWithProviders(
       <Text variant="note" userText>
@@ -32,7 +32,7 @@ describe('Text', () => {
       </Text>,
       { language: 'he' },
     );
-    expect(screen.getByText('Go early')).toHaveStyle({
+    expect(await screen.findByText('Go early')).toHaveStyle({
       writingDirection: 'ltr',
       textAlign: 'right',
     });
@@ -53,10 +53,10 @@ describe('TextField', () => {
     );
   }
 
-  test('an emoji counts as one character', () => {
+  test('an emoji counts as one character', async () => {
     renderWithProviders(<TitleForm onSubmit={jest.fn()} />);
     fireEvent.changeText(screen.getByLabelText('Title'), '🌍🌍');
-    expect(screen.getByText('2/3')).toBeOnTheScreen();
+    expect(await screen.findByText('2/3')).toBeOnTheScreen();
   });
 
   test('text past the limit is refused and stays in the field', async () => {
@@ -72,17 +72,17 @@ describe('TextField', () => {
   });
 });
 
-test('a loading button ignores presses', () => {
+test('a loading button ignores presses', async () => {
   const onPress = jest.fn();
   renderWithProviders(<Button label="Save" loading onPress={onPress} />);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
   expect(onPress).not.toHaveBeenCalled();
 });
 
-test('a photo that fails to load shows the category gradient', () => {
+test('a photo that fails to load shows the category gradient', async () => {
   renderWithProviders(<Photo media={buildMedia()} category="cafe" />);
   fireEvent(screen.UNSAFE_getByProps({ recyclingKey: 'media-1' }), 'error');
-  expect(screen.getByTestId('photo-fallback')).toBeOnTheScreen();
+  expect(await screen.findByTestId('photo-fallback')).toBeOnTheScreen();
 });
 
 test('a menu closes and runs the selected action', async () => {
@@ -103,15 +103,15 @@ test('a menu closes and runs the selected action', async () => {
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-test('a screen shows the offline banner while there is no connection', () => {
+test('a screen shows the offline banner while there is no connection', async () => {
   const { setOnline } = renderScreen(() => <Screen title="Saved" />);
   expect(screen.queryByText('No connection')).toBeNull();
   setOnline(false);
-  expect(screen.getByText('No connection')).toBeOnTheScreen();
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
 });
 
-test('the back button leaves the screen', () => {
+test('the back button leaves the screen', async () => {
   const { goBack } = renderScreen(() => <Screen title="Saved" />);
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
   expect(goBack).toHaveBeenCalledTimes(1);
 });
