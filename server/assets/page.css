@@ -222,7 +222,7 @@ body:has(.cover img) .top-bar {
 .cover:has(img)::after {
   position: absolute;
   inset: 0;
-  background: linear-gradient(rgb(6 16 20 / 60%), transparent 130px);
+  background: linear-gradient(rgb(6 16 20 / 78%), transparent 170px);
   content: '';
 }
 

@@ -12,6 +12,7 @@ use url::Url;
 use crate::clients::mailer::MailConfig;
 use crate::clients::stores::StoreClients;
 
+use crate::http::admission::AdmissionConfig;
 use crate::pages::config::PagesConfig;
 
 const MIN_SECRET_KEY_LENGTH: usize = 32;
@@ -74,6 +75,7 @@ pub struct Config {
     pub cors_origins: Vec<String>,
     /// `None` starts one HTTP worker per CPU core.
     pub http_worker_count: Option<std::num::NonZeroUsize>,
+    pub admission: AdmissionConfig,
     pub mail: MailConfig,
     pub s3: S3Config,
     /// Purchases from a store that is absent here grant nothing.
@@ -102,6 +104,7 @@ impl Config {
             secret_key: read_secret_key(variables)?,
             cors_origins: variables.get_list("CORS_ORIGINS")?,
             http_worker_count: variables.get("HTTP_WORKER_COUNT")?,
+            admission: AdmissionConfig::from_variables(variables)?,
             pages: PagesConfig::from_variables(variables)?,
             mail: MailConfig::from_variables(variables)?,
             stores: StoreClients::from_variables(variables)?,

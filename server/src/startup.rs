@@ -12,6 +12,7 @@ use tokio_util::sync::CancellationToken;
 use utoipa_actix_web::AppExt;
 
 use crate::error::{ApiError, ApiResult};
+use crate::http::admission::admit_request;
 use crate::http::input::MAX_JSON_BYTES;
 use crate::state::AppState;
 use crate::{jobs, routes, telemetry};
@@ -59,6 +60,7 @@ pub fn start_http_server(
             .configure(routes::configure)
             .into_app()
             .default_service(web::to(reject_unknown_route))
+            .wrap(from_fn(admit_request))
             .wrap(Compress::default())
             .wrap(DefaultHeaders::new().add(("X-Content-Type-Options", "nosniff")))
             .wrap(build_cors(&state.config.cors_origins))

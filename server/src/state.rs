@@ -11,6 +11,7 @@ use crate::clients::object_store::ObjectStore;
 use crate::config::Config;
 use crate::db;
 use crate::event_hub::EventHub;
+use crate::http::admission::AdmissionControl;
 use crate::signing::Signer;
 use crate::urls::UrlBuilder;
 
@@ -19,6 +20,7 @@ use crate::urls::UrlBuilder;
 pub struct AppState {
     pub config: Config,
     pub pool: PgPool,
+    pub admission: AdmissionControl,
     pub link_fetcher: Arc<dyn LinkFetcher>,
     pub event_hub: EventHub,
     pub mailer: Mailer,
@@ -34,6 +36,7 @@ impl AppState {
         db::check_migrations(&pool).await?;
         Ok(Self {
             pool,
+            admission: AdmissionControl::new(&config.admission),
             link_fetcher: Arc::new(HttpLinkFetcher::new()?),
             event_hub: EventHub::default(),
             mailer: Mailer::new(&config.mail)?,

@@ -1,6 +1,7 @@
 //! Black-box tests. Each starts the server on a free port, with a database of its own.
 
 mod account_deletion;
+mod admission;
 mod assistant;
 mod exports;
 mod feed;
