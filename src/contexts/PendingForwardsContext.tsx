@@ -62,7 +62,7 @@ export function PendingForwardsProvider({ children }: { children: ReactNode }) {
     () => ({
       async addPendingForward(text: string, caption?: string) {
         let id: string | null = randomUUID();
-        const forward = { id, text, caption, accountId };
+        const forward = { id, text, caption, accountId, createdAt: new Date().toISOString() };
         await applyUpdate((forwards) => {
           const others = forwards.filter(
             (other) => other.text !== text || other.caption !== caption,

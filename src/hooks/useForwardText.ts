@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { textLimits } from '../constants/limits';
@@ -10,9 +10,13 @@ import { countCharacters } from '../utils/text';
 
 /**
  * Returns `forwardText`, which opens Forward Review, or the map of a Fondmap link. It resolves to
- * null, or to the message that says why the text was not taken.
+ * null, or to the message that says why the text was not taken. An open review switches to
+ * the new link, unless `keepsOpenReview` puts a second one above it.
  */
-export function useForwardText(): (text: string, caption?: string) => Promise<string | null> {
+export function useForwardText({ keepsOpenReview = false } = {}): (
+  text: string,
+  caption?: string,
+) => Promise<string | null> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { apiUrl } = useServices();
@@ -32,7 +36,8 @@ export function useForwardText(): (text: string, caption?: string) => Promise<st
     try {
       const pendingId = await addPendingForward(text, caption);
       if (pendingId === null) return t('forwards.paste.tooManyWaiting');
-      navigation.navigate('ForwardReview', { pendingId });
+      if (keepsOpenReview) navigation.dispatch(StackActions.push('ForwardReview', { pendingId }));
+      else navigation.navigate('ForwardReview', { pendingId });
       return null;
     } catch (error) {
       return getErrorMessage(error);

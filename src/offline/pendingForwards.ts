@@ -13,6 +13,7 @@ export interface PendingForward {
   /** The link, or the whole share text. */
   text: string;
   caption?: string;
+  createdAt: string;
   /** Null for a guest's link, which goes to whoever signs in next. */
   accountId: string | null;
   /** Why the server refused the link. It is then sent again only when the user asks. */

@@ -30,7 +30,7 @@ export function ForwardEntryRow({
           {entry.title}
         </Text>
         <Text variant="caption" color={entry.statusColor}>
-          {joinDetails(entry.status, showsDate && entry.createdAt && formatDate(entry.createdAt))}
+          {joinDetails(entry.status, showsDate && formatDate(entry.createdAt))}
         </Text>
       </View>
     </Touchable>

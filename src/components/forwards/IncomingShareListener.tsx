@@ -7,7 +7,7 @@ import { useSnackbar } from '../feedback';
 /** Forwards what other apps share to Fondmap. Mount it after the navigator. */
 export function IncomingShareListener() {
   const { incomingShares } = useServices();
-  const forwardText = useForwardText();
+  const forwardText = useForwardText({ keepsOpenReview: true });
   const showSnackbar = useSnackbar();
 
   const handleShare = useEffectEvent(async (text: string) => {

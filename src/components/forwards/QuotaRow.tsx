@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ForwardQuota } from '../../api/forwards';
-import { useForwardQuota } from '../../hooks/useForwards';
 import { i18n, joinDetails } from '../../i18n';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../styles';
 import { Button, Text } from '../ui';
@@ -17,13 +16,10 @@ export function formatResetTime({ resetsAt }: ForwardQuota): string {
 }
 
 /** The day's free forwards and the pack balance, with the way to the store. */
-export function QuotaRow() {
+export function QuotaRow({ quota }: { quota: ForwardQuota }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const quota = useForwardQuota().data;
-  if (!quota) return <View style={styles.row} />;
-
   const { freeUsed, freeRemaining, packBalance } = quota;
   const details = joinDetails(
     packBalance > 0 && t('forwards.quota.packBalance', { count: packBalance }),

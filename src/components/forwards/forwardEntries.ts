@@ -12,7 +12,7 @@ export interface ForwardEntry {
   title: string;
   status: string;
   statusColor: ColorName;
-  createdAt: string | null;
+  createdAt: string;
   params: RootStackParamList['ForwardReview'];
 }
 
@@ -62,7 +62,7 @@ function describeJob(job: ForwardSummary): ForwardEntry {
   };
 }
 
-function describePendingForward({ id, text, refusal }: PendingForward): ForwardEntry {
+function describePendingForward({ id, text, createdAt, refusal }: PendingForward): ForwardEntry {
   const isWaiting = !refusal || refusal.code === 'quota_exhausted';
   return {
     id,
@@ -70,15 +70,16 @@ function describePendingForward({ id, text, refusal }: PendingForward): ForwardE
     title: formatLink(text),
     status: i18n.t(isWaiting ? 'forwards.status.waiting' : 'forwards.status.failed'),
     statusColor: isWaiting ? 'accent' : 'error',
-    createdAt: null,
+    createdAt,
     params: { pendingId: id },
   };
 }
 
-/** Waiting links first, then jobs; each newest first. */
+/** Newest first. */
 export function buildForwardEntries(
   pendingForwards: PendingForward[],
   jobs: ForwardSummary[],
 ): ForwardEntry[] {
-  return [...pendingForwards.map(describePendingForward).reverse(), ...jobs.map(describeJob)];
+  const entries = [...pendingForwards.map(describePendingForward), ...jobs.map(describeJob)];
+  return entries.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 }

@@ -73,7 +73,7 @@ export const forwards = {
   caption: {
     title: 'Paste the caption',
     label: 'Caption',
-    hint: 'Or type the names of the places, one on each line, and the city.',
+    hint: 'Or type the city and a numbered list of the places.',
     emptyClipboard: 'Nothing to paste yet. Copy the caption first.',
   },
   review: {

@@ -139,6 +139,14 @@ describe('a pasted link', () => {
     await waitFor(() => expect(navigate.mock.calls).toEqual([['Store', undefined]]));
   });
 
+  test('leaves the phone once the user has seen that it is unsupported', async () => {
+    mockApi({ 'POST /forwards': createErrorReply(422, 'unsupported_link') });
+    submitLink('https://example.com/cafes');
+    await screen.findByText(/Fondmap reads posts from/);
+    await pressButton('Back');
+    await waitFor(async () => expect(await readPendingForwards()).toEqual([]));
+  });
+
   test('opens its map when it is a Fondmap link', async () => {
     const { navigate } = submitLink('fondmap://m/Ab12');
     await waitFor(() => expect(navigate).toHaveBeenCalledWith('MapDetail', { shareToken: 'Ab12' }));
@@ -153,10 +161,11 @@ describe('a pasted link', () => {
 
 test('sends the links of an earlier run and drops those of another account', async () => {
   mockJob({ candidates });
+  const createdAt = '2027-01-10T10:00:00Z';
   await updatePendingForwards(() => [
-    { id: 'a', text: 'geo:1,1', accountId: 'another-account' },
-    { id: 'b', text: 'geo:2,2', accountId: null },
-    { id: 'c', text: 'geo:3,3', accountId: user.id },
+    { id: 'a', text: 'geo:1,1', accountId: 'another-account', createdAt },
+    { id: 'b', text: 'geo:2,2', accountId: null, createdAt },
+    { id: 'c', text: 'geo:3,3', accountId: user.id, createdAt },
   ]);
   renderScreen(PasteLinkField, { user });
   await waitFor(async () => expect(await readPendingForwards()).toEqual([]));

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorStatus, isNetworkError } from '../../api';
 import { ErrorState, StateView } from '../../components/feedback';
-import { QuotaRow } from '../../components/forwards/QuotaRow';
+import { useQuotaFooter } from '../../components/forwards/useQuotaFooter';
 import { Screen } from '../../components/ui';
 import { usePendingForwards } from '../../contexts/PendingForwardsContext';
 import { useSession } from '../../contexts/SessionContext';
@@ -44,6 +44,7 @@ export function ForwardReviewScreen({
 
 function JobView({ jobId }: { jobId: string }) {
   const { t } = useTranslation();
+  const quotaFooter = useQuotaFooter();
   const { data: job, error, isFetching, refetch } = useForwardJob(jobId);
 
   if (hasErrorStatus(error, 404)) return <RemovedView />;
@@ -53,7 +54,7 @@ function JobView({ jobId }: { jobId: string }) {
 
   const isErrorShown = error !== null && (job ? !isNetworkError(error) : !isFetching);
   return (
-    <Screen title={t(`forwards.titles.${job?.sourceType ?? 'pending'}`)} footer={<QuotaRow />}>
+    <Screen title={t(`forwards.titles.${job?.sourceType ?? 'pending'}`)} footer={quotaFooter}>
       {isErrorShown ? (
         <ErrorState error={error} onRetry={() => void refetch()} />
       ) : (

@@ -12,7 +12,7 @@ import {
 } from '../../components/feedback';
 import type { ForwardEntry } from '../../components/forwards/forwardEntries';
 import { ForwardEntryRow } from '../../components/forwards/ForwardEntryRow';
-import { QuotaRow } from '../../components/forwards/QuotaRow';
+import { useQuotaFooter } from '../../components/forwards/useQuotaFooter';
 import { useForwardEntries } from '../../components/forwards/useForwardEntries';
 import { Card, IconButton, Screen, useListPadding } from '../../components/ui';
 import { usePendingForwards } from '../../contexts/PendingForwardsContext';
@@ -25,6 +25,7 @@ import { spacing } from '../../styles';
 
 export function ForwardsScreen({ navigation }: RootScreenProps<'Forwards'>) {
   const { t } = useTranslation();
+  const quotaFooter = useQuotaFooter();
   const isSignedIn = useSession().status === 'signedIn';
   const { query, entries } = useForwardEntries();
   const refreshProps = usePullToRefresh(query.refetch);
@@ -43,7 +44,7 @@ export function ForwardsScreen({ navigation }: RootScreenProps<'Forwards'>) {
   );
 
   return (
-    <Screen title={t('forwards.history.title')} footer={isSignedIn && <QuotaRow />}>
+    <Screen title={t('forwards.history.title')} footer={quotaFooter}>
       {entries.length > 0 ? (
         <FlashList
           data={entries}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../api';
 import type { ForwardJob } from '../../api/forwards';
 import { StateView, useSnackbar } from '../../components/feedback';
-import { QuotaRow } from '../../components/forwards/QuotaRow';
+import { useQuotaFooter } from '../../components/forwards/useQuotaFooter';
 import { Screen } from '../../components/ui';
 import { useForwardText } from '../../hooks/useForwardText';
 import { getErrorMessage, i18n } from '../../i18n';
@@ -37,6 +37,7 @@ function describeOutcome({ status, sourceType, errorCode, report }: ForwardJob) 
 /** A job that failed or found nothing. For a post, the user can supply the caption instead. */
 export function NoPlacesView({ job }: { job: ForwardJob }) {
   const { t } = useTranslation();
+  const quotaFooter = useQuotaFooter();
   const forwardText = useForwardText();
   const showSnackbar = useSnackbar();
   const [isCaptionFormOpen, setIsCaptionFormOpen] = useState(false);
@@ -55,16 +56,17 @@ export function NoPlacesView({ job }: { job: ForwardJob }) {
     icon: 'clipboard-outline' as const,
     onPress: () => setIsCaptionFormOpen(true),
   };
-  const retryAction = sourceUrl !== null && {
-    label: t('common.retry'),
-    onPress: () => void retryForward(sourceUrl),
-  };
+  const retryAction = sourceUrl !== null &&
+    job.status === 'failed' && {
+      label: t('common.retry'),
+      onPress: () => void retryForward(sourceUrl),
+    };
   const [action, secondaryAction] = [captionAction, retryAction].filter(
     (candidate) => candidate !== false,
   );
 
   return (
-    <Screen title={t(`forwards.titles.${job.sourceType}`)} footer={<QuotaRow />}>
+    <Screen title={t(`forwards.titles.${job.sourceType}`)} footer={quotaFooter}>
       <StateView {...describeOutcome(job)} action={action} secondaryAction={secondaryAction} />
     </Screen>
   );

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../api';
 import { StateView, useSnackbar } from '../../components/feedback';
-import { formatResetTime, QuotaRow } from '../../components/forwards/QuotaRow';
+import { formatResetTime } from '../../components/forwards/QuotaRow';
+import { useQuotaFooter } from '../../components/forwards/useQuotaFooter';
 import { Screen } from '../../components/ui';
 import { useIsOnline } from '../../contexts/ConnectivityContext';
 import { usePendingForwards } from '../../contexts/PendingForwardsContext';
@@ -16,8 +17,9 @@ import { ForwardProgress } from './ForwardProgress';
 /** A link that is being sent, waits for a connection or a credit, or was refused. */
 export function PendingForwardView({ forward }: { forward: PendingForward }) {
   const { t } = useTranslation();
+  const quotaFooter = useQuotaFooter();
   return (
-    <Screen title={t('forwards.titles.pending')} footer={<QuotaRow />}>
+    <Screen title={t('forwards.titles.pending')} footer={quotaFooter}>
       <PendingState forward={forward} />
     </Screen>
   );
@@ -39,7 +41,17 @@ function PendingState({ forward: { id, refusal } }: { forward: PendingForward })
     wasOutOfCredit.current = isOutOfCredit;
   }, [isOutOfCredit, navigation]);
 
+  // A link that can never be forwarded is kept only until the user has seen why.
+  const isUnusable = refusal !== undefined && !isOutOfCredit;
+  useEffect(() => {
+    if (!isUnusable) return;
+    return navigation.addListener('beforeRemove', () => {
+      removePendingForward(id).catch(() => undefined);
+    });
+  }, [isUnusable, navigation, removePendingForward, id]);
+
   const showError = (error: unknown) => showSnackbar({ message: getErrorMessage(error) });
+  const closeAction = { label: t('common.done'), onPress: () => navigation.goBack() };
   const removeAction = {
     label: t('forwards.removeLink'),
     onPress() {
@@ -82,7 +94,7 @@ function PendingState({ forward: { id, refusal } }: { forward: PendingForward })
         icon="unlink-outline"
         title={t('forwards.refusedTitle')}
         message={getErrorMessage(new ApiError({ ...refusal, message: refusal.code }))}
-        action={removeAction}
+        action={closeAction}
       />
     );
   }
@@ -92,7 +104,7 @@ function PendingState({ forward: { id, refusal } }: { forward: PendingForward })
         icon="cloud-offline-outline"
         title={t('forwards.waiting.title')}
         message={t('forwards.waiting.message')}
-        action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
+        action={closeAction}
         secondaryAction={removeAction}
       />
     );

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ForwardJob, SaveDestination, UnresolvedPlace } from '../../api/forwards';
 import { Notice, useSnackbar } from '../../components/feedback';
-import { QuotaRow } from '../../components/forwards/QuotaRow';
+import { useQuotaFooter } from '../../components/forwards/useQuotaFooter';
 import { MapPicker } from '../../components/pickers/MapPicker';
 import { PlacePicker } from '../../components/pickers/PlacePicker';
 import { Button, Screen } from '../../components/ui';
@@ -20,6 +20,7 @@ import { buildReview, type ReviewEdits } from './reviewState';
 /** The places of a ready job, to check, position and save. */
 export function ReviewView({ job }: { job: ForwardJob }) {
   const { t } = useTranslation();
+  const quotaFooter = useQuotaFooter();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const saveForward = useSaveForward(job.id);
@@ -106,7 +107,7 @@ export function ReviewView({ job }: { job: ForwardJob }) {
       footer={
         <>
           {errorMessage && !isMapPickerOpen && <Notice tone="error" message={errorMessage} />}
-          <QuotaRow />
+          {quotaFooter}
           {actions}
         </>
       }
