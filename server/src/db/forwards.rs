@@ -70,6 +70,26 @@ pub async fn find_reusable_forward(
     .await
 }
 
+/// Deletes the user's finished jobs before the latest `kept_count`. Those of a post or custom map
+/// that was read stay, because they are how a repeat is recognised.
+pub async fn delete_old_forwards(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    kept_count: i64,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM forward_jobs
+         WHERE user_id = $1 AND is_finished AND content_key IS NULL AND id <= (
+             SELECT id FROM forward_jobs WHERE user_id = $1 ORDER BY id DESC OFFSET $2 LIMIT 1
+         )",
+        user_id,
+        kept_count,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 pub async fn count_unfinished_forwards(
     connection: &mut PgConnection,
     user_id: Uuid,

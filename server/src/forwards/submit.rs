@@ -18,6 +18,8 @@ use crate::state::AppState;
 
 /// Per user. Map links are free, so this is what bounds one user's share of the workers.
 const MAX_UNFINISHED_JOB_COUNT: i64 = 25;
+/// Per user. It bounds the storage that free lists and files take.
+const KEPT_JOB_COUNT: i64 = 200;
 
 pub async fn submit_link(
     state: &AppState,
@@ -125,6 +127,7 @@ async fn submit_forward(state: &AppState, forward: NewForward) -> ApiResult<Forw
         credits::reserve_credit(&mut transaction, user_id, id).await?;
     }
     forwards::insert_forward(&mut transaction, forward).await?;
+    forwards::delete_old_forwards(&mut transaction, user_id, KEPT_JOB_COUNT).await?;
     enqueue_job(&mut transaction, Job::RunForward { id }).await?;
     let job = forwards::load_forward(&mut transaction, user_id, id).await?;
     transaction.commit().await?;

@@ -315,3 +315,24 @@ async fn lists_jobs_newest_first_across_pages() {
         ["geo:1,1"]
     );
 }
+
+#[tokio::test]
+async fn an_old_map_link_leaves_the_history_and_an_old_post_stays() {
+    let (server, user) = start_server().await;
+    let place_job = forward_link(&server, &user, PLACE_LINK).await;
+    let post_job = forward_link(&server, &user, &build_post_link(1)).await;
+    server
+        .execute_sql(format!(
+            "INSERT INTO forward_jobs (id, user_id, source_type, status)
+             SELECT overlay(gen_random_uuid()::text PLACING 'f' FROM 1)::uuid, '{}', 'file', 'failed'
+             FROM generate_series(1, 200)",
+            user.id
+        ))
+        .await;
+    // The inserted ids sort after every real one, so they count as the latest jobs.
+    submit_link(&user, "geo:1,1").await;
+    user.get(&build_job_path(&place_job))
+        .await
+        .expect_error(404, "not_found");
+    assert_eq!(reload_job(&user, &post_job).await["status"], "ready");
+}
