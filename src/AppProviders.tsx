@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { PaperProvider, Portal } from 'react-native-paper';
 
 import { ConfirmProvider, SnackbarProvider } from './components/feedback';
+import { MapChangeListener } from './components/MapChangeListener';
 import { AppearanceProvider } from './contexts/AppearanceContext';
 import { ConnectivityProvider } from './contexts/ConnectivityContext';
 import { LibraryProvider } from './contexts/LibraryContext';
@@ -89,6 +90,7 @@ function FeatureProviders({ children }: { children: ReactNode }) {
   return (
     <SignInGateProvider>
       <LiveEventsProvider>
+        <MapChangeListener />
         <LibraryProvider>
           <PendingForwardsProvider>
             <PurchasesProvider>{children}</PurchasesProvider>

@@ -52,6 +52,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     languageTags: ['en-US'],
     tokenStore: createMemoryTokenStore(),
     shareFile: jest.fn(async () => undefined),
+    shareLink: jest.fn(async () => undefined),
     incomingShares: { subscribe: () => () => {} },
     pickDocument: async () => null,
     connectivity: createFakeConnectivity(),

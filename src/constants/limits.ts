@@ -3,6 +3,7 @@ export const textLimits = {
   mapTitle: 80,
   mapDescription: 500,
   placeName: 200,
+  address: 500,
   note: 1000,
   discountText: 60,
   assistantText: 500,

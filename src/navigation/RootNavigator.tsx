@@ -4,12 +4,16 @@ import { Portal } from 'react-native-paper';
 
 import { ErrorBoundary } from '../components/feedback';
 import { CreatorScreen } from '../screens/creator/CreatorScreen';
+import { MapEditorScreen } from '../screens/editor/MapEditorScreen';
+import { MapFormScreen } from '../screens/editor/MapFormScreen';
+import { PlaceFormScreen } from '../screens/editor/PlaceFormScreen';
 import { CountriesScreen } from '../screens/explore/browse/CountriesScreen';
 import { CountryMapsScreen } from '../screens/explore/browse/CountryMapsScreen';
 import { ForwardReviewScreen } from '../screens/forwards/ForwardReviewScreen';
 import { ForwardsScreen } from '../screens/forwards/ForwardsScreen';
 import { MapDetailScreen } from '../screens/maps/MapDetailScreen';
 import { PlaceScreen } from '../screens/places/PlaceScreen';
+import { BecomeCreatorScreen } from '../screens/profile/BecomeCreatorScreen';
 import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { LegalScreen } from '../screens/profile/LegalScreen';
@@ -36,6 +40,8 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="MapDetail" component={MapDetailScreen} />
+      <Stack.Screen name="MapEditor" component={MapEditorScreen} />
+      <Stack.Screen name="BecomeCreator" component={BecomeCreatorScreen} />
       <Stack.Screen name="Countries" component={CountriesScreen} />
       <Stack.Screen name="CountryMaps" component={CountryMapsScreen} />
       <Stack.Screen name="Creator" component={CreatorScreen} />
@@ -50,6 +56,8 @@ export function RootNavigator() {
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Store" component={StoreScreen} />
         <Stack.Screen name="Place" component={PlaceScreen} />
+        <Stack.Screen name="MapForm" component={MapFormScreen} />
+        <Stack.Screen name="PlaceForm" component={PlaceFormScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -19,6 +19,10 @@ export type RootStackParamList = {
   Search: undefined;
   Creator: { userId: string };
   MapDetail: { mapId?: string; shareToken?: string };
+  MapForm: { mapId?: string } | undefined;
+  MapEditor: { mapId: string };
+  PlaceForm: { mapId: string; placeId?: string };
+  BecomeCreator: undefined;
   Place: { placeId: string; shareToken?: string };
   ForwardReview: { jobId: string } | { pendingId: string };
   Forwards: undefined;

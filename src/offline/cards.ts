@@ -16,7 +16,10 @@ interface Card {
 export interface MapCard extends Card {
   /** Null if the map became unavailable before this device fetched it. */
   summary:
-    | (Pick<MapSummary, 'title' | 'owner' | 'countryCode' | 'continent' | 'placeCount'> & {
+    | (Pick<
+        MapSummary,
+        'title' | 'owner' | 'countryCode' | 'continent' | 'placeCount' | 'visibility' | 'updatedAt'
+      > & {
         covers: Thumbnail[];
         /** The position of the first place, for sorting by distance. */
         position: { lat: number; lng: number } | null;
@@ -51,7 +54,7 @@ export function toMedia({ thumbnailUrl, placeholderHash }: Thumbnail): Media {
 }
 
 export function toMapCard(map: MapDetail, revision: string | null): MapCard {
-  const { id, title, owner, countryCode, continent, placeCount } = map;
+  const { id, title, owner, countryCode, continent, placeCount, visibility, updatedAt } = map;
   const [firstPlace] = map.places;
   const position = firstPlace ? { lat: firstPlace.lat, lng: firstPlace.lng } : null;
   const covers = map.covers.map(toThumbnail);
@@ -59,7 +62,17 @@ export function toMapCard(map: MapDetail, revision: string | null): MapCard {
     id,
     revision,
     isAvailable: true,
-    summary: { title, owner, countryCode, continent, placeCount, covers, position },
+    summary: {
+      title,
+      owner,
+      countryCode,
+      continent,
+      placeCount,
+      visibility,
+      updatedAt,
+      covers,
+      position,
+    },
   };
 }
 

@@ -7,6 +7,7 @@ import { GoogleMapView } from './map/GoogleMapView';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { secureTokenStore } from './secureTokenStore';
 import { shareDeviceFile } from './shareDeviceFile';
+import { shareDeviceLink } from './shareDeviceLink';
 import type { Services } from './types';
 
 export function createPhoneServices(apiUrl: string): Services {
@@ -15,6 +16,7 @@ export function createPhoneServices(apiUrl: string): Services {
     languageTags: getLocales().map((locale) => locale.languageTag),
     tokenStore: secureTokenStore,
     shareFile: shareDeviceFile,
+    shareLink: shareDeviceLink,
     connectivity: createNetInfoConnectivity(apiUrl),
     incomingShares: systemIncomingShares,
     pickDocument: pickDeviceDocument,

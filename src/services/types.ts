@@ -32,6 +32,8 @@ export interface Services {
   connectivity: ConnectivityMonitor;
   /** Offers `file` in the system share sheet. */
   shareFile: (file: TextFile) => Promise<void>;
+  /** Offers a link in the system share sheet. */
+  shareLink: (link: { title: string; url: string }) => Promise<void>;
   incomingShares: IncomingShares;
   /** Resolves to null when the user cancels. */
   pickDocument: () => Promise<PickedDocument | null>;

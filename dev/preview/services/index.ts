@@ -27,6 +27,7 @@ export function createPreviewServices(apiUrl: string): Services {
     languageTags: [getSettings().lang],
     tokenStore: localStorageTokenStore,
     shareFile: downloadFile,
+    shareLink: async ({ title, url }) => void window.prompt(`Share sheet: ${title}`, url),
     connectivity: createFakeConnectivity(),
     incomingShares: fakeIncomingShares,
     pickDocument: pickBrowserDocument,

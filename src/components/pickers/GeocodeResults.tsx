@@ -12,13 +12,17 @@ import { Card, ListRow, Text } from '../ui';
 interface GeocodeResultsProps {
   query: string;
   near?: Coordinates;
+  /** Results in this country come first. */
+  countryCode?: string;
   onSelect: (result: GeocodeResult) => void;
 }
 
-export function GeocodeResults({ query, near, onSelect }: GeocodeResultsProps) {
+export function GeocodeResults({ query, near, countryCode, onSelect }: GeocodeResultsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { data: results, error, refetch } = useGeocode(useDebouncedValue(query), near);
+  const { data, error, refetch } = useGeocode(useDebouncedValue(query), near);
+  const isLocal = (result: GeocodeResult) => result.countryCode === countryCode;
+  const results = data && [...data.filter(isLocal), ...data.filter((result) => !isLocal(result))];
 
   if (error) {
     return (

@@ -5,7 +5,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Category } from '../../api';
-import type { GeocodeResult } from '../../hooks/useGeocode';
+import { useReverseGeocode, type GeocodeResult } from '../../hooks/useGeocode';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createThemedStyles, SCREEN_MARGIN, spacing, ThemeContext, useTheme } from '../../styles';
 import type { Coordinates } from '../../utils/geo/coordinates';
@@ -13,7 +13,7 @@ import { PLACE_ZOOM, PlaceMap, WORLD_CAMERA, type MapPin, type PlaceMapHandle } 
 import { Button, Header, IconButton, SearchField, Text } from '../ui';
 import { GeocodeResults } from './GeocodeResults';
 
-/** `name`, `address` and `category` are null for a pin that the user dropped. */
+/** `name`, `address` and `category` are null for a dropped pin with no suggestion. */
 export interface PickedPlace extends Coordinates {
   name: string | null;
   address: string | null;
@@ -25,6 +25,13 @@ interface PlacePickerProps {
   initialQuery?: string;
   /** Where the map starts, and around which the search prefers places. */
   near?: Coordinates;
+  /** Without `near`, search results in this country come first. */
+  countryCode?: string;
+  initialPlace?: PickedPlace;
+  /** Drawn for orientation. Memoize the array. */
+  otherPins?: readonly MapPin[];
+  /** Names a dropped pin after the nearest gazetteer entry. */
+  suggestsName?: boolean;
   onPick: (place: PickedPlace) => void;
   onClose: () => void;
 }
@@ -44,20 +51,44 @@ export function PlacePicker(props: PlacePickerProps) {
   );
 }
 
-function PlacePickerContent({ title, initialQuery = '', near, onPick, onClose }: PlacePickerProps) {
+function PlacePickerContent({
+  title,
+  initialQuery = '',
+  near,
+  countryCode,
+  initialPlace,
+  otherPins = NO_PINS,
+  suggestsName = false,
+  onPick,
+  onClose,
+}: PlacePickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const mapRef = useRef<PlaceMapHandle>(null);
   const [query, setQuery] = useState(initialQuery);
   const [areResultsShown, setAreResultsShown] = useState(true);
-  const [place, setPlace] = useState<PickedPlace | null>(null);
+  const [pin, setPin] = useState(initialPlace ?? null);
+  const { data: suggestion, isLoading: isSuggesting } = useReverseGeocode(
+    suggestsName && pin?.name === null ? pin : null,
+  );
+  // A suggestion names the pin and does not move it.
+  const place =
+    pin && suggestion
+      ? {
+          ...pin,
+          name: suggestion.name,
+          address: suggestion.address,
+          category: suggestion.category,
+        }
+      : pin;
+  const startZoom = initialPlace ? PLACE_ZOOM : NEIGHBOURHOOD_ZOOM;
   useHardwareBack(onClose);
 
   function showPlace(nextPlace: PickedPlace) {
     Keyboard.dismiss();
     setAreResultsShown(false);
-    setPlace(nextPlace);
+    setPin(nextPlace);
   }
 
   function selectResult({ name, address, category, lat, lng }: GeocodeResult) {
@@ -89,9 +120,9 @@ function PlacePickerContent({ title, initialQuery = '', near, onPick, onClose }:
       <View style={styles.body}>
         <PlaceMap
           ref={mapRef}
-          points={NO_PINS}
-          initialCamera={near ? { center: near, zoom: NEIGHBOURHOOD_ZOOM } : WORLD_CAMERA}
-          draftPin={place}
+          points={otherPins}
+          initialCamera={near ? { center: near, zoom: startZoom } : WORLD_CAMERA}
+          draftPin={pin}
           onDraftPinChange={({ lat, lng }) =>
             showPlace({ name: null, address: null, category: null, lat, lng })
           }
@@ -107,14 +138,19 @@ function PlacePickerContent({ title, initialQuery = '', near, onPick, onClose }:
             onFocus={() => setAreResultsShown(true)}
           />
           {areResultsShown && query.trim() !== '' && (
-            <GeocodeResults query={query} near={near} onSelect={selectResult} />
+            <GeocodeResults
+              query={query}
+              near={near}
+              countryCode={near ? undefined : countryCode}
+              onSelect={selectResult}
+            />
           )}
         </View>
       </View>
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
         <View>
           <Text variant="bodyStrong" userText numberOfLines={2}>
-            {place ? (place.name ?? t('pickers.place.droppedPin')) : t('pickers.place.prompt')}
+            {place ? place.name || t('pickers.place.droppedPin') : t('pickers.place.prompt')}
           </Text>
           <Text variant="caption" color="textSecondary" userText numberOfLines={2}>
             {place ? (place.address ?? t('pickers.place.adjustHint')) : t('pickers.place.dropHint')}
@@ -123,6 +159,7 @@ function PlacePickerContent({ title, initialQuery = '', near, onPick, onClose }:
         <Button
           label={t('pickers.place.confirm')}
           disabled={!place}
+          loading={isSuggesting}
           onPress={() => place && onPick(place)}
         />
       </View>

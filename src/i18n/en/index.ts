@@ -1,27 +1,33 @@
 import { account } from './account';
 import { browse } from './browse';
 import { common } from './common';
+import { editor } from './editor';
 import { explore } from './explore';
 import { forwards } from './forwards';
 import { legal } from './legal';
 import { library } from './library';
 import { location } from './location';
 import { mapDetail } from './mapDetail';
+import { myMaps } from './myMaps';
 import { pickers } from './pickers';
 import { place } from './place';
+import { sharing } from './sharing';
 import { store } from './store';
 
 export const en = {
   account,
   browse,
   common,
+  editor,
   explore,
   forwards,
   legal,
   library,
   location,
   mapDetail,
+  myMaps,
   pickers,
   place,
+  sharing,
   store,
 };

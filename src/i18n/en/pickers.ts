@@ -9,6 +9,11 @@ export const pickers = {
     attribution: '© OpenStreetMap contributors, GeoNames',
     confirm: 'Use this spot',
   },
+  country: {
+    title: 'Choose a country',
+    searchPlaceholder: 'Search countries',
+    noResults: 'No country by that name. Try another spelling.',
+  },
   map: {
     title: 'Add to a map',
     newMap: 'New map',

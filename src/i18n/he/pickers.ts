@@ -9,6 +9,11 @@ export const pickers = {
     attribution: '© תורמי OpenStreetMap, GeoNames',
     confirm: 'זה המקום',
   },
+  country: {
+    title: 'בחירת מדינה',
+    searchPlaceholder: 'חיפוש מדינה',
+    noResults: 'לא מצאנו מדינה בשם הזה. אפשר לנסות איות אחר.',
+  },
   map: {
     title: 'הוספה למפה',
     newMap: 'מפה חדשה',

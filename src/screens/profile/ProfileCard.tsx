@@ -82,6 +82,16 @@ export function ProfileCard() {
             onPress={() => navigation.navigate('EditProfile')}
             style={styles.button}
           />
+          {!account.isCreator && (
+            <Button
+              compact
+              variant="tonal"
+              icon="ribbon-outline"
+              label={t('sharing.creator.title')}
+              onPress={() => navigation.navigate('BecomeCreator')}
+              style={styles.button}
+            />
+          )}
           {account.isCreator && (
             <Button
               compact

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MapDetail } from '../../../api';
 import { OfflineBanner } from '../../../components/feedback';
 import { MapProgress, SaveMapButton } from '../../../components/library';
+import { OwnerActions, OwnerVisibilityBadge } from '../../../components/sharing/OwnerActions';
 import { Avatar, Flag, Text, Touchable } from '../../../components/ui';
 import { getCountryName, joinDetails } from '../../../i18n';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../../styles';
@@ -39,8 +40,10 @@ export function MapHeader({ map, shareToken }: { map: MapDetail; shareToken: str
       </View>
       <View style={styles.row}>
         <OwnerLink map={map} />
+        <OwnerVisibilityBadge map={map} />
         <SaveMapButton map={map} shareToken={shareToken} />
       </View>
+      <OwnerActions map={map} />
       {map.description ? (
         <Text variant="noteSmall" color="textSecondary" userText>
           {map.description}

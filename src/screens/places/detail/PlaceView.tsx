@@ -11,6 +11,7 @@ import { ActionTileRow, CategoryLabel, TravelTime } from '../../../components/pl
 import { BackButton, Flag, Text } from '../../../components/ui';
 import { getCountryName } from '../../../i18n';
 import { createThemedStyles, radii, SCREEN_MARGIN, spacing } from '../../../styles';
+import { AddToMapTile, EditPlaceTile } from './AddToMapTile';
 import { BookingCard } from './BookingCard';
 import { DirectionsButton } from './DirectionsButton';
 import { MediaCarousel } from './MediaCarousel';
@@ -67,6 +68,8 @@ export function PlaceView({ place, shareToken }: PlaceViewProps) {
           </View>
           <NoteCard place={place} shareToken={shareToken} />
           <ActionTileRow>
+            <AddToMapTile place={place} shareToken={shareToken} />
+            <EditPlaceTile place={place} />
             <VisitedTile place={place} shareToken={shareToken} />
           </ActionTileRow>
           <PlaceCredit place={place} />
