@@ -51,6 +51,10 @@ export class DetailCache {
     return new DetailCache(storage, await PagedStore.load(storage, 'detailIndex'), maxLength);
   }
 
+  has(id: string): boolean {
+    return this.index.records.has(id);
+  }
+
   listIds(): string[] {
     return [...this.index.records.keys()];
   }
@@ -61,7 +65,7 @@ export class DetailCache {
 
   read(id: string): Promise<Detail | null> {
     return this.mutex.runExclusive(async () => {
-      if (!this.index.records.has(id)) return null;
+      if (!this.has(id)) return null;
       const parts = await this.storage.read(this.getPartKeys(id));
       return JSON.parse(parts.join('')) as Detail;
     });

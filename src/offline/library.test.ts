@@ -185,6 +185,24 @@ describe('offline content', () => {
     expect(images.prefetch).toHaveBeenCalledWith([photo.thumbnailUrl]);
   });
 
+  test('includes a visited place once another phone saves it', async () => {
+    const { library, api } = await openTestLibrary(storage, 'user-1');
+    const entry = { placeId: place.id, version: 1, shareToken: null, place };
+    api.fetchRevisions.mockResolvedValue([revision]);
+    api.fetchContent.mockResolvedValue({ maps: [], places: [place] });
+    api.fetchChanges.mockResolvedValueOnce(
+      buildLibraryChanges({ visits: [{ ...entry, visitedAt: place.createdAt }] }),
+    );
+    await syncOnce(library);
+    api.fetchChanges.mockResolvedValueOnce(
+      buildLibraryChanges({ savedPlaces: [{ ...entry, savedAt: place.createdAt }] }),
+    );
+
+    await syncOnce(library);
+
+    expect(await library.readCachedPlace(place.id)).toEqual(place);
+  });
+
   test('retries a thumbnail that failed to download', async () => {
     const { library, images } = await openWithSavedMap();
     images.prefetch.mockResolvedValue(false);

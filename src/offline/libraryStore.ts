@@ -146,7 +146,12 @@ export class LibraryStore {
       const places = [...changes.savedPlaces, ...changes.visits]
         .filter(({ placeId }) => !this.placeCards.records.has(placeId))
         .map(({ placeId, place }) => toBarePlaceCard(placeId, place));
-      await this.writeCards({ places });
+      // A place known only as a visit is fetched again once saved, for its offline copy.
+      const uncachedPlaces = changes.savedPlaces
+        .flatMap(({ placeId }) => this.placeCards.records.get(placeId) ?? [])
+        .filter(({ id }) => !this.details.has(id))
+        .map((card) => ({ ...card, revision: null }));
+      await this.writeCards({ places: [...places, ...uncachedPlaces] });
       await this.entries.update([
         ...removedKeys.map((key) => [key, null] as const),
         ...entries.map((entry) => [getEntryKey(entry), entry] as const),

@@ -15,16 +15,21 @@ interface SyncBadgeProps {
   syncState: SyncState;
   /** Defaults to true for `synced`, which needs no attention. */
   isIconOnly?: boolean;
+  iconSize?: number;
 }
 
-export function SyncBadge({ syncState, isIconOnly = syncState === 'synced' }: SyncBadgeProps) {
+export function SyncBadge({
+  syncState,
+  isIconOnly = syncState === 'synced',
+  iconSize = 20,
+}: SyncBadgeProps) {
   const { t } = useTranslation();
   const { icon, tone, color } = appearances[syncState];
   const label = t(`library.syncStates.${syncState}`);
   return (
     <View accessible role="img" accessibilityLabel={label}>
       {isIconOnly ? (
-        <Icon name={icon} size={20} color={color} />
+        <Icon name={icon} size={iconSize} color={color} />
       ) : (
         <Badge label={label} icon={icon} tone={tone} />
       )}

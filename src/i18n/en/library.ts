@@ -43,7 +43,6 @@ export const library = {
     title: 'Sort by',
     date: 'Newest first',
     distance: 'Nearest first',
-    needsLocation: 'Allow location to see what’s nearest.',
   },
   empty: {
     savedMaps: {
@@ -72,5 +71,4 @@ export const library = {
   placeUnavailable: 'No longer shared',
   remove: 'Remove',
   removeLabel: 'Remove {{name}}',
-  visitedOn: 'Visited {{date}}',
 } as const;

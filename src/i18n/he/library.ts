@@ -43,7 +43,6 @@ export const library = {
     title: 'מיון לפי',
     date: 'החדש ביותר',
     distance: 'הקרוב ביותר',
-    needsLocation: 'כדי למיין לפי מרחק צריך לאפשר גישה למיקום.',
   },
   empty: {
     savedMaps: {
@@ -65,12 +64,11 @@ export const library = {
     message: 'אפשר לנסות מילה אחרת או להסיר סינון.',
     action: 'ניקוי הסינון',
   },
-  guestNotice: 'השמורים נמצאים רק בטלפון הזה. אחרי התחברות הם יופיעו בכל טלפון.',
-  expiredNotice: 'כדי לסנכרן את השינויים צריך להתחבר שוב.',
+  guestNotice: 'השמורים נמצאים רק בטלפון הזה. אחרי כניסה לחשבון הם יופיעו בכל טלפון.',
+  expiredNotice: 'כדי לסנכרן את השינויים צריך להיכנס שוב לחשבון.',
   syncFailed: 'הסנכרון לא הצליח. השינויים שמורים, ונמשיך לנסות.',
   mapUnavailable: 'המפה אינה זמינה',
   placeUnavailable: 'כבר לא משותף',
   remove: 'הסרה',
   removeLabel: 'הסרת {{name}}',
-  visitedOn: 'ביקרת ב־{{date}}',
 } as const;

@@ -44,7 +44,7 @@ export function SavedPlaceRow({ row, collection }: { row: PlaceRow; collection: 
         style={styles.thumbnail}
       />
       <View style={styles.text}>
-        <Text variant="bodyStrong" userText numberOfLines={1}>
+        <Text variant="bodyStrong" userText numberOfLines={2}>
           {card.name}
         </Text>
         {note !== '' && (
@@ -87,7 +87,7 @@ export function SavedPlaceRow({ row, collection }: { row: PlaceRow; collection: 
           accessibilityLabel={t('library.removeLabel', { name: card.name })}
           onPress={() => removeItem(collection, card.id)}
         />
-        <SyncBadge syncState={item.syncState} isIconOnly />
+        <SyncBadge syncState={item.syncState} isIconOnly iconSize={15} />
       </View>
       <DirectionsMenu
         destination={card}
