@@ -37,16 +37,16 @@ pub fn measure_similarity(phrase: &Phrase, name: &str) -> f64 {
         && !types
             .iter()
             .any(|word| name_types.iter().any(|other| have_same_stem(word, other)));
+    let is_misspelt =
+        text.chars().count() >= MIN_TYPO_LENGTH && count_edits(text, &name_text, 1).is_some();
+    let is_name_start = words.len() > 1 && name_text.starts_with(text);
     let similarity = if has_other_type {
         if core == name_core { 0.4 } else { 0.0 }
     } else if core == name_core {
         0.9
     } else if !phrase.is_name {
         0.0
-    } else if text.chars().count() >= MIN_TYPO_LENGTH && count_edits(text, &name_text, 1).is_some()
-    {
-        0.8
-    } else if words.len() > 1 && name_text.starts_with(text) {
+    } else if is_misspelt || is_name_start {
         0.8
     } else {
         // The phrase is a shortened name, perhaps misspelt.

@@ -1,6 +1,4 @@
-use std::collections::HashSet;
-
-use fondmap_search::{Lexemes, Point, Scope, index_name, index_place, normalize, split_words};
+use fondmap_search::{Lexemes, Point, Scope, index_name, index_place, split_words};
 use rayon::prelude::*;
 
 /// Localities of at least this importance, about 3,000 inhabitants, are in [`Scope::Cities`].
@@ -117,14 +115,16 @@ pub fn get_locality_radius_meters(importance: f32) -> f64 {
     (10.0 * population.sqrt()).clamp(1_500.0, 20_000.0)
 }
 
-/// Returns the names that have a word, without those that normalise to an earlier one.
+/// Returns the distinct names that have a letter or digit.
 pub(crate) fn collect_names<'a>(names: impl IntoIterator<Item = &'a str>) -> Vec<String> {
-    let mut normalized_names = HashSet::from([String::new()]);
-    names
-        .into_iter()
-        .map(clean_text)
-        .filter(|name| normalized_names.insert(normalize(name)))
-        .collect()
+    let mut distinct_names: Vec<String> = Vec::new();
+    for name in names {
+        if !distinct_names.iter().any(|other| other == name) && name.contains(char::is_alphanumeric)
+        {
+            distinct_names.push(clean_text(name));
+        }
+    }
+    distinct_names
 }
 
 fn sort_words(name: &str) -> Vec<String> {
@@ -135,9 +135,10 @@ fn sort_words(name: &str) -> Vec<String> {
 
 /// Removes control characters and cuts `text` to the length of a place name.
 pub(crate) fn clean_text(text: &str) -> String {
-    let characters = text
-        .trim()
-        .chars()
-        .filter(|character| !character.is_control());
-    characters.take(MAX_NAME_LENGTH).collect()
+    let mut text = text.trim().to_owned();
+    text.retain(|character| !character.is_control());
+    if let Some((end, _)) = text.char_indices().nth(MAX_NAME_LENGTH) {
+        text.truncate(end);
+    }
+    text
 }

@@ -1,11 +1,11 @@
 //! GeoNames' tab-separated dumps: <https://download.geonames.org/export/dump/>.
 
-use std::collections::HashMap;
+use std::collections::{HashMap, HashSet};
 use std::fs::{self, File};
 use std::io::{BufRead, BufReader};
 use std::path::Path;
 
-use fondmap_search::Point;
+use fondmap_search::{Point, normalize};
 
 use crate::entry::collect_names;
 use crate::{Cause, Entry, Kind, Sink, get_locality_importance};
@@ -124,7 +124,10 @@ fn parse_entry(columns: &[&str], area_names: &AreaNames) -> Result<Option<Entry>
         lat: parse_degrees("latitude", lat, 90.0)?,
         lng: parse_degrees("longitude", lng, 180.0)?,
     };
-    let names = collect_names([name].into_iter().chain(alternate_names.split(',')));
+    let mut names = collect_names([name].into_iter().chain(alternate_names.split(',')));
+    // Many alternate names differ only in case or accents.
+    let mut normalized_names = HashSet::new();
+    names.retain(|name| normalized_names.insert(normalize(name)));
     let Some((kind, category)) = classify(class, code).filter(|_| !names.is_empty()) else {
         return Ok(None);
     };

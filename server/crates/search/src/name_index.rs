@@ -5,6 +5,8 @@
 //!
 //! Stored lexemes must be rebuilt when this format or the tokenizer changes.
 
+use std::fmt::Write;
+
 use crate::{Cell, CellSize, Lexemes, Point, TsQuery, hebrew, split_words};
 
 /// [`Scope::list_regions`] covers at least this distance around its centre.
@@ -34,13 +36,7 @@ impl Scope {
     }
 
     pub(crate) fn build_lexeme(self, form: Form, text: &str) -> String {
-        let form = form as u8 as char;
-        match self {
-            Self::World => format!(":{form}{text}"),
-            Self::Cities => format!("c:{form}{text}"),
-            Self::Titles => format!("t:{form}{text}"),
-            Self::Region(cell) => format!("{cell}:{form}{text}"),
-        }
+        LexemeWriter::new(self).write(form, text).to_owned()
     }
 
     /// Reversed words double the size of a scope, so the largest scope has none.
@@ -62,6 +58,36 @@ pub(crate) enum Form {
     AddressWord = b'a',
 }
 
+/// Formats a scope once for all of its lexemes, which an import builds by the million.
+struct LexemeWriter {
+    buffer: String,
+    scope_length: usize,
+}
+
+impl LexemeWriter {
+    fn new(scope: Scope) -> Self {
+        let mut buffer = String::with_capacity(64);
+        match scope {
+            Scope::World => {}
+            Scope::Cities => buffer.push('c'),
+            Scope::Titles => buffer.push('t'),
+            Scope::Region(cell) => write!(buffer, "{cell}").expect("a String accepts any text"),
+        }
+        buffer.push(':');
+        Self {
+            scope_length: buffer.len(),
+            buffer,
+        }
+    }
+
+    fn write(&mut self, form: Form, text: &str) -> &str {
+        self.buffer.truncate(self.scope_length);
+        self.buffer.push(form as u8 as char);
+        self.buffer.push_str(text);
+        &self.buffer
+    }
+}
+
 /// Adds the lexemes of `name` in each scope.
 pub fn index_name(lexemes: &mut Lexemes, name: &str, scopes: &[Scope]) {
     let words = split_words(name);
@@ -70,15 +96,16 @@ pub fn index_name(lexemes: &mut Lexemes, name: &str, scopes: &[Scope]) {
     }
     let whole_name = words.concat();
     for scope in scopes {
-        lexemes.insert(&scope.build_lexeme(Form::WholeName, &whole_name));
+        let mut writer = LexemeWriter::new(*scope);
+        lexemes.insert(writer.write(Form::WholeName, &whole_name));
         for word in &words {
-            lexemes.insert(&scope.build_lexeme(Form::Word, word));
+            lexemes.insert(writer.write(Form::Word, word));
             if let Some(stem) = hebrew::strip_article(word) {
-                lexemes.insert(&scope.build_lexeme(Form::Word, stem));
+                lexemes.insert(writer.write(Form::Word, stem));
             }
             if scope.supports_typos() && word.chars().count() > 1 {
                 let reversed: String = word.chars().rev().collect();
-                lexemes.insert(&scope.build_lexeme(Form::ReversedWord, &reversed));
+                lexemes.insert(writer.write(Form::ReversedWord, &reversed));
             }
         }
     }
@@ -86,9 +113,11 @@ pub fn index_name(lexemes: &mut Lexemes, name: &str, scopes: &[Scope]) {
 
 /// Adds the lexemes of `address` in each scope.
 pub fn index_address(lexemes: &mut Lexemes, address: &str, scopes: &[Scope]) {
-    for word in &split_words(address) {
-        for scope in scopes {
-            lexemes.insert(&scope.build_lexeme(Form::AddressWord, word));
+    let words = split_words(address);
+    for scope in scopes {
+        let mut writer = LexemeWriter::new(*scope);
+        for word in &words {
+            lexemes.insert(writer.write(Form::AddressWord, word));
         }
     }
 }

@@ -8,6 +8,7 @@ use crate::hebrew;
 
 /// Romance articles that an apostrophe joins to the next word, as in `l'Atelier`.
 const ELIDED_ARTICLES: [&str; 4] = ["l", "d", "dell", "all"];
+const TYPICAL_WORD_BYTES: usize = 24;
 const KEYCAP: char = '\u{20E3}';
 
 /// A word of the source text.
@@ -45,6 +46,7 @@ pub fn tokenize(text: &str) -> Vec<Token> {
                     }
                 }
                 if word.is_empty() {
+                    word.reserve(TYPICAL_WORD_BYTES);
                     range.start = offset;
                 }
                 push_folded(character, &mut word);
@@ -83,7 +85,7 @@ enum CharacterClass {
 
 fn classify(character: char, current_word: &str) -> CharacterClass {
     match character {
-        'a'..='z' | 'A'..='Z' | '0'..='9' => CharacterClass::Letter,
+        'a'..='z' | 'A'..='Z' | '0'..='9' | 'א'..='ת' => CharacterClass::Letter,
         ' ' | KEYCAP => CharacterClass::Separator,
         '&' => CharacterClass::Ampersand,
         '\'' | '’' | '‘' | '`' | '´' | 'ʼ' | 'ʻ' | '׳' => {
@@ -108,8 +110,8 @@ fn classify(character: char, current_word: &str) -> CharacterClass {
 }
 
 fn push_folded(character: char, word: &mut String) {
-    if character.is_ascii() {
-        word.push(character.to_ascii_lowercase());
+    if matches!(character, '\0'..='\x7F' | 'א'..='ת') {
+        word.push(hebrew::fold_final_letter(character.to_ascii_lowercase()));
         return;
     }
     decompose_compatible(character, |part| {

@@ -1,24 +1,31 @@
 //! Values for PostgreSQL's `tsvector` and `tsquery` types that bypass its text parser.
 
-use std::collections::BTreeSet;
-
-/// Longer lexemes are cut to this many characters, in documents and queries alike, which keeps
+/// Longer lexemes are cut to this many bytes, in documents and queries alike, which keeps
 /// them under PostgreSQL's limit of 2,046 bytes.
-const MAX_LEXEME_LENGTH: usize = 64;
+const MAX_LEXEME_BYTES: usize = 128;
+const TYPICAL_DOCUMENT_BYTES: usize = 768;
 
-/// The lexemes of one document. Bind [`Lexemes::to_sql`] as `$1::text::tsvector`.
-#[derive(Clone, Debug, Default, PartialEq, Eq)]
-pub struct Lexemes(BTreeSet<String>);
+/// The lexemes of one document. Bind [`Lexemes::to_sql`] as `$1::text::tsvector`, which sorts them
+/// and removes repetitions.
+#[derive(Clone, Debug, PartialEq, Eq)]
+pub struct Lexemes(String);
+
+impl Default for Lexemes {
+    fn default() -> Self {
+        Self(String::with_capacity(TYPICAL_DOCUMENT_BYTES))
+    }
+}
 
 impl Lexemes {
     pub fn insert(&mut self, lexeme: &str) {
         if !lexeme.is_empty() {
-            self.0.insert(quote(lexeme));
+            push_quoted(lexeme, &mut self.0);
+            self.0.push(' ');
         }
     }
 
     pub fn to_sql(&self) -> String {
-        Vec::from_iter(self.0.iter().map(String::as_str)).join(" ")
+        self.0.trim_end().to_owned()
     }
 }
 
@@ -76,14 +83,18 @@ impl TsQuery {
 
 fn quote(lexeme: &str) -> String {
     let mut quoted = String::with_capacity(lexeme.len() + 2);
-    quoted.push('\'');
-    for character in lexeme.chars().take(MAX_LEXEME_LENGTH) {
-        match character {
-            '\'' | '\\' => quoted.extend(['\\', character]),
-            '\0' => quoted.push(char::REPLACEMENT_CHARACTER),
-            _ => quoted.push(character),
-        }
-    }
-    quoted.push('\'');
+    push_quoted(lexeme, &mut quoted);
     quoted
+}
+
+fn push_quoted(lexeme: &str, sql: &mut String) {
+    let lexeme = &lexeme[..lexeme.floor_char_boundary(MAX_LEXEME_BYTES)];
+    sql.push('\'');
+    if lexeme.bytes().any(|byte| matches!(byte, b'\'' | b'\\' | 0)) {
+        let escaped = lexeme.replace('\\', r"\\").replace('\'', r"\'");
+        sql.push_str(&escaped.replace('\0', "\u{FFFD}"));
+    } else {
+        sql.push_str(lexeme);
+    }
+    sql.push('\'');
 }

@@ -15,25 +15,30 @@ use std::path::Path;
 
 use fondmap_search::Point;
 use osmpbf::{Element, PrimitiveBlock, RelMemberType, Relation, Way};
+use rayon::prelude::*;
 
 use crate::{Cause, Entry, Kind, Sink};
 use blocks::{BlockFile, BlockKind};
-use positions::NodePositions;
+use positions::{NodePositions, Position, convert_to_point};
 use tags::{ObjectType, Tags};
 
 /// An area is positioned at the mean of this many nodes of its outline.
 const OUTLINE_SAMPLE_SIZE: usize = 8;
 
 pub fn read_entries(path: &Path, sink: &mut Sink) -> Result<(), Cause> {
+    tags::preload_country_boundaries();
     let mut file = BlockFile::new(path);
     let mut node_ids = Vec::new();
 
     // Each member way of a relation, with the nodes that stand for it.
     let mut member_ways: HashMap<i64, Vec<i64>> = HashMap::new();
-    file.read_all(list_member_ways, |way_ids, progress| {
-        member_ways.extend(way_ids.into_iter().map(|id| (id, Vec::new())));
-        sink(Vec::new(), 0.1 * progress)
-    })?;
+    file.read_all(
+        |block| (read_nodes(block), list_member_ways(block)),
+        |(entries, way_ids), progress| {
+            member_ways.extend(way_ids.into_iter().map(|id| (id, Vec::new())));
+            sink(entries, 0.45 * progress)
+        },
+    )?;
 
     let member_way_ids: HashSet<i64> = member_ways.keys().copied().collect();
     file.read(
@@ -42,23 +47,25 @@ pub fn read_entries(path: &Path, sink: &mut Sink) -> Result<(), Cause> {
         |needed, progress| {
             node_ids.extend(needed.node_ids);
             member_ways.extend(needed.member_ways);
-            sink(Vec::new(), 0.1 + 0.05 * progress)
+            sink(Vec::new(), 0.45 + 0.05 * progress)
         },
     )?;
     node_ids.extend(member_ways.values().flatten());
 
     let mut positions = NodePositions::new(node_ids);
     let (needed_ids, position_slots) = positions.split();
-    file.read(
-        BlockKind::Nodes,
-        |block| read_nodes(block, needed_ids),
-        |nodes, progress| {
-            for (index, position) in nodes.positions {
-                position_slots[index] = position;
-            }
-            sink(nodes.entries, 0.15 + 0.4 * progress)
-        },
-    )?;
+    if !needed_ids.is_empty() {
+        file.read(
+            BlockKind::Nodes,
+            |block| list_positions(block, needed_ids),
+            |positions, progress| {
+                for (index, position) in positions {
+                    position_slots[index] = position;
+                }
+                sink(Vec::new(), 0.5 + 0.05 * progress)
+            },
+        )?;
+    }
 
     // A street consists of many ways, which share an id within a district.
     let hasher = RandomState::new();
@@ -116,37 +123,40 @@ fn list_needed_nodes(block: &PrimitiveBlock, member_way_ids: &HashSet<i64>) -> N
     needed
 }
 
-#[derive(Default)]
-struct BlockNodes {
-    entries: Vec<Entry>,
-    /// Positions by their index in the needed ids.
-    positions: Vec<(usize, positions::Position)>,
+fn read_nodes(block: &PrimitiveBlock) -> Vec<Entry> {
+    let nodes = block.elements().filter_map(|element| {
+        let tags = match &element {
+            Element::DenseNode(node) => Tags::new(node.tags(), ObjectType::Node),
+            Element::Node(node) => Tags::new(node.tags(), ObjectType::Node),
+            Element::Way(_) | Element::Relation(_) => return None,
+        };
+        Some((
+            get_node_position(&element).filter(|_| !tags.is_empty())?,
+            tags,
+        ))
+    });
+    // A file of venues can be a single block, which would otherwise leave the other cores idle.
+    Vec::from_iter(nodes)
+        .into_par_iter()
+        .filter_map(|((id, position), tags)| tags.build_entry(id, convert_to_point(position)?))
+        .collect()
 }
 
-fn read_nodes(block: &PrimitiveBlock, needed_ids: &[i64]) -> BlockNodes {
-    let mut nodes = BlockNodes::default();
-    for element in block.elements() {
-        let (id, position, tags) = match &element {
-            Element::DenseNode(node) => (
-                node.id(),
-                (node.decimicro_lat(), node.decimicro_lon()),
-                Tags::new(node.tags(), ObjectType::Node),
-            ),
-            Element::Node(node) => (
-                node.id(),
-                (node.decimicro_lat(), node.decimicro_lon()),
-                Tags::new(node.tags(), ObjectType::Node),
-            ),
-            Element::Way(_) | Element::Relation(_) => continue,
-        };
-        if let Ok(index) = needed_ids.binary_search(&id) {
-            nodes.positions.push((index, position));
-        }
-        let entry =
-            positions::convert_to_point(position).and_then(|point| tags.build_entry(id, point));
-        nodes.entries.extend(entry);
+/// Returns positions by their index in `needed_ids`.
+fn list_positions(block: &PrimitiveBlock, needed_ids: &[i64]) -> Vec<(usize, Position)> {
+    block
+        .elements()
+        .filter_map(|element| get_node_position(&element))
+        .filter_map(|(id, position)| Some((needed_ids.binary_search(&id).ok()?, position)))
+        .collect()
+}
+
+fn get_node_position(element: &Element) -> Option<(i64, Position)> {
+    match element {
+        Element::DenseNode(node) => Some((node.id(), (node.decimicro_lat(), node.decimicro_lon()))),
+        Element::Node(node) => Some((node.id(), (node.decimicro_lat(), node.decimicro_lon()))),
+        Element::Way(_) | Element::Relation(_) => None,
     }
-    nodes
 }
 
 fn read_ways(block: &PrimitiveBlock, positions: &NodePositions) -> Vec<Entry> {

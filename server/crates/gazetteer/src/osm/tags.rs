@@ -30,6 +30,13 @@ static COUNTRY_BOUNDARIES: LazyLock<CountryBoundaries> = LazyLock::new(|| {
         .expect("the bundled boundaries are valid")
 });
 
+/// Parses the boundaries in the background while the first blocks are decompressed.
+pub fn preload_country_boundaries() {
+    rayon::spawn(|| {
+        LazyLock::force(&COUNTRY_BOUNDARIES);
+    });
+}
+
 #[derive(Clone, Copy, PartialEq, Eq)]
 pub enum ObjectType {
     Node,
@@ -50,11 +57,12 @@ impl<'a> Tags<'a> {
         }
     }
 
+    pub fn is_empty(&self) -> bool {
+        self.pairs.is_empty()
+    }
+
     /// Returns `None` for an object that does not belong in the gazetteer.
     pub fn get_kind(&self) -> Option<Kind> {
-        if self.pairs.is_empty() {
-            return None;
-        }
         if self.list_names().next().is_none() {
             return self.get_street_and_number().map(|_| Kind::Address);
         }
