@@ -145,3 +145,13 @@ test('a file is imported through the same review', async ({ openApp, user, t }) 
   await (await fileChooser).setFiles({ name: 'trip.csv', mimeType: 'text/csv', buffer });
   await expect(getCandidate(page, 'שוק הכרמל')).toBeChecked();
 });
+
+test('a list of 2,000 places is saved whole, under its own title', async ({ openApp, user, t }) => {
+  const page = await openApp({ user, path: '/saved' });
+  await pasteLink(page, sampleLinks.largeList.text);
+  await clickButton(page, t('forwards.review.addToMap'));
+  await clickButton(page, t('pickers.map.newMap'));
+  await clickButton(page, t('pickers.map.create'));
+  await expect(page.getByRole('heading', { name: 'A very long list' })).toBeVisible();
+  expect(await user.api.get('/me/maps')).toMatchObject({ items: [{ placeCount: 2000 }] });
+});
