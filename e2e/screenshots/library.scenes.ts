@@ -84,7 +84,7 @@ defineScene('map-detail-saved', async ({ openApp, api, t }) => {
   const user = await signInUser();
   const map = await findSeededMap(api, 'Café Guarany');
   await addToLibrary(user, 'save_map', [map]);
-  await addToLibrary(user, 'add_visit', [map.places[0], ...map.places.slice(3, 6)]);
+  await addToLibrary(user, 'add_visit', [...map.places.slice(0, 1), ...map.places.slice(3, 6)]);
   const page = await openApp({ user, path: `/maps/${map.id}` });
   await page.getByRole('button', { name: t('library.unsaveMapLabel') }).waitFor();
   return page;

@@ -27,9 +27,10 @@ export class PagedStore<Value> {
       .map((key) => Number(key.slice(store.keyPrefix.length)))
       .sort((first, second) => first - second);
     const texts = await storage.read(pageIndexes.map((index) => store.keyPrefix + index));
-    pageIndexes.forEach((pageIndex, position) => {
-      store.replacePage(pageIndex, new Map(JSON.parse(texts[position]!) as [string, Value][]));
-    });
+    const pages = texts.map((text) => new Map(JSON.parse(text) as [string, Value][]));
+    pageIndexes.forEach((pageIndex, position) =>
+      store.replacePage(pageIndex, pages[position] as Page<Value>),
+    );
     return store;
   }
 
