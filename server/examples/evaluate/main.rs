@@ -1,7 +1,10 @@
-//! Measures the geocoder and place detection on the gazetteer in the database at DATABASE_URL.
+//! Measures the geocoder and place detection on the gazetteer in the database at DATABASE_URL,
+//! and the assistant in a temporary database on the same server.
 
+mod assistant;
 mod captions;
 mod geocoder;
+mod notes;
 
 use std::path::PathBuf;
 
@@ -42,6 +45,16 @@ enum Command {
     Captions { file: PathBuf },
     /// Count the venue names extracted from captions with a `model_labelled_venue` field.
     Names { file: PathBuf },
+    /// Answer labelled requests, such as evaluation/assistant-tuning.jsonl.
+    Assistant {
+        file: PathBuf,
+        /// A directory of JSON Lines files with one place note a line.
+        #[arg(long)]
+        notes: PathBuf,
+        /// A GeoNames file of the cities that requests can name.
+        #[arg(long)]
+        cities: PathBuf,
+    },
 }
 
 #[tokio::main]
@@ -63,6 +76,9 @@ async fn main() -> anyhow::Result<()> {
             captions::evaluate_detection(&connect().await?, &file, verbose).await
         }
         Command::Names { file } => captions::evaluate_extraction(&file, verbose),
+        Command::Assistant { file, notes, cities } => {
+            assistant::evaluate_requests(&file, &notes, vec![cities], verbose).await
+        }
     }
 }
 

@@ -6,6 +6,7 @@ mod ranking;
 use fondmap_assistant::{Request, list_corrections, select_reason};
 use fondmap_search::Point;
 use sqlx::PgPool;
+use uuid::Uuid;
 
 use crate::db;
 use crate::models::assistant::{AssistantCard, AssistantReply, TextRange};
@@ -18,6 +19,15 @@ use area::Area;
 /// A word is a typo when its correction is in this many times more places than the word itself.
 const MIN_CORRECTION_RATIO: i64 = 50;
 
+pub struct Matches {
+    /// The best first.
+    pub place_ids: Vec<Uuid>,
+    /// `None` when the text asks for nothing.
+    request: Option<Request>,
+    destination: Option<String>,
+    text_without_destination: String,
+}
+
 pub async fn answer_request(
     state: &AppState,
     viewer: &Viewer,
@@ -28,34 +38,42 @@ pub async fn answer_request(
         lat: position.lat(),
         lng: position.lng(),
     });
-    let destination = area::find_destination(&state.pool, text).await?;
-    let mut reply = AssistantReply {
-        cards: Vec::new(),
-        destination: destination
-            .as_ref()
-            .map(|destination| destination.name.clone()),
-        text_without_destination: text.to_owned(),
-    };
-    let area = match destination {
-        Some(destination) => {
-            reply.text_without_destination = destination.remaining_text;
-            destination.area
-        }
-        None => position.map_or(Area::World, Area::Around),
-    };
-    let corrected_text = correct_typos(&state.pool, &reply.text_without_destination).await?;
-    let Some(request) = Request::parse(&corrected_text) else {
-        return Ok(reply);
-    };
+    let matches = find_matches(&state.pool, viewer, text, position).await?;
+    let mut cards = Vec::new();
+    if let Some(request) = &matches.request {
+        let places = db::places::load_places(state, viewer, &matches.place_ids).await?;
+        cards.extend(places.into_iter().map(|place| build_card(request, place, position)));
+    }
+    Ok(AssistantReply {
+        cards,
+        destination: matches.destination,
+        text_without_destination: matches.text_without_destination,
+    })
+}
 
-    let place_ids =
-        ranking::find_best_places(&state.pool, viewer, &request, &area, position).await?;
-    let places = db::places::load_places(state, viewer, &place_ids).await?;
-    reply.cards = places
-        .into_iter()
-        .map(|place| build_card(&request, place, position))
-        .collect();
-    Ok(reply)
+/// A destination in `text` overrides `position` as the area to search.
+pub async fn find_matches(
+    pool: &PgPool,
+    viewer: &Viewer,
+    text: &str,
+    position: Option<Point>,
+) -> sqlx::Result<Matches> {
+    let (area, destination, text_without_destination) =
+        match area::find_destination(pool, text).await? {
+            Some(found) => (found.area, Some(found.name), found.remaining_text),
+            None => (position.map_or(Area::World, Area::Around), None, text.to_owned()),
+        };
+    let request = Request::parse(&correct_typos(pool, &text_without_destination).await?);
+    let place_ids = match &request {
+        Some(request) => ranking::find_best_places(pool, viewer, request, &area, position).await?,
+        None => Vec::new(),
+    };
+    Ok(Matches {
+        place_ids,
+        request,
+        destination,
+        text_without_destination,
+    })
 }
 
 async fn correct_typos(pool: &PgPool, text: &str) -> sqlx::Result<String> {
