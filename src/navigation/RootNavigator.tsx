@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { ErrorBoundary } from '../components/feedback';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { CreatorScreen } from '../screens/creator/CreatorScreen';
 import { MapEditorScreen } from '../screens/editor/MapEditorScreen';
 import { MapFormScreen } from '../screens/editor/MapFormScreen';
@@ -47,6 +48,7 @@ export function RootNavigator() {
       <Stack.Screen name="Creator" component={CreatorScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Assistant" component={AssistantScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

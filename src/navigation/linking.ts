@@ -21,6 +21,7 @@ export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList
         Countries: 'continents/:continent(AF|AN|AS|EU|NA|OC|SA)',
         CountryMaps: 'countries/:countryCode',
         Search: 'search',
+        Assistant: 'assistant',
         Creator: 'users/:userId',
         MapDetail: { path: 'maps/:mapId?', alias: ['m/:shareToken', 'maps/:mapId/page'] },
         MapEditor: 'maps/:mapId/edit',

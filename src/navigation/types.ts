@@ -17,6 +17,7 @@ export type RootStackParamList = {
   Countries: { continent: Continent };
   CountryMaps: { countryCode: string };
   Search: undefined;
+  Assistant: undefined;
   Creator: { userId: string };
   MapDetail: { mapId?: string; shareToken?: string };
   MapForm: { mapId?: string } | undefined;

@@ -15,19 +15,32 @@ interface PlaceCardProps {
   onPress(): void;
   /** Replaces the creator's note, e.g. with highlighted text. */
   note?: ReactNode;
+  noteLineCount?: number;
+  /** A line under the name. */
+  subtitle?: string;
   /** A control at the end of the card, outside its press target. */
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A place in a list or carousel: photo, name, the creator's note and the travel time. */
-export function PlaceCard({ place, onPress, note = place.note, trailing, style }: PlaceCardProps) {
+export function PlaceCard({
+  place,
+  onPress,
+  note = place.note,
+  noteLineCount = 2,
+  subtitle,
+  trailing,
+  style,
+}: PlaceCardProps) {
   const { t } = useTranslation();
   const creatorName = place.creator.displayName || t('common.unnamedUser');
   return (
     <Card padded={false} style={[styles.card, style]} testID="place-card">
       <Touchable
-        accessibilityLabel={[place.name, creatorName, place.note].join('. ')}
+        accessibilityLabel={[place.name, subtitle, creatorName, place.note]
+          .filter(Boolean)
+          .join('. ')}
         onPress={onPress}
         style={styles.content}
       >
@@ -36,7 +49,12 @@ export function PlaceCard({ place, onPress, note = place.note, trailing, style }
           <Text variant="bodyStrong" userText numberOfLines={1}>
             {place.name}
           </Text>
-          <Text variant="noteSmall" userText numberOfLines={2}>
+          {subtitle && (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+          <Text variant="noteSmall" userText numberOfLines={noteLineCount}>
             {note || place.address}
           </Text>
           <View style={styles.byline}>

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useLocale } from '../../i18n';
@@ -23,7 +23,7 @@ const MAX_FONT_SCALE = 2;
 
 function getPlainText(children: ReactNode): string {
   return Children.toArray(children)
-    .filter((child) => typeof child === 'string')
+    .map((child) => (isValidElement<TextProps>(child) ? getPlainText(child.props.children) : child))
     .join('');
 }
 

@@ -1,4 +1,5 @@
 import { account } from './account';
+import { assistant } from './assistant';
 import { browse } from './browse';
 import { common } from './common';
 import { editor } from './editor';
@@ -16,6 +17,7 @@ import { store } from './store';
 
 export const he = {
   account,
+  assistant,
   browse,
   common,
   editor,

@@ -8,6 +8,7 @@ import type { Category } from '../../../api';
 import { useCategoryTint } from '../../../components/place';
 import { Chip, ChipRow, SearchButton } from '../../../components/ui';
 import { categories, getCategoryStyle, SCREEN_MARGIN, spacing } from '../../../styles';
+import { AssistantButton } from '../../assistant/AssistantButton';
 import { ConnectionNotice } from './ConnectionNotice';
 
 interface ExploreToolbarProps {
@@ -37,6 +38,7 @@ export function ExploreToolbar({
           style={styles.search}
           onPress={() => navigation.navigate('Search')}
         />
+        <AssistantButton floating />
       </View>
       <ChipRow>
         {modeSwitch}
