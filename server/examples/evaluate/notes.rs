@@ -101,9 +101,8 @@ pub async fn publish_notes(pool: &PgPool, notes: &HashMap<Uuid, Note>) -> anyhow
     places.sort_by_key(|(id, _)| *id);
 
     let mut transaction = pool.begin().await?;
-    let email = from_value(json!("creator@example.com"))?;
     let name = from_value(json!("Creator"))?;
-    let owner_id = db::users::insert_user(&mut transaction, &email, &name, Language::En).await?;
+    let owner_id = db::users::insert_user(&mut transaction, "creator@example.com", &name, Language::En).await?;
     let map = from_value(json!({ "title": "Notes", "countryCode": "GB" }))?;
     for chunk in places.chunks(PLACES_PER_MAP) {
         let map_id = Uuid::new_v4();
