@@ -83,7 +83,8 @@ async fn main() -> anyhow::Result<()> {
 }
 
 async fn load_venues(pool: &PgPool, ids: &[String]) -> sqlx::Result<Vec<Entry>> {
-    let rows: Vec<(String, Vec<String>, Option<String>, f64, f64)> = sqlx::query_as(
+    type Row = (String, Vec<String>, Option<String>, f64, f64);
+    let rows: Vec<Row> = sqlx::query_as(
         "SELECT id, names, address, location[1], location[0] FROM gazetteer_entries
          WHERE id = ANY($1) ORDER BY id",
     )

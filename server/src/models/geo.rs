@@ -1,10 +1,8 @@
 //! Positions on the Earth. Errors and `Debug` output omit values, which can be a user's location.
 
+use fondmap_search::Point;
 use serde::Deserialize;
 use utoipa::ToSchema;
-
-/// The same radius as the SQL function `distance_meters`.
-const EARTH_RADIUS_METERS: f64 = 6_371_008.8;
 
 pub const NEARBY_RADIUS_METERS: f64 = 25_000.0;
 
@@ -81,11 +79,16 @@ impl Coordinates {
 
     /// Great-circle distance.
     pub fn distance_meters_to(self, other: Self) -> f64 {
-        let haversine = |degrees: f64| (degrees.to_radians() / 2.0).sin().powi(2);
-        let latitude_scale = self.lat().to_radians().cos() * other.lat().to_radians().cos();
-        let sum = haversine(other.lat() - self.lat())
-            + latitude_scale * haversine(other.lng() - self.lng());
-        2.0 * EARTH_RADIUS_METERS * sum.sqrt().min(1.0).asin()
+        Point::from(self).measure_distance_meters(other.into())
+    }
+}
+
+impl From<Coordinates> for Point {
+    fn from(coordinates: Coordinates) -> Self {
+        Self {
+            lat: coordinates.lat(),
+            lng: coordinates.lng(),
+        }
     }
 }
 

@@ -95,15 +95,6 @@ impl LocatedPlace {
     }
 }
 
-impl From<Coordinates> for Point {
-    fn from(coordinates: Coordinates) -> Self {
-        Self {
-            lat: coordinates.lat(),
-            lng: coordinates.lng(),
-        }
-    }
-}
-
 pub fn find_point_country_code(point: Point) -> Option<&'static str> {
     find_country_code(Coordinates::from_degrees(point.lat, point.lng)?)
 }

@@ -3,6 +3,7 @@
 
 use std::fmt;
 
+/// The same radius as the server's SQL function `distance_meters`.
 const EARTH_RADIUS_METERS: f64 = 6_371_008.8;
 const METERS_PER_DEGREE: f64 = EARTH_RADIUS_METERS * std::f64::consts::PI / 180.0;
 
