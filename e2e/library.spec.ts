@@ -63,6 +63,23 @@ test('acceptance 12: filtering Saved by a country leaves only its maps', async (
   await expect(getSavedRow(page, maps[1].title)).toBeVisible();
 });
 
+test('sorting by distance puts the nearest place first', async ({ openApp, api, user }) => {
+  const [farPlace] = (await findCountryMap(api, 'JP')).places;
+  await addToLibrary(user, 'save_place', [farPlace, await findSeededPlace(api, 'Café Guarany')]);
+  const page = await openApp({ user });
+  await openTab(page, 'Saved');
+  await openTab(page, 'Places');
+  const getTop = async (text: string) => (await getSavedRow(page, text).boundingBox()).y;
+  expect(await getTop(farPlace.name)).toBeLessThan(await getTop('Café Guarany'));
+
+  await page.getByRole('button', { name: 'Sort by' }).click();
+  await page.getByRole('button', { name: 'Nearest first' }).click();
+
+  await expect
+    .poll(async () => (await getTop('Café Guarany')) < (await getTop(farPlace.name)))
+    .toBe(true);
+});
+
 test('a guest’s saves join the account at sign-in', async ({ openApp, api }) => {
   const map = await findSeededMap(api, 'Café Guarany');
   const page = await openApp({ path: `/maps/${map.id}` });
