@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 
 import { createAppConfig } from './config/createAppConfig';
 
@@ -16,9 +17,18 @@ function readApiUrl(): string {
   return apiUrl;
 }
 
+function readContactEmail(): string {
+  const email = readRequiredVariable('CONTACT_EMAIL');
+  if (!z.email().safeParse(email).success) {
+    throw new Error(`CONTACT_EMAIL must be an email address, got "${email}"`);
+  }
+  return email;
+}
+
 export default function getReleaseConfig(): ExpoConfig {
   return createAppConfig({
     apiUrl: readApiUrl(),
+    contactEmail: readContactEmail(),
     iosMapsApiKey: readRequiredVariable('GOOGLE_MAPS_IOS_API_KEY'),
     androidMapsApiKey: readRequiredVariable('GOOGLE_MAPS_ANDROID_API_KEY'),
   });

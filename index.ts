@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 
 import { registerApp } from './src/registerApp';
-import { createPhoneServices } from './src/services/phoneServices';
+import { createPhoneServices, type PhoneSettings } from './src/services/phoneServices';
 
-// app.config.ts validates the address and refuses to build without it.
-const { apiUrl } = Constants.expoConfig?.extra as { apiUrl: string };
+// app.config.ts validates the settings and refuses to build without them.
+const settings = Constants.expoConfig?.extra as PhoneSettings;
 
-registerApp(createPhoneServices(apiUrl));
+registerApp(createPhoneServices(settings));

@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 export interface AppConfigOptions {
   apiUrl: string;
+  contactEmail: string;
   iosMapsApiKey?: string;
   androidMapsApiKey?: string;
   /** The repository root, relative to the Expo project that uses this configuration. */

@@ -28,7 +28,13 @@ function createLinkConfig(apiUrl) {
   };
 }
 
-function createAppConfig({ apiUrl, iosMapsApiKey, androidMapsApiKey, rootDirectory = '.' }) {
+function createAppConfig({
+  apiUrl,
+  contactEmail,
+  iosMapsApiKey,
+  androidMapsApiKey,
+  rootDirectory = '.',
+}) {
   const linkConfig = createLinkConfig(apiUrl);
   const assetDirectory = `${rootDirectory}/assets`;
   return {
@@ -44,7 +50,7 @@ function createAppConfig({ apiUrl, iosMapsApiKey, androidMapsApiKey, rootDirecto
       en: `${rootDirectory}/config/locales/en.json`,
       he: `${rootDirectory}/config/locales/he.json`,
     },
-    extra: { apiUrl },
+    extra: { apiUrl, contactEmail },
     ios: {
       bundleIdentifier: APP_ID,
       config: { usesNonExemptEncryption: false },

@@ -1,12 +1,5 @@
-import type {
-  Account,
-  Creator,
-  MapDetail,
-  MapSummary,
-  Media,
-  Place,
-  UserSummary,
-} from '../src/api';
+import type { Account, MapDetail, MapSummary, Media, Place, UserSummary } from '../src/api';
+import type { CreatorProfile } from '../src/api/social';
 import { TEST_API_URL } from './mockApi';
 
 const CREATED_AT = '2026-05-01T09:00:00Z';
@@ -15,13 +8,16 @@ export function buildUserSummary(overrides: Partial<UserSummary> = {}): UserSumm
   return { id: 'creator-1', displayName: 'Inês Moura', avatarUrl: null, ...overrides };
 }
 
-export function buildCreator(overrides: Partial<Creator> = {}): Creator {
+export function buildCreator(overrides: Partial<CreatorProfile> = {}): CreatorProfile {
   return {
     ...buildUserSummary(),
     bio: 'Slow mornings and long lunches.',
     isCreator: true,
     mapCount: 1,
     countryCodes: ['PT'],
+    followerCount: 0,
+    followingCount: 0,
+    isFollowed: false,
     ...overrides,
   };
 }

@@ -1,4 +1,5 @@
 import type { LocationPermission, LocationService } from '../src/services/location/types';
+import { NativePager } from '../src/services/pager/NativePager';
 import type { ConnectivityMonitor, Services, TokenStore } from '../src/services/types';
 import type { Coordinates } from '../src/utils/geo/coordinates';
 import { FakeMapView } from './FakeMapView';
@@ -49,6 +50,7 @@ export function createFakeLocation(
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: TEST_API_URL,
+    contactEmail: 'support@example.com',
     languageTags: ['en-US'],
     tokenStore: createMemoryTokenStore(),
     shareFile: jest.fn(async () => undefined),
@@ -59,6 +61,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     // Never answers, so that a test that ignores location gets no state update from it.
     location: { ...createFakeLocation('undetermined'), getPermission: () => new Promise(() => {}) },
     MapView: FakeMapView,
+    Pager: NativePager,
     ...overrides,
   };
 }

@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 
 import { registerApp } from '../../src/registerApp';
-import { createPhoneServices } from '../../src/services/phoneServices';
+import { createPhoneServices, type PhoneSettings } from '../../src/services/phoneServices';
 import { createPhoneBilling } from './billing';
 
-const { apiUrl } = Constants.expoConfig?.extra as { apiUrl: string };
+const settings = Constants.expoConfig?.extra as PhoneSettings;
 
-registerApp({ ...createPhoneServices(apiUrl), createBilling: createPhoneBilling });
+registerApp({ ...createPhoneServices(settings), createBilling: createPhoneBilling });

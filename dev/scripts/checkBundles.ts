@@ -45,7 +45,11 @@ runScript(async () => {
     spawnExpo(args, {
       projectDirectory: ROOT_DIRECTORY,
       apiUrl: 'https://api.example.com',
-      env: { GOOGLE_MAPS_IOS_API_KEY: 'unused', GOOGLE_MAPS_ANDROID_API_KEY: 'unused' },
+      env: {
+        CONTACT_EMAIL: 'support@example.com',
+        GOOGLE_MAPS_IOS_API_KEY: 'unused',
+        GOOGLE_MAPS_ANDROID_API_KEY: 'unused',
+      },
       stdio: ['ignore', 'ignore', 'inherit'],
     }),
   );

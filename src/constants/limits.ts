@@ -10,6 +10,7 @@ export const textLimits = {
   displayName: 50,
   bio: 300,
   comment: 500,
+  reportDetails: 500,
   url: 2048,
   caption: 5000,
   searchQuery: 200,

@@ -21,6 +21,10 @@ import { LegalScreen } from '../screens/profile/LegalScreen';
 import { PasswordScreen } from '../screens/profile/PasswordScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { ActivityScreen } from '../screens/social/ActivityScreen';
+import { BlockedUsersScreen } from '../screens/social/BlockedUsersScreen';
+import { FollowingScreen } from '../screens/social/FollowingScreen';
+import { StatisticsScreen } from '../screens/social/StatisticsScreen';
 import { StoreScreen } from '../screens/store/StoreScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -54,6 +58,10 @@ export function RootNavigator() {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="ForwardReview" component={ForwardReviewScreen} />
       <Stack.Screen name="Forwards" component={ForwardsScreen} />
+      <Stack.Screen name="Activity" component={ActivityScreen} />
+      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+      <Stack.Screen name="Following" component={FollowingScreen} />
+      <Stack.Screen name="Statistics" component={StatisticsScreen} />
       {/* Not a native modal presentation, which would cover the snackbar and dialogs on iOS. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Store" component={StoreScreen} />

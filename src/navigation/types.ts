@@ -24,10 +24,14 @@ export type RootStackParamList = {
   MapEditor: { mapId: string };
   PlaceForm: { mapId: string; placeId?: string };
   BecomeCreator: undefined;
-  Place: { placeId: string; shareToken?: string };
+  Place: { placeId: string; shareToken?: string; section?: 'comments' };
   ForwardReview: { jobId: string } | { pendingId: string };
   Forwards: undefined;
   Store: undefined;
+  Activity: undefined;
+  Following: undefined;
+  Statistics: undefined;
+  BlockedUsers: undefined;
   SignIn: undefined;
   EditProfile: undefined;
   Password: undefined;

@@ -5,14 +5,19 @@ import { systemIncomingShares } from './incomingShares';
 import { deviceLocation } from './location/deviceLocation';
 import { GoogleMapView } from './map/GoogleMapView';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
+import { NativePager } from './pager/NativePager';
 import { secureTokenStore } from './secureTokenStore';
 import { shareDeviceFile } from './shareDeviceFile';
 import { shareDeviceLink } from './shareDeviceLink';
 import type { Services } from './types';
 
-export function createPhoneServices(apiUrl: string): Services {
+/** The `extra` values of the app's configuration. */
+export type PhoneSettings = Pick<Services, 'apiUrl' | 'contactEmail'>;
+
+export function createPhoneServices({ apiUrl, contactEmail }: PhoneSettings): Services {
   return {
     apiUrl,
+    contactEmail,
     languageTags: getLocales().map((locale) => locale.languageTag),
     tokenStore: secureTokenStore,
     shareFile: shareDeviceFile,
@@ -22,5 +27,6 @@ export function createPhoneServices(apiUrl: string): Services {
     pickDocument: pickDeviceDocument,
     location: deviceLocation,
     MapView: GoogleMapView,
+    Pager: NativePager,
   };
 }

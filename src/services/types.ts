@@ -3,6 +3,7 @@ import type { PickedDocument } from './documentPicker';
 import type { IncomingShares } from './incomingShares';
 import type { LocationService } from './location/types';
 import type { MapViewComponent } from './map/types';
+import type { PagerComponent } from './pager/types';
 
 export interface TokenStore {
   readToken(): Promise<string | null>;
@@ -26,6 +27,8 @@ export interface TextFile {
 export interface Services {
   /** The server's base URL. */
   apiUrl: string;
+  /** The operator's address for support and abuse reports. */
+  contactEmail: string;
   /** The user's BCP 47 language tags, most preferred first. */
   languageTags: string[];
   tokenStore: TokenStore;
@@ -39,6 +42,7 @@ export interface Services {
   pickDocument: () => Promise<PickedDocument | null>;
   location: LocationService;
   MapView: MapViewComponent;
+  Pager: PagerComponent;
   /** Absent in a build that sells no packs. `accountId` ties each purchase to its buyer. */
   createBilling?: (accountId: string) => Billing;
 }

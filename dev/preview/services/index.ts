@@ -1,6 +1,7 @@
 import type { Services, TokenStore } from '../../../src/services/types';
 import { FakeBilling, type BillingOutcome } from '../../billing/FakeBilling';
 import { LeafletMapView } from '../map/LeafletMapView';
+import { ScrollSnapPager } from '../pager/ScrollSnapPager';
 import { getSettings } from '../settings';
 import { pickBrowserDocument } from './browserDocumentPicker';
 import { downloadFile } from './downloadFile';
@@ -24,6 +25,7 @@ function createFakeBilling(accountId: string): FakeBilling {
 export function createPreviewServices(apiUrl: string): Services {
   return {
     apiUrl,
+    contactEmail: 'support@example.com',
     languageTags: [getSettings().lang],
     tokenStore: localStorageTokenStore,
     shareFile: downloadFile,
@@ -33,6 +35,7 @@ export function createPreviewServices(apiUrl: string): Services {
     pickDocument: pickBrowserDocument,
     location: fakeLocation,
     MapView: LeafletMapView,
+    Pager: ScrollSnapPager,
     createBilling: getSettings().billing === 'none' ? undefined : createFakeBilling,
   };
 }

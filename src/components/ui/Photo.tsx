@@ -17,6 +17,8 @@ interface PhotoProps {
   fallback?: { gradient: Gradient; icon?: IconName };
   iconSize?: number;
   contentFit?: ImageContentFit;
+  /** Called when no size of the image could be loaded. */
+  onFailure?: () => void;
   style?: StyleProp<ViewStyle>;
   /** Drawn over the image. */
   children?: ReactNode;
@@ -29,6 +31,7 @@ export function Photo({
   fallback = getCategoryStyle(category),
   iconSize = size === 'full' ? 64 : 28,
   contentFit = 'cover',
+  onFailure,
   style,
   children,
 }: PhotoProps) {
@@ -52,7 +55,10 @@ export function Photo({
           recyclingKey={media.id}
           cachePolicy="memory-disk"
           transition={150}
-          onError={() => setFailedUris([...failedUris, displayedUri])}
+          onError={() => {
+            setFailedUris([...failedUris, displayedUri]);
+            if (displayedUri === uris.at(-1)) onFailure?.();
+          }}
           style={StyleSheet.absoluteFill}
         />
       ) : (

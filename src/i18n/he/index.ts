@@ -4,6 +4,7 @@ import { browse } from './browse';
 import { common } from './common';
 import { editor } from './editor';
 import { explore } from './explore';
+import { feed } from './feed';
 import { forwards } from './forwards';
 import { legal } from './legal';
 import { library } from './library';
@@ -13,6 +14,7 @@ import { myMaps } from './myMaps';
 import { pickers } from './pickers';
 import { place } from './place';
 import { sharing } from './sharing';
+import { social } from './social';
 import { store } from './store';
 
 export const he = {
@@ -22,6 +24,7 @@ export const he = {
   common,
   editor,
   explore,
+  feed,
   forwards,
   legal,
   library,
@@ -31,5 +34,6 @@ export const he = {
   pickers,
   place,
   sharing,
+  social,
   store,
 };

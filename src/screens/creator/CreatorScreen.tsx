@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Creator } from '../../api';
+import type { CreatorProfile } from '../../api/social';
 import { CountryChips } from '../../components/CountryChips';
 import { CardsSkeleton, QueryState, StateView } from '../../components/feedback';
 import { IDENTITY_AVATAR_SIZE, IdentityCard } from '../../components/IdentityCard';
 import { MAP_CARD_HEIGHT } from '../../components/MapCard';
 import { MapCardList } from '../../components/MapCardList';
+import { FollowButton, SafetyButton } from '../../components/social';
 import { Avatar, Badge, Screen, Text } from '../../components/ui';
 import { useCreator, useCreatorMaps } from '../../hooks/useCreator';
+import { useFollow } from '../../hooks/useRelations';
+import { getDisplayName } from '../../i18n/socialFormat';
 import type { RootScreenProps } from '../../navigation/types';
 import { SCREEN_MARGIN, spacing } from '../../styles';
 
@@ -42,8 +45,18 @@ export function CreatorScreen({ route, navigation }: RootScreenProps<'Creator'>)
     </QueryState>
   );
 
+  const menu = creatorQuery.data && (
+    <SafetyButton
+      variant="header"
+      target={{ kind: 'user', id: creatorQuery.data.id }}
+      author={creatorQuery.data}
+      title={getDisplayName(creatorQuery.data)}
+      onBlocked={navigation.goBack}
+    />
+  );
+
   return (
-    <Screen title={t('common.tabs.profile')}>
+    <Screen title={t('common.tabs.profile')} actions={menu}>
       <QueryState
         query={creatorQuery}
         skeleton={<CardsSkeleton height={MAP_CARD_HEIGHT} />}
@@ -63,13 +76,14 @@ export function CreatorScreen({ route, navigation }: RootScreenProps<'Creator'>)
   );
 }
 
-function CreatorHeader({ creator }: { creator: Creator }) {
+function CreatorHeader({ creator }: { creator: CreatorProfile }) {
   const { t } = useTranslation();
+  const { followerCountDelta } = useFollow(creator.id, creator.isFollowed);
   return (
     <View style={styles.header}>
       <IdentityCard
         avatar={<Avatar user={creator} size={IDENTITY_AVATAR_SIZE} />}
-        name={creator.displayName}
+        name={getDisplayName(creator)}
         subtitle={
           creator.isCreator && (
             <Badge tone="accent" icon="ribbon" label={t('browse.creator.badge')} />
@@ -79,8 +93,14 @@ function CreatorHeader({ creator }: { creator: Creator }) {
         statistics={[
           { label: t('browse.creator.maps'), value: creator.mapCount },
           { label: t('browse.creator.countries'), value: creator.countryCodes.length },
+          {
+            label: t('social.follow.followers'),
+            value: creator.followerCount + followerCountDelta,
+          },
         ]}
-      />
+      >
+        {creator.isCreator && <FollowButton user={creator} isFollowed={creator.isFollowed} />}
+      </IdentityCard>
       {creator.countryCodes.length > 0 && (
         <View style={styles.section}>
           <Text accessibilityRole="header" variant="heading">

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Screen, Text } from '../../components/ui';
 import { useSession } from '../../contexts/SessionContext';
+import { CommunityGroup, SafetyGroup } from '../social/ProfileGroups';
 import { AccountSettings } from './AccountSettings';
 import { PreferenceSettings } from './PreferenceSettings';
 import { ProfileCard } from './ProfileCard';
@@ -23,8 +24,10 @@ export function ProfileScreen() {
   return (
     <Screen scroll title={t('common.tabs.profile')} leading="none">
       <ProfileCard />
+      <CommunityGroup />
       <PreferenceSettings />
       {account && <AccountSettings account={account} />}
+      <SafetyGroup />
       <ListGroup title={t('account.settings.about')}>
         {legalDocuments.map(({ document, icon }) => (
           <ListRow

@@ -66,7 +66,7 @@ pub fn read_maps(seed_directory: &Path) -> anyhow::Result<Vec<SeedMap>> {
     paths.iter().map(|path| read_json(path)).collect()
 }
 
-fn read_json<T: DeserializeOwned>(path: &Path) -> anyhow::Result<T> {
+pub fn read_json<T: DeserializeOwned>(path: &Path) -> anyhow::Result<T> {
     let bytes = fs::read(path).with_context(|| format!("cannot read {}", path.display()))?;
     serde_json::from_slice(&bytes).with_context(|| format!("{} is invalid", path.display()))
 }

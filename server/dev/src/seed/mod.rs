@@ -2,6 +2,7 @@
 
 mod files;
 mod media;
+mod social;
 
 use std::collections::HashMap;
 use std::path::Path;
@@ -59,6 +60,7 @@ pub async fn seed_if_empty(state: &AppState) -> anyhow::Result<()> {
         insert_public_map(&mut transaction, owner_id, map, map_index as i32).await?;
         media::store_map_media(state, &mut transaction, owner_id, map).await?;
     }
+    social::insert_interactions(&mut transaction, Path::new(SEED_DIRECTORY)).await?;
     Ok(transaction.commit().await?)
 }
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapDetail } from '../../../api';
 import { StateView } from '../../../components/feedback';
 import { MapControl, PlaceMap, type MapPin, type PlaceMapHandle } from '../../../components/map';
+import { SafetyButton } from '../../../components/social';
 import { useIsOnline } from '../../../contexts/ConnectivityContext';
 import { useLocation } from '../../../contexts/LocationContext';
 import { useOpenPlace } from '../../../hooks/useOpenPlace';
@@ -28,6 +30,7 @@ interface MapDetailViewProps {
 /** A map and its list in step: a pin scrolls to its row, and scrolling selects the top row's pin. */
 export function MapDetailView({ map, shareToken }: MapDetailViewProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const { position } = useLocation();
@@ -84,7 +87,15 @@ export function MapDetailView({ map, shareToken }: MapDetailViewProps) {
         userPosition={position}
         onPinPress={selectPin}
       />
-      <MapToolbar />
+      <MapToolbar>
+        <SafetyButton
+          variant="floating"
+          target={{ kind: 'map', id: map.id, shareToken }}
+          author={map.owner}
+          title={map.title}
+          onBlocked={navigation.goBack}
+        />
+      </MapToolbar>
       {places.length > 0 && stop !== 'full' && (
         <MapControl
           icon="scan-outline"

@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Place } from '../../../api';
+import { requestApi, type Place } from '../../../api';
 import { Badge, Icon, Text, Touchable } from '../../../components/ui';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { joinDetails } from '../../../i18n';
 import { createThemedStyles, radii, spacing } from '../../../styles';
 
+interface BookingCardProps {
+  place: Place;
+  shareToken: string | undefined;
+}
+
 /** The booking link with the domain that it leads to, the creator's discount and the disclosure. */
-export function BookingCard({ place: { bookingUrl, discountText, creator } }: { place: Place }) {
+export function BookingCard({ place, shareToken }: BookingCardProps) {
+  const { id, bookingUrl, discountText, creator } = place;
   const { t } = useTranslation();
   const styles = useStyles();
   const openUrl = useOpenUrl();
@@ -17,13 +23,21 @@ export function BookingCard({ place: { bookingUrl, discountText, creator } }: { 
   ) : null;
   if (!bookingUrl) return discountBadge && <View style={styles.content}>{discountBadge}</View>;
 
+  function openBookingLink(url: string) {
+    openUrl(url);
+    // The tap feeds the creator's statistics only, so a failure is not the user's concern.
+    requestApi('post', '/places/{id}/booking-taps', { path: { id }, query: { shareToken } }).catch(
+      () => undefined,
+    );
+  }
+
   const domain = new URL(bookingUrl).hostname.replace(/^www\./, '');
   return (
     <View style={styles.section}>
       <Touchable
         accessibilityRole="link"
         accessibilityLabel={joinDetails(t('place.booking.title'), domain, discountText)}
-        onPress={() => openUrl(bookingUrl)}
+        onPress={() => openBookingLink(bookingUrl)}
         style={styles.card}
       >
         <Icon name="ticket-outline" size={24} color="primary" />

@@ -1,10 +1,9 @@
-import { useEvent } from 'expo';
-import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { LoopingVideo } from '../../../components/LoopingVideo';
 import { IconButton } from '../../../components/ui';
 import { radii, SCREEN_MARGIN, spacing } from '../../../styles';
 
@@ -12,28 +11,17 @@ import { radii, SCREEN_MARGIN, spacing } from '../../../styles';
 export function PlaceVideo({ url }: { url: string }) {
   const { t } = useTranslation();
   const [isPaused, setIsPaused] = useState(useReducedMotion());
-  const player = useVideoPlayer(url, (newPlayer) => {
-    newPlayer.loop = true;
-    newPlayer.muted = true;
-  });
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
-  const { muted } = useEvent(player, 'mutedChange', { muted: player.muted });
+  const [isMuted, setIsMuted] = useState(true);
+  const [hasFailed, setHasFailed] = useState(false);
 
-  useEffect(() => {
-    if (isPaused) player.pause();
-    else player.play();
-  }, [player, isPaused]);
-
-  if (status === 'error') return null;
+  if (hasFailed) return null;
   return (
     <>
-      <VideoView
-        player={player}
-        contentFit="cover"
-        nativeControls={false}
-        playsInline
-        surfaceType="textureView"
-        style={styles.video}
+      <LoopingVideo
+        url={url}
+        isPlaying={!isPaused}
+        isMuted={isMuted}
+        onError={() => setHasFailed(true)}
       />
       <View style={styles.controls}>
         <IconButton
@@ -45,22 +33,17 @@ export function PlaceVideo({ url }: { url: string }) {
         />
         <IconButton
           variant="media"
-          icon={muted ? 'volume-mute' : 'volume-high'}
+          icon={isMuted ? 'volume-mute' : 'volume-high'}
           iconSize={18}
-          accessibilityLabel={t(muted ? 'place.media.unmute' : 'place.media.mute')}
-          onPress={() => setMuted(player, !muted)}
+          accessibilityLabel={t(isMuted ? 'place.media.unmute' : 'place.media.mute')}
+          onPress={() => setIsMuted(!isMuted)}
         />
       </View>
     </>
   );
 }
 
-function setMuted(player: VideoPlayer, isMuted: boolean) {
-  player.muted = isMuted;
-}
-
 const styles = StyleSheet.create({
-  video: { position: 'absolute', width: '100%', height: '100%' },
   controls: {
     position: 'absolute',
     start: SCREEN_MARGIN,

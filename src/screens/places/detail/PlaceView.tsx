@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -8,6 +8,7 @@ import type { Place } from '../../../api';
 import { OfflineBanner } from '../../../components/feedback';
 import { SavePlaceButton, VisitedTile } from '../../../components/library';
 import { ActionTileRow, CategoryLabel, TravelTime } from '../../../components/place';
+import { PlaceSafetyButton, PlaceSocialTiles } from '../../../components/social';
 import { BackButton, Flag, Text } from '../../../components/ui';
 import { getCountryName } from '../../../i18n';
 import { createThemedStyles, radii, SCREEN_MARGIN, spacing } from '../../../styles';
@@ -31,6 +32,7 @@ interface PlaceViewProps {
 export function PlaceView({ place, shareToken }: PlaceViewProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { height } = useWindowDimensions();
   const mediaHeight =
@@ -71,16 +73,25 @@ export function PlaceView({ place, shareToken }: PlaceViewProps) {
             <AddToMapTile place={place} shareToken={shareToken} />
             <EditPlaceTile place={place} />
             <VisitedTile place={place} shareToken={shareToken} />
+            <PlaceSocialTiles place={place} />
           </ActionTileRow>
           <PlaceCredit place={place} />
-          <BookingCard place={place} />
+          <BookingCard place={place} shareToken={shareToken} />
           <PlaceAddress place={place} />
         </View>
       </ScrollView>
       {!isMediaVisible && <View style={[styles.statusBarFill, { height: insets.top }]} />}
       <View style={[styles.toolbar, { top: insets.top + spacing.sm }]}>
         <BackButton kind="close" variant="media" />
-        <SavePlaceButton place={place} shareToken={shareToken} />
+        <View style={styles.toolbarActions}>
+          <SavePlaceButton place={place} shareToken={shareToken} />
+          <PlaceSafetyButton
+            variant="media"
+            place={place}
+            shareToken={shareToken}
+            onBlocked={navigation.goBack}
+          />
+        </View>
       </View>
       <OfflineBanner />
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
@@ -119,6 +130,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  toolbarActions: { flexDirection: 'row', gap: spacing.sm },
   footer: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: spacing.md,
