@@ -16,9 +16,9 @@ test('acceptance 11: "quiet rooftop bar" near me gives cards with reasons, and g
 
   await askAssistant(page, t, 'quiet rooftop bar');
 
-  await expect(page.getByText('4 creator picks near you.')).toBeVisible();
+  await expect(page.getByText('3 creator picks near you.')).toBeVisible();
   const cards = page.getByTestId('place-card').filter({ visible: true });
-  await expect(cards).toHaveCount(4);
+  await expect(cards).toHaveCount(3);
   for (const card of await cards.all()) {
     await expect(card.getByTestId('highlight').first()).toBeVisible();
   }
@@ -37,7 +37,7 @@ test('a card opens the Place Sheet, and the thread is kept behind it', async ({ 
   await expect(page).toHaveURL(/\/places\//);
   await page.goBack();
 
-  await expect(page.getByText('4 creator picks for “Porto”.')).toBeVisible();
+  await expect(page.getByText('3 creator picks for “Porto”.')).toBeVisible();
 });
 
 test('no match near me widens to the world in one tap', async ({ openApp, t }) => {

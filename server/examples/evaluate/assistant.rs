@@ -124,7 +124,11 @@ async fn collect_cards<'a>(
 /// blind. `verbose` adds the assistant's card count and its irrelevant cards.
 fn print_cards(request: &LabelledRequest, cards: &[Card], verbose: bool) {
     let is_assistant = |card: &Card| card.system == SYSTEMS[0];
-    let mut cards = Vec::from_iter(cards.iter().filter(|card| card.request.text == request.text));
+    let mut cards = Vec::from_iter(
+        cards
+            .iter()
+            .filter(|card| card.request.text == request.text),
+    );
     if verbose {
         let card_count = cards.iter().filter(|card| is_assistant(card)).count();
         println!("{} ({card_count} cards)", request.text);
@@ -140,7 +144,12 @@ fn print_cards(request: &LabelledRequest, cards: &[Card], verbose: bool) {
     }
     for card in cards {
         let label = card.is_relevant.map_or("unlabelled", |_| "irrelevant");
-        let Note { name, note, category, .. } = card.note;
+        let Note {
+            name,
+            note,
+            category,
+            ..
+        } = card.note;
         let city = card.note.city.as_deref().unwrap_or_default();
         println!("  {label} {} [{category}, {city}] {name}: {note}", card.key);
     }
@@ -150,7 +159,9 @@ fn print_totals(cards: &[Card]) {
     type IsInGroup = fn(&Card) -> bool;
     let groups: [(&str, IsInGroup); 4] = [
         ("All", |_| true),
-        ("English request", |card| !contains_letter(&card.request.text)),
+        ("English request", |card| {
+            !contains_letter(&card.request.text)
+        }),
         ("Hebrew request, English note", |card| {
             contains_letter(&card.request.text) && !contains_letter(&card.note.note)
         }),
@@ -172,5 +183,8 @@ fn print_totals(cards: &[Card]) {
         }
     }
     let unlabelled_cards = cards.iter().filter(|card| card.is_relevant.is_none());
-    println!("Unlabelled cards, counted as irrelevant: {}", unlabelled_cards.count());
+    println!(
+        "Unlabelled cards, counted as irrelevant: {}",
+        unlabelled_cards.count()
+    );
 }

@@ -76,9 +76,11 @@ async fn main() -> anyhow::Result<()> {
             captions::evaluate_detection(&connect().await?, &file, verbose).await
         }
         Command::Names { file } => captions::evaluate_extraction(&file, verbose),
-        Command::Assistant { file, notes, cities } => {
-            assistant::evaluate_requests(&file, &notes, vec![cities], verbose).await
-        }
+        Command::Assistant {
+            file,
+            notes,
+            cities,
+        } => assistant::evaluate_requests(&file, &notes, vec![cities], verbose).await,
     }
 }
 

@@ -79,7 +79,10 @@ pub fn read_notes(directory: &Path) -> anyhow::Result<HashMap<Uuid, Note>> {
         .with_context(|| format!("cannot read {}", directory.display()))?;
     for entry in entries {
         let path = entry?.path();
-        if path.extension().is_none_or(|extension| extension != "jsonl") {
+        if path
+            .extension()
+            .is_none_or(|extension| extension != "jsonl")
+        {
             continue;
         }
         for line in std::fs::read_to_string(&path)?.lines() {
@@ -102,7 +105,9 @@ pub async fn publish_notes(pool: &PgPool, notes: &HashMap<Uuid, Note>) -> anyhow
 
     let mut transaction = pool.begin().await?;
     let name = from_value(json!("Creator"))?;
-    let owner_id = db::users::insert_user(&mut transaction, "creator@example.com", &name, Language::En).await?;
+    let owner_id =
+        db::users::insert_user(&mut transaction, "creator@example.com", &name, Language::En)
+            .await?;
     let map = from_value(json!({ "title": "Notes", "countryCode": "GB" }))?;
     for chunk in places.chunks(PLACES_PER_MAP) {
         let map_id = Uuid::new_v4();

@@ -42,7 +42,11 @@ pub async fn answer_request(
     let mut cards = Vec::new();
     if let Some(request) = &matches.request {
         let places = db::places::load_places(state, viewer, &matches.place_ids).await?;
-        cards.extend(places.into_iter().map(|place| build_card(request, place, position)));
+        cards.extend(
+            places
+                .into_iter()
+                .map(|place| build_card(request, place, position)),
+        );
     }
     Ok(AssistantReply {
         cards,
@@ -61,9 +65,14 @@ pub async fn find_matches(
     let (area, destination, text_without_destination) =
         match area::find_destination(pool, text).await? {
             Some(found) => (found.area, Some(found.name), found.remaining_text),
-            None => (position.map_or(Area::World, Area::Around), None, text.to_owned()),
+            None => (
+                position.map_or(Area::World, Area::Around),
+                None,
+                text.to_owned(),
+            ),
         };
-    let request = Request::parse(&correct_typos(pool, &text_without_destination).await?);
+    let request = Request::parse(&correct_typos(pool, &text_without_destination).await?)
+        .or_else(|| destination.is_some().then(Request::for_sightseeing));
     let place_ids = match &request {
         Some(request) => ranking::find_best_places(pool, viewer, request, &area, position).await?,
         None => Vec::new(),

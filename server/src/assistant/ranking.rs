@@ -33,7 +33,13 @@ pub async fn find_best_places(
     };
     let mut best: Vec<Candidate> = Vec::new();
     // A place of one tier outranks every place that only a later tier matches.
-    for tier in request.list_tiers() {
+    let complete_tiers = request.list_tiers().into_iter().map(|tier| (tier, false));
+    let partial_tier = request.match_most_terms().map(|tier| (tier, true));
+    for (tier, is_partial) in complete_tiers.chain(partial_tier) {
+        // Beside a complete match, a partial one is a weak card.
+        if is_partial && !best.is_empty() {
+            break;
+        }
         let condition = area.restrict_condition(tier);
         let mut candidates = find_candidates(
             pool,
@@ -93,6 +99,9 @@ async fn sort_candidates(
             -to_thousandths(rarity),
             distance.map(to_thousandths),
             !candidate.has_media,
+            // In a short note, the matching words are more often the subject.
+            candidate.lexeme_count,
+            candidate.id,
         )
     });
     Ok(())

@@ -55,6 +55,7 @@ pub struct Candidate {
     pub lng: f64,
     pub has_media: bool,
     pub is_definite_kind: bool,
+    pub lexeme_count: i32,
     /// Whether the place meets each of the request's terms.
     pub matches: Vec<bool>,
 }
@@ -73,6 +74,7 @@ pub async fn find_candidates(
         Candidate,
         r#"SELECT id AS "id!", name AS "name!", location[1] AS "lat!", location[0] AS "lng!",
                has_media AS "has_media!", terms @@ (SELECT $8::text::tsquery) AS "is_definite_kind!",
+               length(terms) AS "lexeme_count!",
                ARRAY(SELECT terms @@ term FROM unnest((SELECT $9::text[]::tsquery[])) term)
                    AS "matches!"
            FROM match_notes($1, $2::text::tsquery, $3::text::tsquery, point($4, $5), $6, $7)"#,

@@ -133,12 +133,13 @@ async fn a_negated_quality_in_a_request_excludes_and_prefers_the_opposite() {
 #[tokio::test]
 async fn a_fuller_match_outranks_a_nearer_one() {
     let server = start_with([
-        build_pick("Near", "bar", "A rooftop.", PORTO),
-        build_pick("Far", "bar", "A quiet rooftop.", (41.3, -8.6)),
+        build_pick("Near", "bar", "A rooftop with a view.", PORTO),
+        build_pick("Far", "bar", "A quiet rooftop with a view.", (41.3, -8.6)),
         build_pick("Weak", "bar", "Quiet.", PORTO),
     ])
     .await;
-    let request = json!({ "text": "quiet rooftop bar", "lat": PORTO.0, "lng": PORTO.1 });
+    let request =
+        json!({ "text": "quiet cosy rooftop bar with a view", "lat": PORTO.0, "lng": PORTO.1 });
     assert_eq!(
         find_names_for(&server.guest(), request).await,
         ["Far", "Near"]
@@ -345,5 +346,49 @@ async fn a_near_me_request_leaves_no_position_or_user_in_tables_or_logs() {
         !tables_with_user
             .iter()
             .any(|table| table.contains("assistant_queries"))
+    );
+}
+
+#[tokio::test]
+async fn a_partial_match_is_left_out_beside_a_complete_one() {
+    let server = start_with_notes(&[
+        ("Partial", "bar", "A rooftop."),
+        ("Complete", "bar", "A quiet rooftop."),
+    ])
+    .await;
+    assert_eq!(find_names(&server, "quiet rooftop bar").await, ["Complete"]);
+}
+
+#[tokio::test]
+async fn a_short_note_outranks_a_passing_mention() {
+    let server = start_with_notes(&[
+        (
+            "Mention",
+            "sight",
+            "Dinosaurs, meteorites, fossils and a model whale.",
+        ),
+        ("Subject", "sight", "Whales."),
+    ])
+    .await;
+    assert_eq!(find_names(&server, "whales").await, ["Subject", "Mention"]);
+}
+
+#[tokio::test]
+async fn a_closed_place_is_not_returned() {
+    let server = start_with_notes(&[("Grotto", "nature", "A cave, closed to visitors.")]).await;
+    assert!(find_names(&server, "cave").await.is_empty());
+}
+
+#[tokio::test]
+async fn a_destination_alone_gives_its_sights() {
+    let server = start_with([
+        build_pick("Tower", "sight", "Tall.", PORTO),
+        build_pick("Inn", "stay", "Clean.", PORTO),
+        build_pick("Arch", "sight", "Wide.", LISBON),
+    ])
+    .await;
+    assert_eq!(
+        find_names(&server, "things to do in Porto").await,
+        ["Tower"]
     );
 }

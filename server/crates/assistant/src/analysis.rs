@@ -20,6 +20,8 @@ pub struct Phrase {
     /// The byte range in the source text.
     pub range: Range<usize>,
     pub is_negated: bool,
+    /// Whether it follows a word such as "opposite" in its clause, and so names another place.
+    pub is_reference: bool,
 }
 
 impl Phrase {
@@ -59,7 +61,7 @@ pub fn build_concept_lexeme(concept: &Concept) -> String {
 }
 
 pub fn split_phrases(text: &str) -> Vec<Phrase> {
-    let mut phrases = Vec::new();
+    let mut phrases: Vec<Phrase> = Vec::new();
     let tokens = tokenize(text);
     let is_same_clause = |first: &Token, second: &Token| {
         !text[first.range.end..second.range.start].contains(CLAUSE_SEPARATORS)
@@ -67,18 +69,23 @@ pub fn split_phrases(text: &str) -> Vec<Phrase> {
     for clause in tokens.chunk_by(is_same_clause) {
         let mut remaining_tokens = clause;
         let mut negation_distance = 0;
+        let mut is_reference = false;
         while let Some(first_token) = remaining_tokens.first() {
             let (meaning, token_count) = match_longest_phrase(remaining_tokens).unzip();
             let (phrase_tokens, rest) = remaining_tokens.split_at(token_count.unwrap_or(1));
             let is_content = matches!(meaning, None | Some(Meaning::Concept(_)));
+            let follows_negated = phrases.last().is_some_and(|phrase| phrase.is_negated);
             phrases.push(Phrase {
                 meaning,
                 word: first_token.text.clone(),
                 range: first_token.range.start..phrase_tokens[phrase_tokens.len() - 1].range.end,
                 is_negated: is_content && negation_distance > 0,
+                is_reference,
             });
+            is_reference |= LEXICON.starts_with_reference(remaining_tokens);
             negation_distance = match meaning {
                 Some(Meaning::Negator) => MAX_NEGATION_DISTANCE,
+                Some(Meaning::Disjunction) if follows_negated => MAX_NEGATION_DISTANCE,
                 _ if is_content => 0,
                 _ => negation_distance.saturating_sub(1),
             };

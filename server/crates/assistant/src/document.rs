@@ -80,13 +80,15 @@ pub fn index_place(place: &PlaceText) -> Lexemes {
 }
 
 /// The kinds that `phrases` assert and that a place of `category` can be. A museum whose note
-/// mentions a bar is not a bar.
+/// mentions a bar is not a bar, and a shop near the market is not a market.
 fn list_allowed_kinds(
     phrases: &[Phrase],
     category: &str,
 ) -> impl Iterator<Item = &'static Concept> {
-    let concepts = phrases.iter().filter_map(Phrase::get_asserted_concept);
-    concepts
+    phrases
+        .iter()
+        .filter(|phrase| !phrase.is_reference)
+        .filter_map(Phrase::get_asserted_concept)
         .flat_map(Concept::list_implied)
         .filter(move |concept| match &concept.role {
             Role::Kind(categories) => {

@@ -3,7 +3,7 @@
 use std::collections::{HashMap, HashSet};
 use std::sync::LazyLock;
 
-use fondmap_search::{hebrew, split_words};
+use fondmap_search::{Token, hebrew, split_words};
 
 use crate::morphology::list_inflections;
 
@@ -52,6 +52,7 @@ pub enum Meaning {
     Preposition,
     Locative,
     Negator,
+    Disjunction,
 }
 
 #[derive(Clone, Copy)]
@@ -68,6 +69,8 @@ pub struct Lexicon {
     /// The proper prefixes, in whole words, of the keys of `phrases`.
     phrase_starts: HashSet<String>,
     unprefixed_words: HashSet<String>,
+    /// The words of each phrase that introduces another place.
+    references: Vec<Vec<String>>,
     /// The single words that name a concept as written in the file, in file order.
     concept_words: Vec<String>,
 }
@@ -149,6 +152,8 @@ impl Lexicon {
             "preposition" => Meaning::Preposition,
             "locative" => Meaning::Locative,
             "negator" => Meaning::Negator,
+            "disjunction" => Meaning::Disjunction,
+            "reference" => return self.references.push(words),
             "unprefixed" => return self.unprefixed_words.extend(words),
             _ => panic!("unknown word class {class:?}"),
         };
@@ -180,6 +185,13 @@ impl Lexicon {
 
     pub fn is_phrase_start(&self, phrase: &str) -> bool {
         self.phrase_starts.contains(phrase)
+    }
+
+    pub fn starts_with_reference(&self, tokens: &[Token]) -> bool {
+        self.references.iter().any(|words| {
+            let first_words = tokens.iter().take(words.len()).map(|token| &token.text);
+            first_words.eq(words)
+        })
     }
 
     /// `word`, then its readings without a Hebrew prefix.

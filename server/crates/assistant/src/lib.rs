@@ -5,6 +5,7 @@
 //! select and score places, and [`select_reason`] the passage to show.
 
 mod analysis;
+mod correction;
 mod destination;
 mod document;
 mod lexicon;
@@ -13,9 +14,10 @@ mod reason;
 mod request;
 mod scoring;
 
+pub use correction::{Correction, list_corrections};
 pub use destination::{
     DestinationPhrase, find_known_city, list_destination_phrases, remove_destination,
 };
 pub use document::{PlaceText, build_country_lexeme, index_place};
 pub use reason::{Reason, select_reason};
-pub use request::{Correction, Request, list_corrections};
+pub use request::Request;

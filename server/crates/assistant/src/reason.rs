@@ -62,7 +62,7 @@ fn find_matches(request: &Request, note: &str) -> Vec<(usize, Range<usize>)> {
         .chain([&kind_lexemes])
         .collect();
     let phrases = split_phrases(note);
-    let mut matches = Vec::new();
+    let mut matches: Vec<(usize, Range<usize>)> = Vec::new();
     for (phrase_index, phrase) in phrases.iter().enumerate() {
         let lexemes = phrase.list_lexemes();
         let is_match = |part: &&Vec<String>| part.iter().any(|lexeme| lexemes.contains(lexeme));
@@ -73,9 +73,12 @@ fn find_matches(request: &Request, note: &str) -> Vec<(usize, Range<usize>)> {
         let negator = phrases[..phrase_index]
             .iter()
             .rfind(|earlier| phrase.is_negated && earlier.meaning == Some(Meaning::Negator));
+        // In "not loud or crowded", the first highlight already includes the negator.
+        let previous_end = matches.last().map_or(0, |(_, range)| range.end);
+        let first_phrase = negator.filter(|negator| negator.range.start >= previous_end);
         matches.push((
             part_index,
-            negator.unwrap_or(phrase).range.start..phrase.range.end,
+            first_phrase.unwrap_or(phrase).range.start..phrase.range.end,
         ));
     }
     matches

@@ -1,17 +1,26 @@
 //! Reduces a traveller's sentence to the kind of place, its qualities and what to avoid.
 
-use std::ops::Range;
-
-use fondmap_search::{TsQuery, count_edits, hebrew};
+use fondmap_search::{TsQuery, hebrew};
 
 use crate::analysis::{Phrase, build_concept_lexeme, split_phrases};
+use crate::document::build_definite_kind_lexeme;
 use crate::lexicon::{Concept, LEXICON, Meaning, Role};
 
 /// The cost of a GIN scan grows with its terms, so a long request keeps its most important ones.
 const MAX_TERM_COUNT: usize = 5;
+const MAX_ALTERNATIVE_COUNT: usize = 3;
 const MAX_EXCLUSION_COUNT: usize = 3;
-const MAX_CORRECTION_COUNT: usize = 2;
-const MIN_CORRECTED_WORD_LENGTH: usize = 4;
+
+/// No request returns a place that has this concept.
+const CLOSED_CONCEPT_ID: &str = "closed";
+const SIGHTSEEING_CATEGORIES: [&str; 6] = [
+    "sight",
+    "viewpoint",
+    "culture",
+    "nature",
+    "beach",
+    "activity",
+];
 
 const FEATURE_WEIGHT: f64 = 1.0;
 const MOOD_WEIGHT: f64 = 0.5;
@@ -31,10 +40,11 @@ pub(crate) struct Term {
 }
 
 impl Term {
-    fn from_concept(concept: &Concept, weight: f64) -> Self {
+    fn from_alternatives(concepts: &[&'static Concept]) -> Self {
+        let is_mood = concepts.iter().all(|concept| concept.role == Role::Mood);
         Self {
-            lexemes: vec![build_concept_lexeme(concept)],
-            weight,
+            lexemes: concepts.iter().copied().map(build_concept_lexeme).collect(),
+            weight: if is_mood { MOOD_WEIGHT } else { FEATURE_WEIGHT },
             is_optional: false,
         }
     }
@@ -53,23 +63,39 @@ pub struct Request {
 }
 
 impl Request {
+    /// What a text that names only a destination asks for, as in "things to do in Porto".
+    pub fn for_sightseeing() -> Self {
+        let kinds = SIGHTSEEING_CATEGORIES
+            .iter()
+            .filter_map(|id| LEXICON.get_concept(id));
+        let term = Term {
+            lexemes: kinds.map(build_definite_kind_lexeme).collect(),
+            weight: FEATURE_WEIGHT,
+            is_optional: false,
+        };
+        Self {
+            kind: None,
+            terms: vec![term],
+            excluded_lexemes: Vec::from_iter(build_closed_lexeme()),
+        }
+    }
+
     /// `None` when nothing but filler words and negations remains.
     pub fn parse(text: &str) -> Option<Self> {
         let phrases = split_phrases(text);
-        let kind = find_kind(&phrases);
+        let groups = group_alternatives(&phrases);
+        let kind = find_kind(&phrases).and_then(|head| generalize_kind(head, &groups));
         let (negated_phrases, phrases): (Vec<_>, Vec<_>) =
             phrases.into_iter().partition(|phrase| phrase.is_negated);
 
         let mut terms = Vec::new();
         let implied_by_kind = kind.map(Concept::list_implied).unwrap_or_default();
-        for concept in phrases.iter().filter_map(Phrase::get_asserted_concept) {
-            let weight = if concept.role == Role::Mood {
-                MOOD_WEIGHT
-            } else {
-                FEATURE_WEIGHT
-            };
-            if !implied_by_kind.contains(&concept) {
-                push_term(&mut terms, Term::from_concept(concept, weight));
+        for group in &groups {
+            if !group
+                .iter()
+                .any(|concept| implied_by_kind.contains(concept))
+            {
+                push_term(&mut terms, Term::from_alternatives(group));
             }
         }
 
@@ -99,12 +125,12 @@ impl Request {
             .iter()
             .filter_map(Phrase::get_asserted_concept)
         {
-            let term = Term::from_concept(opposite, OPPOSITE_WEIGHT);
             push_term(
                 &mut terms,
                 Term {
+                    lexemes: vec![build_concept_lexeme(opposite)],
+                    weight: OPPOSITE_WEIGHT,
                     is_optional: true,
-                    ..term
                 },
             );
         }
@@ -118,6 +144,7 @@ impl Request {
                 Some(Meaning::Concept(concept)) => vec![build_concept_lexeme(concept)],
                 _ => phrase.list_stems(),
             })
+            .chain(build_closed_lexeme())
             .collect();
         (kind.is_some() || !terms.is_empty()).then_some(Self {
             kind,
@@ -125,6 +152,51 @@ impl Request {
             excluded_lexemes,
         })
     }
+}
+
+fn build_closed_lexeme() -> Option<String> {
+    LEXICON
+        .get_concept(CLOSED_CONCEPT_ID)
+        .map(build_concept_lexeme)
+}
+
+/// The concepts that are not negated. Those joined by "or" share a group.
+fn group_alternatives(phrases: &[Phrase]) -> Vec<Vec<&'static Concept>> {
+    let mut groups: Vec<Vec<_>> = Vec::new();
+    let (mut follows_concept, mut is_alternative) = (false, false);
+    for phrase in phrases {
+        match phrase.meaning {
+            Some(Meaning::Filler) => continue,
+            Some(Meaning::Concept(concept)) if !phrase.is_negated => {
+                match groups.last_mut().filter(|_| is_alternative) {
+                    Some(group) if group.contains(&concept) => {}
+                    Some(group) if group.len() < MAX_ALTERNATIVE_COUNT => group.push(concept),
+                    Some(_) => {}
+                    None => groups.push(vec![concept]),
+                }
+                (follows_concept, is_alternative) = (true, false);
+            }
+            meaning => {
+                is_alternative = follows_concept && meaning == Some(Meaning::Disjunction);
+                follows_concept = false;
+            }
+        }
+    }
+    groups
+}
+
+/// The kind that `head` shares with its alternatives: "pizza or sushi" asks for food.
+fn generalize_kind(
+    head: &'static Concept,
+    groups: &[Vec<&'static Concept>],
+) -> Option<&'static Concept> {
+    let alternatives = groups.iter().find(|group| group.contains(&head))?;
+    head.list_implied().into_iter().find(|kind| {
+        kind.is_kind()
+            && alternatives
+                .iter()
+                .all(|concept| concept.list_implied().contains(kind))
+    })
 }
 
 fn push_term(terms: &mut Vec<Term>, term: Term) {
@@ -136,7 +208,7 @@ fn push_term(terms: &mut Vec<Term>, term: Term) {
     }
 }
 
-fn is_searchable_word(phrase: &Phrase) -> bool {
+pub(crate) fn is_searchable_word(phrase: &Phrase) -> bool {
     phrase.meaning.is_none()
         && phrase.word.chars().count() > 1
         && phrase.word.contains(char::is_alphabetic)
@@ -148,7 +220,7 @@ fn find_kind(phrases: &[Phrase]) -> Option<&'static Concept> {
     let is_separator = |phrase: &Phrase| {
         matches!(
             phrase.meaning,
-            Some(Meaning::Preposition | Meaning::Locative | Meaning::Filler)
+            Some(Meaning::Preposition | Meaning::Locative | Meaning::Filler | Meaning::Disjunction)
         )
     };
     let list_kinds = |noun_phrase: &[Phrase]| -> Vec<(bool, &'static Concept)> {
@@ -178,43 +250,4 @@ fn find_kind(phrases: &[Phrase]) -> Option<&'static Concept> {
     all_kinds
         .filter(|kind| kind.list_implied().contains(&head))
         .max_by_key(|kind| *kind != head)
-}
-
-/// A word that is one edit away from a word of the lexicon.
-pub struct Correction {
-    /// The byte range of the word in the request.
-    pub range: Range<usize>,
-    pub replacement: &'static str,
-    /// Matches places that use the word as it was typed, which suggests that it is no typo.
-    pub typed_condition: TsQuery,
-    pub replacement_condition: TsQuery,
-}
-
-/// In order of position.
-pub fn list_corrections(text: &str) -> Vec<Correction> {
-    let words = split_phrases(text).into_iter().filter(is_searchable_word);
-    words
-        .filter_map(|word| find_correction(&word))
-        .take(MAX_CORRECTION_COUNT)
-        .collect()
-}
-
-fn find_correction(phrase: &Phrase) -> Option<Correction> {
-    let readings = LEXICON.list_readings(&phrase.word);
-    let replacement = LEXICON.get_concept_words().iter().find(|known_word| {
-        readings.iter().any(|word| {
-            word.chars().next() == known_word.chars().next()
-                && word.chars().count().max(known_word.chars().count()) >= MIN_CORRECTED_WORD_LENGTH
-                && count_edits(word, known_word, 1).is_some()
-        })
-    })?;
-    let Some(Meaning::Concept(concept)) = LEXICON.get_meaning(replacement) else {
-        return None;
-    };
-    Some(Correction {
-        range: phrase.range.clone(),
-        replacement,
-        typed_condition: TsQuery::exact(&phrase.list_stems()[0]),
-        replacement_condition: TsQuery::exact(&build_concept_lexeme(concept)),
-    })
 }

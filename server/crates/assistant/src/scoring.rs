@@ -35,30 +35,34 @@ impl Request {
         )
     }
 
-    /// Conditions from the strictest to the loosest, which matches exactly the acceptable places.
+    /// Conditions for places that meet the whole request, from the strictest to the loosest.
     pub fn list_tiers(&self) -> Vec<TsQuery> {
-        let kind = self
-            .kind
-            .map(|kind| TsQuery::exact(&build_kind_lexeme(kind)));
-        let join_terms = |matches: &[bool]| {
-            let terms = self.select_terms(matches).map(Term::to_condition);
-            TsQuery::all(kind.clone().into_iter().chain(terms))
-        };
-        let all_terms = join_terms(&vec![true; self.terms.len()]);
+        let all_terms = self.match_terms(&vec![true; self.terms.len()]);
         let definite_kind = self
             .kind
             .map(|_| TsQuery::all([self.match_definite_kind(), all_terms.clone()]));
-        let any_acceptable = TsQuery::any(
-            self.list_minimal_matches()
-                .iter()
-                .map(|matches| join_terms(matches)),
-        );
-        let mut tiers: Vec<_> = definite_kind
-            .into_iter()
-            .chain([all_terms, any_acceptable])
-            .collect();
+        let is_required = Vec::from_iter(self.terms.iter().map(|term| !term.is_optional));
+        let mut tiers = Vec::from_iter(definite_kind);
+        tiers.extend([all_terms, self.match_terms(&is_required)]);
         tiers.dedup();
         tiers
+    }
+
+    /// Matches places that meet enough of the request to be shown when none meets all of it.
+    /// `None` when no term can be left out.
+    pub fn match_most_terms(&self) -> Option<TsQuery> {
+        let combinations = self.list_minimal_matches();
+        let conditions = combinations.iter().map(|matches| self.match_terms(matches));
+        Some(TsQuery::any(conditions)).filter(|condition| !self.list_tiers().contains(condition))
+    }
+
+    /// Matches places of the request's kind that have each term whose element of `matches` is true.
+    fn match_terms(&self, matches: &[bool]) -> TsQuery {
+        let kind = self
+            .kind
+            .map(|kind| TsQuery::exact(&build_kind_lexeme(kind)));
+        let terms = self.select_terms(matches).map(Term::to_condition);
+        TsQuery::all(kind.into_iter().chain(terms))
     }
 
     /// The share of the request's weight that a place of the right kind meets, from 0 to 1.

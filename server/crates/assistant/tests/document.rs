@@ -1,0 +1,86 @@
+use fondmap_assistant::{PlaceText, index_place};
+use fondmap_search::Point;
+
+fn has_lexeme(category: &str, note: &str, lexeme: &str) -> bool {
+    let lexemes = index_place(&PlaceText {
+        name: "Untitled",
+        note,
+        category,
+        address: None,
+        country_code: None,
+        point: Point { lat: 0.0, lng: 0.0 },
+    });
+    lexemes.to_sql().contains(&format!("'{lexeme}'"))
+}
+
+#[test]
+fn a_concept_implies_its_parents() {
+    assert!(has_lexeme("food", "Great sushi.", "#japanese"));
+}
+
+#[test]
+fn the_category_limits_the_kind() {
+    assert!(has_lexeme("food", "An old pub.", "~pub"));
+    assert!(!has_lexeme("stay", "An old pub.", "~pub"));
+}
+
+#[test]
+fn a_neighbouring_place_does_not_give_the_kind() {
+    assert!(!has_lexeme(
+        "shopping",
+        "Shoes, opposite the market.",
+        "~market"
+    ));
+    assert!(has_lexeme(
+        "shopping",
+        "Near the station, a market.",
+        "~market"
+    ));
+}
+
+#[test]
+fn a_neighbouring_place_is_still_a_quality() {
+    assert!(has_lexeme("stay", "Near the beach.", "#beach"));
+}
+
+#[test]
+fn a_negated_concept_asserts_its_opposite() {
+    assert!(has_lexeme("bar", "Never too loud.", "#quiet"));
+    assert!(!has_lexeme("bar", "Never too loud.", "#noisy"));
+}
+
+#[test]
+fn a_negation_extends_over_or() {
+    assert!(!has_lexeme("stay", "No wifi or parking.", "#parking"));
+}
+
+#[test]
+fn a_negation_passes_words_of_suitability() {
+    assert!(!has_lexeme("nature", "המים אינם ראויים לרחצה", "#swimming"));
+    assert!(!has_lexeme("beach", "Not suitable for children.", "#kids"));
+}
+
+#[test]
+fn a_negation_ends_with_its_clause() {
+    assert!(has_lexeme("bar", "Why not? Jazz on Fridays.", "#jazz"));
+}
+
+#[test]
+fn roman_catholic_is_not_roman() {
+    assert!(!has_lexeme("sight", "A Roman Catholic church.", "#roman"));
+}
+
+#[test]
+fn parking_is_not_a_park() {
+    assert!(!has_lexeme("sight", "Parking is easy.", "#park"));
+}
+
+#[test]
+fn a_hebrew_word_outside_the_lexicon_loses_its_prefix_and_suffix() {
+    assert!(has_lexeme("nature", "והספסלים", "ספסל"));
+}
+
+#[test]
+fn a_cafe_can_be_filed_under_food() {
+    assert!(has_lexeme("food", "A small cafe.", "~cafe"));
+}
