@@ -14,6 +14,7 @@ import { PendingForwardsProvider } from './contexts/PendingForwardsContext';
 import { PurchasesProvider } from './contexts/PurchasesContext';
 import { SessionProvider } from './contexts/SessionContext';
 import { SignInGateProvider } from './contexts/SignInGateContext';
+import { UploadsProvider } from './contexts/UploadsContext';
 import type { StartupState } from './hooks/useStartupState';
 import { i18n, useLocale } from './i18n';
 import type { RootStackParamList } from './navigation/types';
@@ -93,7 +94,9 @@ function FeatureProviders({ children }: { children: ReactNode }) {
         <MapChangeListener />
         <LibraryProvider>
           <PendingForwardsProvider>
-            <PurchasesProvider>{children}</PurchasesProvider>
+            <PurchasesProvider>
+              <UploadsProvider>{children}</UploadsProvider>
+            </PurchasesProvider>
           </PendingForwardsProvider>
         </LibraryProvider>
       </LiveEventsProvider>

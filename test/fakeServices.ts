@@ -1,5 +1,6 @@
 import type { LocationPermission, LocationService } from '../src/services/location/types';
 import { NativePager } from '../src/services/pager/NativePager';
+import type { MediaService } from '../src/services/media/types';
 import type { ConnectivityMonitor, Services, TokenStore } from '../src/services/types';
 import type { Coordinates } from '../src/utils/geo/coordinates';
 import { FakeMapView } from './FakeMapView';
@@ -47,6 +48,15 @@ export function createFakeLocation(
   };
 }
 
+export function createFakeMedia(overrides: Partial<MediaService> = {}): MediaService {
+  return {
+    pickMedia: async () => [],
+    prepareMedia: async ({ uri }) => ({ file: { uri, byteCount: 1 } }),
+    sendFiles: async () => ({ status: 200, body: '{}' }),
+    ...overrides,
+  };
+}
+
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: TEST_API_URL,
@@ -60,6 +70,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     connectivity: createFakeConnectivity(),
     // Never answers, so that a test that ignores location gets no state update from it.
     location: { ...createFakeLocation('undetermined'), getPermission: () => new Promise(() => {}) },
+    media: createFakeMedia(),
     MapView: FakeMapView,
     Pager: NativePager,
     ...overrides,

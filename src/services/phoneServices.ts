@@ -4,6 +4,7 @@ import { pickDeviceDocument } from './documentPicker';
 import { systemIncomingShares } from './incomingShares';
 import { deviceLocation } from './location/deviceLocation';
 import { GoogleMapView } from './map/GoogleMapView';
+import { deviceMedia } from './media/deviceMedia';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { NativePager } from './pager/NativePager';
 import { secureTokenStore } from './secureTokenStore';
@@ -25,6 +26,7 @@ export function createPhoneServices({ apiUrl, contactEmail }: PhoneSettings): Se
     connectivity: createNetInfoConnectivity(apiUrl),
     incomingShares: systemIncomingShares,
     pickDocument: pickDeviceDocument,
+    media: deviceMedia,
     location: deviceLocation,
     MapView: GoogleMapView,
     Pager: NativePager,

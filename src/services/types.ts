@@ -3,6 +3,7 @@ import type { PickedDocument } from './documentPicker';
 import type { IncomingShares } from './incomingShares';
 import type { LocationService } from './location/types';
 import type { MapViewComponent } from './map/types';
+import type { MediaService } from './media/types';
 import type { PagerComponent } from './pager/types';
 
 export interface TokenStore {
@@ -40,6 +41,7 @@ export interface Services {
   incomingShares: IncomingShares;
   /** Resolves to null when the user cancels. */
   pickDocument: () => Promise<PickedDocument | null>;
+  media: MediaService;
   location: LocationService;
   MapView: MapViewComponent;
   Pager: PagerComponent;

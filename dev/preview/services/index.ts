@@ -4,6 +4,7 @@ import { LeafletMapView } from '../map/LeafletMapView';
 import { ScrollSnapPager } from '../pager/ScrollSnapPager';
 import { getSettings } from '../settings';
 import { pickBrowserDocument } from './browserDocumentPicker';
+import { browserMedia } from './browserMedia';
 import { downloadFile } from './downloadFile';
 import { createFakeConnectivity } from './fakeConnectivity';
 import { fakeIncomingShares } from './fakeIncomingShares';
@@ -33,6 +34,7 @@ export function createPreviewServices(apiUrl: string): Services {
     connectivity: createFakeConnectivity(),
     incomingShares: fakeIncomingShares,
     pickDocument: pickBrowserDocument,
+    media: browserMedia,
     location: fakeLocation,
     MapView: LeafletMapView,
     Pager: ScrollSnapPager,

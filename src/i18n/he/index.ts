@@ -10,6 +10,7 @@ import { legal } from './legal';
 import { library } from './library';
 import { location } from './location';
 import { mapDetail } from './mapDetail';
+import { media } from './media';
 import { myMaps } from './myMaps';
 import { pickers } from './pickers';
 import { place } from './place';
@@ -30,6 +31,7 @@ export const he = {
   library,
   location,
   mapDetail,
+  media,
   myMaps,
   pickers,
   place,

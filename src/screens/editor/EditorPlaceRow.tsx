@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import type { Place } from '../../api';
+import { UploadStatus } from '../../components/media/UploadStatus';
 import { Icon, IconButton, Photo, Text, Touchable, type MenuAction } from '../../components/ui';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, SCREEN_MARGIN, spacing } from '../../styles';
 
@@ -77,6 +78,7 @@ export function EditorPlaceRow({ place, index, actions, onEdit, onOpenMenu }: Ed
                 {t('editor.addNote')}
               </Text>
             )}
+            <UploadStatus placeId={place.id} />
           </View>
         </Touchable>
         <IconButton

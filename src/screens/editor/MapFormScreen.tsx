@@ -76,7 +76,7 @@ function MapForm({ title, map, loadedDraft }: MapFormProps) {
 
   const savedTexts = { ...savedValues, countryCode: getCountryName(savedValues.countryCode) };
   const conflicts = (['title', 'countryCode', 'description'] as const)
-    .filter((field) => draftForm.conflictingFields.includes(field))
+    .filter((field) => !saveMap.isPending && draftForm.conflictingFields.includes(field))
     .map((field) => ({ label: t(`editor.map.fields.${field}`), value: savedTexts[field] }));
 
   return (

@@ -7,10 +7,12 @@ import { createPlace, updatePlace, type PlaceInput } from '../../api/maps';
 import { ErrorNotice } from '../../components/feedback';
 import { Button, Screen, TextField } from '../../components/ui';
 import { textLimits } from '../../constants/limits';
+import { useUploadQueue } from '../../contexts/UploadsContext';
 import { useMapWrite } from '../../hooks/useMapWrite';
 import { CategoryField } from './CategoryField';
 import { DraftNotice } from './DraftNotice';
 import { LocationField } from './LocationField';
+import { MediaField } from './MediaField';
 import { createPlaceSchema, getPlaceValues } from './schemas';
 import { useDraftForm, type LoadedDraft } from './useDraftForm';
 
@@ -34,6 +36,7 @@ interface PlaceFormProps {
 export function PlaceForm({ title, map, place, loadedDraft }: PlaceFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const uploadQueue = useUploadQueue();
   const isPublic = map.visibility === 'public';
   const savedValues = getPlaceValues(place);
   const schema = createPlaceSchema({ isNoteRequired: isPublic });
@@ -44,7 +47,10 @@ export function PlaceForm({ title, map, place, loadedDraft }: PlaceFormProps) {
 
   const savePlace = useMapWrite(
     async (input: PlaceInput) => {
-      await (place ? updatePlace(place, input) : createPlace(map.id, placeId, input));
+      const { id } = await (place
+        ? updatePlace(place, input)
+        : createPlace(map.id, placeId, input));
+      uploadQueue.release(placeId, id);
       await draftForm.finish();
     },
     { changesListings: isPublic },
@@ -65,8 +71,8 @@ export function PlaceForm({ title, map, place, loadedDraft }: PlaceFormProps) {
     category: t(`common.categories.${savedValues.category}`),
     lat: t('editor.conflict.movedPin'),
   };
-  const conflicts = LABELLED_FIELDS.filter((field) =>
-    draftForm.conflictingFields.includes(field),
+  const conflicts = LABELLED_FIELDS.filter(
+    (field) => !savePlace.isPending && draftForm.conflictingFields.includes(field),
   ).map((field) => ({ label: t(`editor.place.fields.${field}`), value: savedTexts[field] }));
 
   return (
@@ -88,7 +94,10 @@ export function PlaceForm({ title, map, place, loadedDraft }: PlaceFormProps) {
       <DraftNotice
         isRestored={draftForm.isRestored}
         conflicts={conflicts}
-        onDiscard={draftForm.discard}
+        onDiscard={() => {
+          uploadQueue.cancel((upload) => upload.placeId === placeId && upload.isHeld);
+          draftForm.discard();
+        }}
       />
       <TextField
         control={control}
@@ -105,6 +114,7 @@ export function PlaceForm({ title, map, place, loadedDraft }: PlaceFormProps) {
         placeholder={t('editor.place.notePlaceholder')}
         maxCharacters={textLimits.note}
       />
+      <MediaField placeId={placeId} storedMedia={place?.media} />
       <Controller
         control={control}
         name="category"

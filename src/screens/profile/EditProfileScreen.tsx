@@ -10,6 +10,7 @@ import { useUpdateProfile } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RootScreenProps } from '../../navigation/types';
 import { profileSchema } from '../../utils/profileSchema';
+import { AvatarField } from './AvatarField';
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
         </>
       }
     >
+      {account && <AvatarField account={account} />}
       <TextField
         control={control}
         name="displayName"
