@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapDetail } from '../../../api';
 import { StateView } from '../../../components/feedback';
 import { MapControl, PlaceMap, type MapPin, type PlaceMapHandle } from '../../../components/map';
+import { SharePublicMapButton } from '../../../components/sharing/SharePublicMapButton';
 import { SafetyButton } from '../../../components/social';
 import { useIsOnline } from '../../../contexts/ConnectivityContext';
 import { useLocation } from '../../../contexts/LocationContext';
@@ -88,6 +89,7 @@ export function MapDetailView({ map, shareToken }: MapDetailViewProps) {
         onPinPress={selectPin}
       />
       <MapToolbar>
+        <SharePublicMapButton map={map} />
         <SafetyButton
           variant="floating"
           target={{ kind: 'map', id: map.id, shareToken }}
