@@ -9,7 +9,9 @@ mod video;
 
 pub use error::MediaError;
 pub use file_kind::{FileKind, detect_file_kind};
-pub use photo::{Jpeg, Photo, process_avatar, process_photo};
+pub use photo::{
+    Jpeg, MAX_DECODED_BYTES, Photo, measure_decoded_bytes, process_avatar, process_photo,
+};
 pub use video::{Video, sanitize_video};
 
 const MEGABYTE: u64 = 1024 * 1024;

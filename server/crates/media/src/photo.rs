@@ -3,7 +3,7 @@
 use std::fs::File;
 use std::io::{BufReader, Seek};
 
-use fast_image_resize::{ResizeOptions, Resizer};
+use fast_image_resize::{MulDiv, ResizeOptions, Resizer};
 use image::metadata::Orientation;
 use image::{DynamicImage, ImageDecoder, ImageReader, Rgb, RgbImage};
 use jpeg_encoder::{ColorType, Encoder, SamplingFactor};
@@ -19,7 +19,7 @@ const PLACEHOLDER_EDGE_PIXELS: u32 = 32;
 /// A "64 MP" sensor writes 9248x6936 pixels, so a megapixel is counted as 2^20 pixels.
 const MAX_PIXEL_COUNT: u64 = MAX_PHOTO_MEGAPIXELS << 20;
 /// 8-bit RGBA at the pixel limit. A 16-bit PNG reaches it with fewer pixels.
-const MAX_DECODED_BYTES: u64 = MAX_PIXEL_COUNT * 4;
+pub const MAX_DECODED_BYTES: u64 = MAX_PIXEL_COUNT * 4;
 
 /// WhatsApp ignores a larger link preview image.
 const TARGET_JPEG_BYTES: usize = 600_000;
@@ -62,7 +62,13 @@ pub fn process_avatar(file: &File) -> Result<Jpeg, MediaError> {
     encode_jpeg(source.normalize(resize_image(&source.image, edge, edge, &options)?))
 }
 
+/// The size of a photo's pixels in memory, read from its header.
+pub fn measure_decoded_bytes(file: &File) -> Result<u64, MediaError> {
+    Ok(open_decoder(file)?.total_bytes())
+}
+
 struct Source {
+    /// Its colours are premultiplied by alpha.
     image: DynamicImage,
     orientation: Orientation,
     icc_profile: Option<Vec<u8>>,
@@ -81,7 +87,7 @@ impl Source {
     }
 }
 
-fn decode_source(mut file: &File) -> Result<Source, MediaError> {
+fn open_decoder(mut file: &File) -> Result<impl ImageDecoder, MediaError> {
     if !matches!(detect_file_kind(file), Ok(FileKind::Photo)) {
         return Err(MediaError::UnsupportedPhotoFormat);
     }
@@ -90,17 +96,31 @@ fn decode_source(mut file: &File) -> Result<Source, MediaError> {
     }
     file.rewind()?;
     let reader = ImageReader::new(BufReader::new(file)).with_guessed_format()?;
-    let mut decoder = reader.into_decoder().map_err(MediaError::corrupt)?;
+    let decoder = reader.into_decoder().map_err(MediaError::corrupt)?;
     let (width, height) = decoder.dimensions();
     if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT
         || decoder.total_bytes() > MAX_DECODED_BYTES
     {
         return Err(MediaError::TooManyPixels { width, height });
     }
+    Ok(decoder)
+}
+
+fn decode_source(file: &File) -> Result<Source, MediaError> {
+    let mut decoder = open_decoder(file)?;
+    let orientation = decoder.orientation().map_err(MediaError::corrupt)?;
+    let icc_profile = decoder.icc_profile().map_err(MediaError::corrupt)?;
+    let mut image = DynamicImage::from_decoder(decoder).map_err(MediaError::corrupt)?;
+    // The resizer would do this on a second copy of the pixels.
+    if image.has_alpha() {
+        MulDiv::new()
+            .multiply_alpha_inplace(&mut image)
+            .map_err(MediaError::corrupt)?;
+    }
     Ok(Source {
-        orientation: decoder.orientation().map_err(MediaError::corrupt)?,
-        icc_profile: decoder.icc_profile().map_err(MediaError::corrupt)?,
-        image: DynamicImage::from_decoder(decoder).map_err(MediaError::corrupt)?,
+        image,
+        orientation,
+        icc_profile,
     })
 }
 
@@ -124,7 +144,7 @@ fn resize_image(
 ) -> Result<DynamicImage, MediaError> {
     let mut resized = DynamicImage::new(width, height, image.color());
     Resizer::new()
-        .resize(image, &mut resized, options)
+        .resize(image, &mut resized, &options.use_alpha(false))
         .map_err(MediaError::corrupt)?;
     Ok(resized)
 }
@@ -135,8 +155,8 @@ fn composite_on_white(image: DynamicImage) -> RgbImage {
     }
     let rgba = image.into_rgba8();
     RgbImage::from_fn(rgba.width(), rgba.height(), |x, y| {
-        let [red, green, blue, alpha] = rgba.get_pixel(x, y).0.map(u32::from);
-        Rgb([red, green, blue].map(|channel| (255 - (255 - channel) * alpha / 255) as u8))
+        let [red, green, blue, alpha] = rgba.get_pixel(x, y).0;
+        Rgb([red, green, blue].map(|channel| channel.saturating_add(255 - alpha)))
     })
 }
 

@@ -92,6 +92,14 @@ fn transparency_becomes_white() {
 }
 
 #[test]
+fn half_transparent_red_becomes_pink() {
+    let image = RgbaImage::from_pixel(2000, 8, [255, 0, 0, 128].into());
+    let photo = process_photo(&create_png_file(image)).unwrap();
+    let [red, green, _] = get_pixel(&photo.display.bytes, 4, 4);
+    assert!(red > 250 && green.abs_diff(127) < 5, "{red} {green}");
+}
+
+#[test]
 fn display_p3_colours_are_converted_to_srgb() {
     let mut png = Vec::new();
     let mut encoder = PngEncoder::new(&mut png);

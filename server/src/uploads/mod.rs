@@ -1,0 +1,151 @@
+//! Turns uploaded files into stored media and avatars. Files reach the bucket before their row
+//! is committed, so a reply never names a missing file.
+
+mod memory_budget;
+
+use actix_web::http::StatusCode;
+use fondmap_media::{FileKind, MediaError, Photo, Video};
+use tempfile::NamedTempFile;
+use uuid::Uuid;
+
+use crate::clients::object_store::ByteStream;
+use crate::db::media::MediaRow;
+pub use crate::db::media_writes::MediaTarget;
+use crate::db::orphans::{self, ObjectKind};
+use crate::db::{creators, media_writes};
+use crate::error::{ApiError, ApiResult};
+use crate::models::media::{MediaKind, MediaVariant};
+use crate::state::AppState;
+use memory_budget::{measure_photos, run_processing};
+
+struct ProcessedMedia {
+    /// The photo, or the poster of the video.
+    image: Photo,
+    video: Option<(Video, NamedTempFile)>,
+}
+
+/// Appends a photo, or a video with its poster, to a place.
+pub async fn store_place_media(
+    state: &AppState,
+    target: MediaTarget,
+    file: NamedTempFile,
+    poster: Option<NamedTempFile>,
+) -> ApiResult<()> {
+    let row = store_media_objects(state, target, file, poster).await?;
+    let mut transaction = state.pool.begin().await?;
+    media_writes::insert_media(&mut transaction, target, &row).await?;
+    Ok(transaction.commit().await?)
+}
+
+/// Returns the row that must be inserted within an hour, or the objects count as orphaned.
+/// `file` is modified in place.
+pub async fn store_media_objects(
+    state: &AppState,
+    target: MediaTarget,
+    file: NamedTempFile,
+    poster: Option<NamedTempFile>,
+) -> ApiResult<MediaRow> {
+    let decoded_bytes = measure_photos([&file].into_iter().chain(&poster)).await?;
+    let ProcessedMedia { image, video } =
+        run_processing(decoded_bytes, || process_media(file, poster)).await?;
+    let details = video.as_ref().map(|(details, _)| details);
+    let row = MediaRow {
+        id: target.media_id,
+        kind: if video.is_some() {
+            MediaKind::Video
+        } else {
+            MediaKind::Photo
+        },
+        width: details.map_or(image.display.width, |video| video.width) as i32,
+        height: details.map_or(image.display.height, |video| video.height) as i32,
+        duration_seconds: details.map(|video| video.duration_seconds),
+        placeholder_hash: image.placeholder_hash,
+    };
+
+    orphans::insert_candidate(&state.pool, target.owner_id, ObjectKind::Media, row.id).await?;
+    let store_variant = async |variant: MediaVariant, body: ByteStream| {
+        let key = variant.build_object_key(target.owner_id, target.media_id);
+        state.object_store.put_object(&key, body).await
+    };
+    tokio::try_join!(
+        store_variant(MediaVariant::Display, image.display.bytes.into()),
+        store_variant(MediaVariant::Thumbnail, image.thumbnail.bytes.into()),
+    )?;
+    if let Some((_, video_file)) = &video {
+        let body = ByteStream::from_path(video_file.path())
+            .await
+            .map_err(ApiError::internal)?;
+        store_variant(MediaVariant::Video, body).await?;
+    }
+    Ok(row)
+}
+
+pub async fn store_avatar(state: &AppState, user_id: Uuid, file: NamedTempFile) -> ApiResult<()> {
+    let avatar_id = store_avatar_object(state, user_id, file).await?;
+    let mut transaction = state.pool.begin().await?;
+    creators::replace_avatar(&mut transaction, user_id, Some(avatar_id)).await?;
+    Ok(transaction.commit().await?)
+}
+
+/// Returns the id that must become the user's avatar within an hour.
+pub async fn store_avatar_object(
+    state: &AppState,
+    user_id: Uuid,
+    file: NamedTempFile,
+) -> ApiResult<Uuid> {
+    let avatar = run_processing(measure_photos([&file]).await?, move || {
+        fondmap_media::process_avatar(file.as_file())
+            .map_err(|error| describe_media_error("file", error))
+    })
+    .await?;
+    let avatar_id = Uuid::new_v4();
+    orphans::insert_candidate(&state.pool, user_id, ObjectKind::Avatar, avatar_id).await?;
+    let key = ObjectKind::Avatar.build_key(user_id, avatar_id);
+    state
+        .object_store
+        .put_object(&key, avatar.bytes.into())
+        .await?;
+    Ok(avatar_id)
+}
+
+fn process_media(file: NamedTempFile, poster: Option<NamedTempFile>) -> ApiResult<ProcessedMedia> {
+    let describe_file_error = |error| describe_media_error("file", error);
+    match fondmap_media::detect_file_kind(file.as_file()).map_err(describe_file_error)? {
+        FileKind::Photo => {
+            let image =
+                fondmap_media::process_photo(file.as_file()).map_err(describe_file_error)?;
+            Ok(ProcessedMedia { image, video: None })
+        }
+        FileKind::Video => {
+            let video =
+                fondmap_media::sanitize_video(file.as_file()).map_err(describe_file_error)?;
+            let poster = poster
+                .ok_or_else(|| ApiError::invalid_field("poster", "is required with a video"))?;
+            let image = fondmap_media::process_photo(poster.as_file())
+                .map_err(|error| describe_media_error("poster", error))?;
+            Ok(ProcessedMedia {
+                image,
+                video: Some((video, file)),
+            })
+        }
+    }
+}
+
+pub fn describe_media_error(field: &str, error: MediaError) -> ApiError {
+    let (status, code) = match error {
+        MediaError::UnsupportedFormat => (StatusCode::UNSUPPORTED_MEDIA_TYPE, "unsupported_media"),
+        MediaError::UnsupportedPhotoFormat => {
+            (StatusCode::UNSUPPORTED_MEDIA_TYPE, "unsupported_photo")
+        }
+        MediaError::UnsupportedCodec(_) => {
+            (StatusCode::UNSUPPORTED_MEDIA_TYPE, "unsupported_codec")
+        }
+        MediaError::PhotoTooLarge => (StatusCode::PAYLOAD_TOO_LARGE, "photo_too_large"),
+        MediaError::VideoTooLarge => (StatusCode::PAYLOAD_TOO_LARGE, "video_too_large"),
+        MediaError::TooManyPixels { .. } => (StatusCode::UNPROCESSABLE_ENTITY, "too_many_pixels"),
+        MediaError::VideoTooLong { .. } => (StatusCode::UNPROCESSABLE_ENTITY, "video_too_long"),
+        MediaError::Corrupt(_) => (StatusCode::UNPROCESSABLE_ENTITY, "corrupt_media"),
+        MediaError::Io(cause) => return ApiError::unavailable("storage_unavailable", cause),
+    };
+    ApiError::new(status, code, error.to_string()).with_field(field)
+}
