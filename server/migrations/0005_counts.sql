@@ -66,22 +66,40 @@ CREATE TRIGGER count_updated AFTER UPDATE ON places
 CREATE TRIGGER count_deleted AFTER DELETE ON places REFERENCING OLD TABLE AS old_rows
     FOR EACH STATEMENT EXECUTE FUNCTION update_place_counts();
 
+-- Triggers fire in name order, so this one locks countries after copy_state_to_places has locked
+-- tile_counts.
 CREATE FUNCTION update_country_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    added_codes text[];
+    removed_codes text[];
+    change record;
 BEGIN
-    IF OLD.is_listed THEN
-        UPDATE countries SET listed_map_count = listed_map_count - 1 WHERE code = OLD.country_code;
+    IF TG_OP <> 'DELETE' THEN
+        added_codes := ARRAY(SELECT country_code FROM new_rows WHERE is_listed);
     END IF;
-    IF NEW.is_listed THEN
-        UPDATE countries SET listed_map_count = listed_map_count + 1 WHERE code = NEW.country_code;
+    IF TG_OP <> 'INSERT' THEN
+        removed_codes := ARRAY(SELECT country_code FROM old_rows WHERE is_listed);
     END IF;
+    -- Rows are locked in code order, so that concurrent statements cannot deadlock.
+    FOR change IN
+        SELECT code, sum(delta) AS delta
+        FROM (SELECT unnest(added_codes), 1 UNION ALL SELECT unnest(removed_codes), -1)
+            changes (code, delta)
+        GROUP BY code HAVING sum(delta) <> 0 ORDER BY code
+    LOOP
+        UPDATE countries SET listed_map_count = listed_map_count + change.delta
+        WHERE code = change.code;
+    END LOOP;
     RETURN NULL;
 END
 $$;
-CREATE TRIGGER count_inserted_or_deleted AFTER INSERT OR DELETE ON maps FOR EACH ROW
-    EXECUTE FUNCTION update_country_counts();
-CREATE TRIGGER count_updated AFTER UPDATE ON maps FOR EACH ROW
-    WHEN (OLD.is_listed <> NEW.is_listed OR OLD.country_code <> NEW.country_code)
-    EXECUTE FUNCTION update_country_counts();
+CREATE TRIGGER count_inserted AFTER INSERT ON maps REFERENCING NEW TABLE AS new_rows
+    FOR EACH STATEMENT EXECUTE FUNCTION update_country_counts();
+CREATE TRIGGER count_updated AFTER UPDATE ON maps
+    REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows
+    FOR EACH STATEMENT EXECUTE FUNCTION update_country_counts();
+CREATE TRIGGER count_deleted AFTER DELETE ON maps REFERENCING OLD TABLE AS old_rows
+    FOR EACH STATEMENT EXECUTE FUNCTION update_country_counts();
 
 -- Countries with the number of maps that listed_maps(viewer_id) has in each.
 CREATE FUNCTION country_map_counts(viewer_id uuid)

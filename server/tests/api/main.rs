@@ -3,6 +3,7 @@
 mod account_deletion;
 mod admission;
 mod assistant;
+mod concurrent_writes;
 mod exports;
 mod feed;
 mod geocoding;
