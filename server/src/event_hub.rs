@@ -5,8 +5,9 @@ use std::sync::{Mutex, MutexGuard};
 use std::time::Duration;
 
 use sqlx::PgPool;
-use sqlx::postgres::PgListener;
+use sqlx::postgres::{PgListener, PgNotification};
 use tokio::sync::{broadcast, watch};
+use tokio::time::timeout;
 use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
 
@@ -14,6 +15,9 @@ use crate::events::{EVENT_CHANNEL, LiveEvent, Notification};
 
 const EVENT_BUFFER_LENGTH: usize = 32;
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
+/// After a failover the old connection can stay open and silent, so an idle one is probed.
+const PROBE_INTERVAL: Duration = Duration::from_secs(10);
+const PROBE_TIMEOUT: Duration = Duration::from_secs(5);
 
 type Senders = HashMap<Uuid, broadcast::Sender<LiveEvent>>;
 
@@ -73,7 +77,7 @@ impl EventHub {
         let mut listener = PgListener::connect_with(pool).await?;
         listener.listen(EVENT_CHANNEL).await?;
         self.is_listening.send_replace(true);
-        while let Some(message) = listener.try_recv().await? {
+        while let Some(message) = receive_notification(&mut listener).await? {
             // During a deployment, a newer process can publish an event type unknown to this one.
             let Ok(Notification { user_id, event }) = serde_json::from_str(message.payload())
             else {
@@ -91,5 +95,18 @@ impl EventHub {
         self.senders
             .lock()
             .expect("no code panics while it holds the lock")
+    }
+}
+
+/// Returns `None` when the connection is closed, and an error when it does not answer a probe.
+async fn receive_notification(listener: &mut PgListener) -> sqlx::Result<Option<PgNotification>> {
+    loop {
+        if let Ok(result) = timeout(PROBE_INTERVAL, listener.try_recv()).await {
+            return result;
+        }
+        let probe = sqlx::query("SELECT 1").execute(&mut *listener);
+        timeout(PROBE_TIMEOUT, probe)
+            .await
+            .map_err(std::io::Error::from)??;
     }
 }

@@ -15,9 +15,9 @@ use crate::config::S3Config;
 use crate::error::{ApiError, ApiResult};
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(2);
-/// The longest wait for the headers of a reply, except to an upload.
+/// The longest wait for the headers of a reply. An upload also gets time for its size.
 const REPLY_TIMEOUT: Duration = Duration::from_secs(10);
-const UPLOAD_TIMEOUT: Duration = Duration::from_secs(120);
+const MIN_UPLOAD_BYTES_PER_SECOND: u64 = 2_000_000;
 
 #[derive(Clone)]
 pub struct ObjectStore {
@@ -59,13 +59,15 @@ impl ObjectStore {
     }
 
     pub async fn put_object(&self, key: &str, body: ByteStream) -> ApiResult<()> {
+        let (byte_count, _) = body.size_hint();
+        let timeout = REPLY_TIMEOUT + Duration::from_secs(byte_count / MIN_UPLOAD_BYTES_PER_SECOND);
         let request = self
             .client
             .put_object()
             .bucket(&self.bucket)
             .key(key)
             .body(body);
-        let timeouts = aws_sdk_s3::Config::builder().timeout_config(build_timeouts(UPLOAD_TIMEOUT));
+        let timeouts = aws_sdk_s3::Config::builder().timeout_config(build_timeouts(timeout));
         request
             .customize()
             .config_override(timeouts)

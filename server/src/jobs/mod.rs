@@ -15,6 +15,7 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use crate::db::social::activity::notify_followers_of_map;
+use crate::jobs::queue::Queue;
 use crate::state::AppState;
 
 const HOUR: Duration = Duration::from_secs(3600);
@@ -45,6 +46,14 @@ const RECURRING_JOBS: &[(Job, Duration)] = &[
 ];
 
 impl Job {
+    fn queue(&self) -> Queue {
+        match self {
+            Self::SendCode { .. } => Queue::Mail,
+            Self::RunForward { .. } => Queue::Forwards,
+            _ => Queue::General,
+        }
+    }
+
     /// A job that returns an error is retried with backoff; see [`queue::QueuedJob`].
     pub async fn run(&self, state: &AppState) -> anyhow::Result<()> {
         match self {

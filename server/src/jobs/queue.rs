@@ -10,7 +10,26 @@ use crate::error::{ApiError, ApiResult};
 use crate::jobs::Job;
 use crate::state::AppState;
 
-pub const QUEUE_NAME: &str = "fondmap";
+/// Each queue has a worker of its own, so a slow website or SMTP server delays only its own jobs.
+#[derive(Clone, Copy, Debug)]
+pub enum Queue {
+    General,
+    Mail,
+    Forwards,
+}
+
+impl Queue {
+    pub const ALL: [Self; 3] = [Self::General, Self::Mail, Self::Forwards];
+
+    /// Stored with each job, so a name never changes.
+    pub fn name(self) -> &'static str {
+        match self {
+            Self::General => "fondmap",
+            Self::Mail => "fondmap_mail",
+            Self::Forwards => "fondmap_forwards",
+        }
+    }
+}
 
 /// With delays that double from 2 seconds, the last retry starts after about 4.5 hours.
 const MAX_RETRY_COUNT: u32 = 13;
@@ -38,16 +57,23 @@ impl QueuedJob {
             job: self.job,
             retry_count: self.retry_count + 1,
         };
-        let task = retry
-            .build_task()?
-            .run_after(Duration::from_secs(1 << retry.retry_count));
-        push_task(&mut *state.pool.acquire().await?, task).await
+        let delay = Duration::from_secs(1 << retry.retry_count);
+        let mut connection = state.pool.acquire().await?;
+        retry
+            .push_task(&mut connection, |task| task.run_after(delay))
+            .await
     }
 
-    fn build_task(&self) -> ApiResult<TaskBuilder<Vec<u8>>> {
-        Ok(TaskBuilder::new(
-            serde_json::to_vec(self).map_err(ApiError::internal)?,
-        ))
+    async fn push_task(
+        &self,
+        connection: &mut PgConnection,
+        configure_task: impl FnOnce(TaskBuilder<Vec<u8>>) -> TaskBuilder<Vec<u8>>,
+    ) -> ApiResult<()> {
+        let payload = serde_json::to_vec(self).map_err(ApiError::internal)?;
+        let task = configure_task(TaskBuilder::new(payload)).build();
+        apalis_postgres::queries::push_tasks(connection, self.job.queue().name(), vec![task])
+            .await
+            .map_err(|error| ApiError::unavailable("database_unavailable", error))
     }
 }
 
@@ -62,7 +88,9 @@ impl From<Job> for QueuedJob {
 
 /// Inside a transaction, the job exists if and only if the transaction commits.
 pub async fn enqueue_job(connection: &mut PgConnection, job: Job) -> ApiResult<()> {
-    push_task(connection, QueuedJob::from(job).build_task()?).await
+    QueuedJob::from(job)
+        .push_task(connection, |task| task)
+        .await
 }
 
 pub async fn enqueue_delayed_job(
@@ -70,11 +98,9 @@ pub async fn enqueue_delayed_job(
     job: Job,
     delay: Duration,
 ) -> ApiResult<()> {
-    push_task(
-        connection,
-        QueuedJob::from(job).build_task()?.run_after(delay),
-    )
-    .await
+    QueuedJob::from(job)
+        .push_task(connection, |task| task.run_after(delay))
+        .await
 }
 
 /// Enqueues `job` unless some process has already done so in the current `interval`.
@@ -92,22 +118,14 @@ pub async fn enqueue_recurring_job(
         .await?;
     let existing_job =
         sqlx::query("SELECT FROM apalis.jobs WHERE job_type = $1 AND idempotency_key = $2")
-            .bind(QUEUE_NAME)
+            .bind(job.queue().name())
             .bind(&key)
             .fetch_optional(&mut *transaction)
             .await?;
     if existing_job.is_none() {
-        push_task(
-            &mut transaction,
-            QueuedJob::from(job).build_task()?.idempotency_key(key),
-        )
-        .await?;
+        QueuedJob::from(job)
+            .push_task(&mut transaction, |task| task.idempotency_key(key))
+            .await?;
     }
     Ok(transaction.commit().await?)
-}
-
-async fn push_task(connection: &mut PgConnection, task: TaskBuilder<Vec<u8>>) -> ApiResult<()> {
-    apalis_postgres::queries::push_tasks(connection, QUEUE_NAME, vec![task.build()])
-        .await
-        .map_err(|error| ApiError::unavailable("database_unavailable", error))
 }
