@@ -5,6 +5,7 @@
 
 use std::collections::HashMap;
 
+use fondmap_server::jobs::Job;
 use fondmap_server::models::map::Visibility;
 use fondmap_server::models::viewer::ShareToken;
 use serde_json::Value;
@@ -113,6 +114,11 @@ impl Fixture {
         }
     }
 
+    pub async fn run_created_forward(&self, server: &TestServer) {
+        let id = self.variables["$created"].parse().unwrap();
+        Job::RunForward { id }.run(&server.state).await.unwrap();
+    }
+
     /// The two roles that have a link send its token with every request.
     pub async fn send_request(&self, role: Role, request: &Request) -> Reply {
         let caller = &self.callers[role as usize];
@@ -124,6 +130,7 @@ impl Fixture {
         let builder = match &request.body {
             Body::Empty => builder,
             Body::Photo => builder.multipart(build_photo_form()),
+            Body::Csv(text) => builder.multipart(build_file_form(text.as_bytes().to_vec())),
             Body::Json(body) => builder
                 .header("Content-Type", "application/json")
                 .body(self.substitute_variables(caller, &body.to_string())),

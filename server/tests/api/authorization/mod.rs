@@ -11,7 +11,7 @@ use futures_util::{StreamExt, stream};
 use serde_json::Value;
 
 use crate::support::TestServer;
-use fixture::{Fixture, ROLES};
+use fixture::{Fixture, ROLES, Role};
 use row::Row;
 
 const CONCURRENT_ROW_COUNT: usize = 4;
@@ -35,6 +35,9 @@ async fn check_row(server: &TestServer, row: Row) -> Vec<String> {
     for request in &row.setup_requests {
         fixture.run_setup(request).await;
     }
+    if row.runs_forward {
+        fixture.run_created_forward(server).await;
+    }
     let mut failures = Vec::new();
     for (role, expected_status) in ROLES.into_iter().zip(row.expected_statuses) {
         let reply = fixture.send_request(role, &row.request).await;
@@ -45,6 +48,18 @@ async fn check_row(server: &TestServer, row: Row) -> Vec<String> {
                 reply.status,
                 reply.text()
             ));
+        }
+        if let Some(effect) = &row.effect {
+            let reply = fixture.send_request(Role::Owner, &effect.request).await;
+            let body: Value = serde_json::from_slice(&reply.bytes).unwrap();
+            let value = body.pointer(effect.pointer).unwrap_or(&Value::Null);
+            let expected_value = &effect.expected_values[role as usize];
+            if value != expected_value {
+                failures.push(format!(
+                    "{label}: expected {expected_value} at {}, got {value}",
+                    effect.pointer
+                ));
+            }
         }
         for secret in fixture.list_secrets(role) {
             if reply.text().contains(secret) {

@@ -32,6 +32,7 @@ pub enum Body {
     Empty,
     Json(Value),
     Photo,
+    Csv(&'static str),
 }
 
 pub struct Request {
@@ -56,11 +57,22 @@ impl Request {
     }
 }
 
+/// What the owner reads back after each role's request.
+pub struct Effect {
+    pub request: Request,
+    /// A JSON pointer into the reply. A value that is absent counts as null.
+    pub pointer: &'static str,
+    /// An array in the order of [`Statuses`].
+    pub expected_values: Value,
+}
+
 pub struct Row {
     pub route: &'static str,
     pub expected_statuses: Statuses,
     pub request: Request,
     pub setup_requests: Vec<Request>,
+    pub runs_forward: bool,
+    pub effect: Option<Effect>,
 }
 
 impl Row {
@@ -71,6 +83,8 @@ impl Row {
             expected_statuses,
             request: Request::parse(route, Body::Empty),
             setup_requests: Vec::new(),
+            runs_forward: false,
+            effect: None,
         }
     }
 
@@ -87,6 +101,31 @@ impl Row {
 
     pub fn with_photo(mut self) -> Self {
         self.request.body = Body::Photo;
+        self
+    }
+
+    pub fn with_csv(mut self, text: &'static str) -> Self {
+        self.request.body = Body::Csv(text);
+        self
+    }
+
+    /// Runs the forward job that the setup created.
+    pub fn with_finished_forward(mut self) -> Self {
+        self.runs_forward = true;
+        self
+    }
+
+    pub fn with_effect(
+        mut self,
+        route: &str,
+        pointer: &'static str,
+        expected_values: Value,
+    ) -> Self {
+        self.effect = Some(Effect {
+            request: Request::parse(route, Body::Empty),
+            pointer,
+            expected_values,
+        });
         self
     }
 

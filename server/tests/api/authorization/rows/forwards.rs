@@ -2,6 +2,8 @@ use serde_json::json;
 
 use crate::authorization::row::*;
 
+const PLACE_LINK: &str = "https://www.google.com/maps/place/Torre/data=!3d41.14565!4d-8.61464";
+
 pub fn list_rows() -> Vec<Row> {
     // With a caption, nothing is fetched.
     let post = json!({ "url": "https://www.instagram.com/p/C1a2b3c4d5e/", "caption": "Porto" });
@@ -20,17 +22,30 @@ pub fn list_rows() -> Vec<Row> {
             "DELETE /forwards/{id}",
             allow_signed_in(204),
             "/forwards/$created",
-        ),
-        // The job has not run, so its owner gets `forward_not_ready`.
-        build_job_row(
-            "POST /forwards/{id}/places",
-            allow_owner(409),
-            "/forwards/$created/places",
         )
-        .with_json(
-            json!({ "places": [{ "index": 0 }], "destination": { "kind": "saved_places" } }),
+        .with_effect(
+            "GET /forwards/$created",
+            "/code",
+            json!([null, null, null, null, "not_found"]),
         ),
-        // A photo is not a file of places.
-        Row::new("POST /imports", allow_signed_in(422)).with_photo(),
+        Row::new("POST /forwards/{id}/places", allow_owner(200))
+            .with_setup("POST /forwards", json!({ "url": PLACE_LINK }))
+            .with_finished_forward()
+            .with_path("/forwards/$created/places")
+            .with_effect(
+                "GET /forwards/$created",
+                "/savedCount",
+                json!([0, 0, 0, 0, 1]),
+            )
+            .with_json(
+                json!({ "places": [{ "index": 0 }], "destination": { "kind": "saved_places" } }),
+            ),
+        Row::new("POST /imports", allow_signed_in(200))
+            .with_csv("name,lat,lng\nTorre,41.14565,-8.61464\n")
+            .with_effect(
+                "GET /forwards",
+                "/items/0/sourceType",
+                json!([null, null, null, null, "file"]),
+            ),
     ]
 }
