@@ -16,6 +16,10 @@ export interface DevServerOptions {
   osmFile?: string;
   /** Leaves an empty database empty. */
   skipsSeed?: boolean;
+  /** Keeps mail, which holds sign-in codes, out of the server's output. */
+  isMailQuiet?: boolean;
+  /** Replaces configuration variables of the server. */
+  variables?: Record<string, string>;
   stdio?: StdioOptions;
 }
 
@@ -36,6 +40,8 @@ export async function spawnDevServer(options: DevServerOptions): Promise<DevServ
     `--data-directory=${getDataDirectory(getDatabaseName(databaseUrl))}`,
     ...(osmFile ? [`--osm-file=${osmFile}`] : []),
     ...(skipsSeed ? ['--skip-seed'] : []),
+    ...(options.isMailQuiet ? ['--quiet-mail'] : []),
+    ...Object.entries(options.variables ?? {}).map(([name, value]) => `--set=${name}=${value}`),
   ];
   return {
     process: startProcess(binaryPath, args, {

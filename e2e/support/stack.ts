@@ -35,6 +35,7 @@ export async function startServer(binaryPath: string, databaseUrl: string): Prom
   const server = await spawnDevServer({
     binaryPath,
     databaseUrl,
+    isMailQuiet: true,
     stdio: ['ignore', logFile, 'inherit'],
   });
   closeSync(logFile);

@@ -35,6 +35,12 @@ struct Arguments {
     /// Leave an empty database empty.
     #[arg(long)]
     skip_seed: bool,
+    /// Do not print mail, so that the output is the server's log alone.
+    #[arg(long)]
+    quiet_mail: bool,
+    /// Replaces one of the server's configuration variables.
+    #[arg(long = "set", value_name = "NAME=VALUE")]
+    assignments: Vec<String>,
 }
 
 #[actix_web::main]
@@ -42,13 +48,19 @@ async fn main() -> anyhow::Result<()> {
     let arguments = Arguments::parse();
     telemetry::init_logging(std::io::stdout);
     let s3 = LocalS3::start(&arguments.data_directory).await?;
-    let mail_sink = start_mail_sink(arguments.mail_address).await?;
+    let mail_sink = start_mail_sink(arguments.mail_address, arguments.quiet_mail).await?;
 
     let public_url = format!("http://{}", arguments.api_address);
     let mut variables = build_variables(&get_database_url(), &public_url, &s3, &mail_sink);
     variables
         .set("BIND_ADDRESS", arguments.api_address)
         .set("PAGE_FONT_DIRECTORY", "node_modules/@expo-google-fonts");
+    for assignment in &arguments.assignments {
+        let (name, value) = assignment
+            .split_once('=')
+            .with_context(|| format!("--set must be NAME=VALUE, got {assignment}"))?;
+        variables.set(name, value);
+    }
     let config = Config {
         stores: create_fake_stores(),
         ..Config::from_variables(&variables)?
@@ -67,10 +79,15 @@ async fn main() -> anyhow::Result<()> {
     startup::serve(state).await
 }
 
-async fn start_mail_sink(address: SocketAddr) -> anyhow::Result<MailSink> {
+async fn start_mail_sink(address: SocketAddr, is_quiet: bool) -> anyhow::Result<MailSink> {
     let listener =
         TcpListener::bind(address).with_context(|| format!("cannot listen on {address}"))?;
-    let mail_sink = MailSink::start(print_message).await?;
+    let mail_sink = MailSink::start(move |message| {
+        if !is_quiet {
+            print_message(message);
+        }
+    })
+    .await?;
     tokio::spawn(mail_sink.serve_http(listener)?);
     Ok(mail_sink)
 }
