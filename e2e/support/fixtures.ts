@@ -6,6 +6,7 @@ import { i18n } from '../../src/i18n/instance';
 import type { Language } from '../../src/i18n/language';
 import type { Coordinates } from '../../src/utils/geo/coordinates';
 import { ApiClient } from './apiClient';
+import { recordPositions } from './leaks';
 import { recordProblems } from './problems';
 import { getStack, startServer } from './stack';
 import { signInUser, type TestUser } from './users';
@@ -77,6 +78,7 @@ export const test = base.extend<Fixtures & TestOptions>({
       });
       contexts.push(context);
       recordProblems(context, problems);
+      recordPositions(context);
       const page = await context.newPage();
       await options.prepare?.(page);
       await page.goto(createAppUrl({ language, ...options }));
