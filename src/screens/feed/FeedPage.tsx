@@ -70,11 +70,7 @@ export function FeedPage({ place, offset, playback }: FeedPageProps) {
         />
       )}
       <View pointerEvents="box-none" style={styles.overlay}>
-        <LinearGradient
-          colors={[CLEAR, DARK]}
-          end={{ x: 0.5, y: 0.62 }}
-          style={styles.bottomScrim}
-        />
+        <LinearGradient colors={[CLEAR, DARK]} locations={[0, 0.6]} style={styles.bottomScrim} />
         <View pointerEvents="box-none" style={styles.caption}>
           <MediaDots index={mediaIndex} count={place.media.length} />
           <FeedCaption place={place} />
