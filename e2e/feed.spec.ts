@@ -59,6 +59,17 @@ test('a video plays muted and stops on another tab', async ({ openApp, t }) => {
   await expect(video).toHaveJSProperty('paused', true);
 });
 
+test('a sideways swipe shows the place’s next photo', async ({ openApp }) => {
+  const page = await openApp({ path: '/feed' });
+  await expect(getFeedPage(page).getByLabel('1 of 2')).toBeVisible();
+
+  await getFeedPage(page)
+    .getByTestId('feed-media')
+    .evaluate((carousel) => carousel.scrollBy(carousel.clientWidth, 0));
+
+  await expect(getFeedPage(page).getByLabel('2 of 2')).toBeVisible();
+});
+
 test('Open map shows the map, and Back returns to the same page', async ({ openApp, t }) => {
   const page = await openApp({ path: '/feed' });
   const firstText = await getFeedPage(page).innerText();

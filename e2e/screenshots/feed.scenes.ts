@@ -30,7 +30,9 @@ defineScene('feed-photo', async ({ openApp }) => {
 
 defineScene('feed-video', async ({ openApp, t }) => {
   const page = await openApp({ path: '/feed', location: BROOKLYN });
-  await page.getByRole('button', { name: t('place.media.pause') }).click();
+  await page
+    .getByRole('button', { name: t('place.media.pause') })
+    .click({ position: { x: 100, y: 150 } });
   return page;
 });
 

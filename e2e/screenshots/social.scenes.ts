@@ -57,7 +57,6 @@ defineScene('social-comments-empty-guest', async ({ openApp, api, t }) => {
 defineScene('social-terms', async ({ openApp, api, t }) => {
   const page = await openApp({ path: await getPlacePath(api), user: await signInUser() });
   await openComments(page);
-  await page.getByTestId('comment').first().click({ trial: true });
   await postComment(page, 'Lovely!');
   await page.getByText(t('social.terms.title')).waitFor();
   return page;

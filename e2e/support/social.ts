@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { PlaceDetail } from '../../src/api/social';
 import { i18n } from '../../src/i18n/instance';
@@ -53,6 +53,10 @@ export async function publishPlace() {
 
 export async function openComments(page: Page): Promise<void> {
   await page.getByRole('button', { name: `${i18n.t('social.comments.action')}, ` }).click();
+  // An action on a sheet that is still sliding in would scroll the whole page to reach it.
+  const heading = page.getByRole('heading', { name: i18n.t('social.comments.title'), exact: true });
+  await expect(heading).toBeInViewport();
+  await heading.click({ trial: true });
 }
 
 export async function postComment(page: Page, text: string): Promise<void> {

@@ -118,8 +118,8 @@ export function FeedMedia({ media, category, hasPlayer, playback, onDoublePress 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  center: { alignItems: 'center', justifyContent: 'center', paddingBottom: '25%' },
+  center: { alignItems: 'center', justifyContent: 'center', paddingBottom: '55%' },
   playIcon: { padding: 20, borderRadius: radii.pill, backgroundColor: colors.mediaControl },
-  heart: { position: 'absolute', top: '30%', opacity: 0 },
+  heart: { position: 'absolute', top: '24%', opacity: 0 },
   failure: { position: 'absolute', top: '24%', start: spacing.xl, end: spacing.xl },
 }));

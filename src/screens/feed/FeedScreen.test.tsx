@@ -209,6 +209,16 @@ describe('actions', () => {
     expect(screen.getByLabelText('Like, 4 likes')).toBeOnTheScreen();
   });
 
+  test('a double press on the photo likes the place', async () => {
+    mockApi({ 'PUT /places/place-1/like': null });
+    await renderPlaces([buildPlaceDetail()], { user });
+    const frozenClock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    fireEvent.press(screen.getByTestId('feed-media-surface'));
+    fireEvent.press(screen.getByTestId('feed-media-surface'));
+    frozenClock.mockRestore();
+    expect(await screen.findByLabelText('Unlike, 1 like')).toBeOnTheScreen();
+  });
+
   test('a guest who likes is asked to sign in', async () => {
     const { navigate } = await renderPlaces([buildPlaceDetail()]);
     fireEvent.press(screen.getByLabelText('Like, 0 likes'));
