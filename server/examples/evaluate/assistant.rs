@@ -107,7 +107,10 @@ async fn collect_cards<'a>(
             .bind(&request.text)
             .fetch_all(pool)
             .await?;
-        for (system, ids) in SYSTEMS.into_iter().zip([matches.place_ids, baseline_ids]) {
+        for (system, ids) in SYSTEMS
+            .into_iter()
+            .zip([matches.ranking.place_ids, baseline_ids])
+        {
             cards.extend(ids.into_iter().map(|id| Card {
                 system,
                 request,

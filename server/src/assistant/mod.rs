@@ -6,7 +6,6 @@ mod ranking;
 use fondmap_assistant::{Request, list_corrections, select_reason};
 use fondmap_search::Point;
 use sqlx::PgPool;
-use uuid::Uuid;
 
 use crate::db;
 use crate::models::assistant::{AssistantCard, AssistantReply, TextRange};
@@ -15,13 +14,13 @@ use crate::models::place::Place;
 use crate::models::viewer::Viewer;
 use crate::state::AppState;
 use area::Area;
+use ranking::Ranking;
 
 /// A word is a typo when its correction is in this many times more places than the word itself.
 const MIN_CORRECTION_RATIO: i64 = 50;
 
 pub struct Matches {
-    /// The best first.
-    pub place_ids: Vec<Uuid>,
+    pub ranking: Ranking,
     /// `None` when the text asks for nothing.
     request: Option<Request>,
     destination: Option<String>,
@@ -41,7 +40,7 @@ pub async fn answer_request(
     let matches = find_matches(&state.pool, viewer, text, position).await?;
     let mut cards = Vec::new();
     if let Some(request) = &matches.request {
-        let places = db::places::load_places(state, viewer, &matches.place_ids).await?;
+        let places = db::places::load_places(state, viewer, &matches.ranking.place_ids).await?;
         cards.extend(
             places
                 .into_iter()
@@ -50,6 +49,7 @@ pub async fn answer_request(
     }
     Ok(AssistantReply {
         cards,
+        is_partial: matches.ranking.is_partial,
         destination: matches.destination,
         text_without_destination: matches.text_without_destination,
     })
@@ -73,12 +73,12 @@ pub async fn find_matches(
         };
     let request = Request::parse(&correct_typos(pool, &text_without_destination).await?)
         .or_else(|| destination.is_some().then(Request::for_sightseeing));
-    let place_ids = match &request {
+    let ranking = match &request {
         Some(request) => ranking::find_best_places(pool, viewer, request, &area, position).await?,
-        None => Vec::new(),
+        None => Ranking::default(),
     };
     Ok(Matches {
-        place_ids,
+        ranking,
         request,
         destination,
         text_without_destination,

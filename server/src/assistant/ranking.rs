@@ -19,13 +19,21 @@ const CANDIDATE_LIMIT_WITH_POSITION: i32 = 1000;
 /// Places this close, where one name contains the other, are one venue on two maps.
 const SAME_VENUE_METERS: f64 = 150.0;
 
+#[derive(Default)]
+pub struct Ranking {
+    /// The best first.
+    pub place_ids: Vec<Uuid>,
+    /// No place meets the whole request, so these meet most of it.
+    pub is_partial: bool,
+}
+
 pub async fn find_best_places(
     pool: &PgPool,
     viewer: &Viewer,
     request: &Request,
     area: &Area,
     position: Option<Point>,
-) -> sqlx::Result<Vec<Uuid>> {
+) -> sqlx::Result<Ranking> {
     let limit = if position.is_some() {
         CANDIDATE_LIMIT_WITH_POSITION
     } else {
@@ -56,15 +64,20 @@ pub async fn find_best_places(
                 best.push(candidate);
             }
             if best.len() == MAX_CARD_COUNT {
-                return Ok(list_ids(&best));
+                return Ok(build_ranking(&best));
             }
         }
     }
-    Ok(list_ids(&best))
+    Ok(build_ranking(&best))
 }
 
-fn list_ids(candidates: &[Candidate]) -> Vec<Uuid> {
-    candidates.iter().map(|candidate| candidate.id).collect()
+fn build_ranking(candidates: &[Candidate]) -> Ranking {
+    Ranking {
+        place_ids: candidates.iter().map(|candidate| candidate.id).collect(),
+        is_partial: candidates
+            .iter()
+            .any(|candidate| candidate.matches.contains(&false)),
+    }
 }
 
 async fn sort_candidates(

@@ -12,6 +12,8 @@ define_text_type!(AssistantText, 1, 500);
 pub struct AssistantReply {
     /// At most five, the best first. Empty when nothing matches.
     pub cards: Vec<AssistantCard>,
+    /// No place meets the whole request, so the cards meet most of it.
+    pub is_partial: bool,
     /// The words of the request that were read as a city or country. They override the position.
     #[schema(required)]
     pub destination: Option<String>,

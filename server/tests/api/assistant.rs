@@ -126,7 +126,7 @@ async fn a_negated_quality_in_a_request_excludes_and_prefers_the_opposite() {
     .await;
     assert_eq!(
         find_names(&server, "restaurant, not touristy").await,
-        ["Tasca", "Plain"]
+        ["Tasca"]
     );
 }
 
@@ -391,4 +391,21 @@ async fn a_destination_alone_gives_its_sights() {
         find_names(&server, "things to do in Porto").await,
         ["Tower"]
     );
+}
+
+#[tokio::test]
+async fn the_reply_says_when_its_cards_meet_only_most_of_the_request() {
+    let server = start_with_notes(&[("Deck", "bar", "A rooftop.")]).await;
+    for (text, is_partial) in [
+        ("rooftop bar", false),
+        ("quiet rooftop bar", true),
+        ("bar, not touristy", true),
+    ] {
+        let reply = server
+            .guest()
+            .post("/assistant", json!({ "text": text }))
+            .await
+            .expect_ok();
+        assert_eq!(reply["isPartial"], is_partial, "{text}");
+    }
 }

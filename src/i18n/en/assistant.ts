@@ -31,6 +31,8 @@ export const assistant = {
     worldwide_one: 'One creator pick from around the world.',
     worldwide_other: '{{count}} creator picks from around the world.',
   },
+  partialMatch_one: 'No pick matches all of that. This one comes close.',
+  partialMatch_other: 'No pick matches all of that. These come close.',
   noMatch: {
     nearby: 'No creator picks match that near you. Try a wider area, or other words.',
     destination:

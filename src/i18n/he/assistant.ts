@@ -34,6 +34,9 @@ export const assistant = {
     worldwide_two: 'שתי המלצות של יוצרים מרחבי העולם.',
     worldwide_other: '{{count}} המלצות של יוצרים מרחבי העולם.',
   },
+  partialMatch_one: 'אין המלצה שמתאימה להכול, אבל זו קרובה.',
+  partialMatch_two: 'אין המלצה שמתאימה להכול, אבל אלה קרובות.',
+  partialMatch_other: 'אין המלצה שמתאימה להכול, אבל אלה קרובות.',
   noMatch: {
     nearby: 'לא נמצאו לידכם המלצות מתאימות. נסו אזור רחב יותר או מילים אחרות.',
     destination:

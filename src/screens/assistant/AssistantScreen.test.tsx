@@ -17,7 +17,12 @@ const card = {
     { start: 16, end: 28 },
   ],
 };
-const noMatch = { cards: [], destination: null, textWithoutDestination: 'quiet bar' };
+const noMatch = {
+  cards: [],
+  isPartial: false,
+  destination: null,
+  textWithoutDestination: 'quiet bar',
+};
 const oneMatch = { ...noMatch, cards: [card] };
 
 async function renderAssistant(reply, location = createFakeLocation('undetermined')) {
@@ -51,6 +56,13 @@ test('a card shows the reason with its matching words highlighted', async () => 
   expect(await screen.findByText('“🌅 Calm, with a roof terrace.”')).toBeOnTheScreen();
   const highlights = screen.getAllByTestId('highlight').map(({ props }) => props.children);
   expect(highlights).toEqual(['Calm', 'roof terrace']);
+});
+
+test('a partial match is introduced as one', async () => {
+  await renderAssistant({ ...oneMatch, isPartial: true });
+  sendText('quiet bar');
+
+  expect(await screen.findByText(/^No pick matches all of that/)).toBeOnTheScreen();
 });
 
 test('a card opens its place', async () => {

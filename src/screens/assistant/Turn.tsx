@@ -65,7 +65,7 @@ export function Turn({ question, onWiden }: TurnProps) {
 
 function Answer({ reply, question, onWiden }: TurnProps & { reply: Schemas['AssistantReply'] }) {
   const { t } = useTranslation();
-  const { cards, textWithoutDestination } = reply;
+  const { cards, isPartial, textWithoutDestination } = reply;
   const destination = reply.destination ?? '';
   const areaWithoutDestination = question.position ? 'nearby' : 'worldwide';
   const area = destination === '' ? areaWithoutDestination : 'destination';
@@ -85,9 +85,10 @@ function Answer({ reply, question, onWiden }: TurnProps & { reply: Schemas['Assi
       </AssistantMessage>
     );
   }
+  const summaryKey = isPartial ? 'assistant.partialMatch' : (`assistant.found.${area}` as const);
   return (
     <>
-      <AssistantMessage text={t(`assistant.found.${area}`, { count: cards.length, destination })} />
+      <AssistantMessage text={t(summaryKey, { count: cards.length, destination })} />
       {cards.map((card) => (
         <PickCard key={card.placeId} card={card} showsCountry={area === 'worldwide'} />
       ))}

@@ -22,6 +22,8 @@ pub struct Phrase {
     pub is_negated: bool,
     /// Whether it follows a word such as "opposite" in its clause, and so names another place.
     pub is_reference: bool,
+    /// Whether it is part of a proper name: capitalised, and not at the start of its clause.
+    pub is_in_name: bool,
 }
 
 impl Phrase {
@@ -45,6 +47,7 @@ impl Phrase {
     /// The lexemes under which a place with this phrase is found.
     pub fn list_lexemes(&self) -> Vec<String> {
         match self.get_asserted_concept() {
+            Some(concept) if self.is_in_name && concept.is_ignored_in_names => Vec::new(),
             Some(concept) => concept
                 .list_implied()
                 .into_iter()
@@ -81,6 +84,8 @@ pub fn split_phrases(text: &str) -> Vec<Phrase> {
                 range: first_token.range.start..phrase_tokens[phrase_tokens.len() - 1].range.end,
                 is_negated: is_content && negation_distance > 0,
                 is_reference,
+                is_in_name: remaining_tokens.len() < clause.len()
+                    && text[first_token.range.clone()].starts_with(char::is_uppercase),
             });
             is_reference |= LEXICON.starts_with_reference(remaining_tokens);
             negation_distance = match meaning {

@@ -38,7 +38,10 @@ pub fn build_country_lexeme(country_code: &str) -> String {
 
 pub fn index_place(place: &PlaceText) -> Lexemes {
     let mut lexemes = Lexemes::default();
-    let name_phrases = split_phrases(place.name);
+    let mut name_phrases = split_phrases(place.name);
+    for phrase in &mut name_phrases {
+        phrase.is_in_name = true;
+    }
     let note_phrases = split_phrases(place.note);
     for lexeme in name_phrases
         .iter()

@@ -23,6 +23,8 @@ pub enum Role {
 pub struct Concept {
     pub id: &'static str,
     pub role: Role,
+    /// Whether it says nothing about a place when it is part of a name, as in "Sunset Park".
+    pub is_ignored_in_names: bool,
     parent_ids: Vec<&'static str>,
     opposite_id: Option<&'static str>,
 }
@@ -110,6 +112,7 @@ impl Lexicon {
                 id,
                 Concept {
                     id,
+                    is_ignored_in_names: role == Role::Mood || list_related('*').next().is_some(),
                     role,
                     parent_ids,
                     opposite_id,

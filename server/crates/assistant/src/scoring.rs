@@ -41,11 +41,7 @@ impl Request {
         let definite_kind = self
             .kind
             .map(|_| TsQuery::all([self.match_definite_kind(), all_terms.clone()]));
-        let is_required = Vec::from_iter(self.terms.iter().map(|term| !term.is_optional));
-        let mut tiers = Vec::from_iter(definite_kind);
-        tiers.extend([all_terms, self.match_terms(&is_required)]);
-        tiers.dedup();
-        tiers
+        definite_kind.into_iter().chain([all_terms]).collect()
     }
 
     /// Matches places that meet enough of the request to be shown when none meets all of it.

@@ -84,3 +84,39 @@ fn a_hebrew_word_outside_the_lexicon_loses_its_prefix_and_suffix() {
 fn a_cafe_can_be_filed_under_food() {
     assert!(has_lexeme("food", "A small cafe.", "~cafe"));
 }
+
+#[test]
+fn a_word_of_a_proper_name_is_no_quality() {
+    assert!(!has_lexeme("food", "Tacos on Sunset Boulevard.", "#sunset"));
+    assert!(has_lexeme("food", "Sunset is the time to come.", "#sunset"));
+}
+
+#[test]
+fn a_free_extra_is_not_free_entry() {
+    assert!(!has_lexeme(
+        "culture",
+        "Book a free tour; free wifi.",
+        "#free"
+    ));
+}
+
+#[test]
+fn indoor_seating_is_not_an_indoor_activity() {
+    assert!(!has_lexeme(
+        "food",
+        "Indoor and outdoor seating.",
+        "#indoor"
+    ));
+}
+
+#[test]
+fn a_general_dish_is_not_a_specific_one() {
+    assert!(!has_lexeme("food", "Dumplings.", "#dim_sum"));
+    assert!(has_lexeme("food", "Dim sum.", "#dumplings"));
+}
+
+#[test]
+fn a_restaurant_is_a_market_only_as_a_food_market() {
+    assert!(!has_lexeme("food", "Market prices.", "~market"));
+    assert!(has_lexeme("food", "A street food market.", "~food_market"));
+}
