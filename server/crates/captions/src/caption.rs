@@ -73,6 +73,17 @@ impl<'a> Caption<'a> {
             .collect()
     }
 
+    /// Returns whether `phrase` has no marker and no other word on its line.
+    pub(crate) fn is_plain_line(&self, phrase: &Phrase) -> bool {
+        let before = self.text[..phrase.range.start].rsplit('\n').next();
+        let after = self.text[phrase.range.end..].split('\n').next();
+        phrase.marker == Marker::None
+            && before
+                .into_iter()
+                .chain(after)
+                .all(|rest| !rest.contains(char::is_alphanumeric))
+    }
+
     /// Returns phrases that do not overlap, in the caption's order.
     ///
     /// Capitals alone also mark people, dishes and brands, so a name needs a marker, a cue or a word

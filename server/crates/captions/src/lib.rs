@@ -10,11 +10,11 @@ mod names;
 mod phrases;
 mod selection;
 mod similarity;
+mod unresolved;
 mod vocabulary;
 
 pub use caption::{AreaName, Caption};
 pub use context::Context;
 pub use phrases::Phrase;
-pub use selection::{
-    CHECKED_CONFIDENCE, Candidate, MAX_CANDIDATE_COUNT, Selection, UnresolvedName, select_places,
-};
+pub use selection::{CHECKED_CONFIDENCE, Candidate, MAX_CANDIDATE_COUNT, Selection, select_places};
+pub use unresolved::UnresolvedName;

@@ -119,6 +119,10 @@ pub fn get_byte_range(words: &[Word]) -> Range<usize> {
     words[0].range.start..words[words.len() - 1].range.end
 }
 
+pub fn overlaps(first: &Range<usize>, second: &Range<usize>) -> bool {
+    first.start < second.end && second.start < first.end
+}
+
 struct Span<'a> {
     clause: &'a Clause,
     names: &'a [Range<usize>],

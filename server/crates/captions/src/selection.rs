@@ -1,15 +1,14 @@
 //! Chooses among the entries that a caption's phrases match, and derives each one's confidence.
 
-use std::ops::Range;
-
 use fondmap_gazetteer::{Entry, Kind, get_locality_radius_meters};
 use fondmap_search::NameQuery;
 
 use crate::caption::Caption;
 use crate::clauses::Marker;
 use crate::context::{Agreement, Context};
-use crate::phrases::Phrase;
+use crate::phrases::{Phrase, overlaps};
 use crate::similarity::measure_similarity;
+use crate::unresolved::{UnresolvedName, list_unresolved};
 
 pub const MAX_CANDIDATE_COUNT: usize = 20;
 /// The app checks a candidate from this confidence up.
@@ -20,8 +19,6 @@ const DOUBTFUL_CONFIDENCE: f64 = 0.35;
 const MIN_RANK_MARGIN: f64 = 0.04;
 const SAME_SITE_METERS: f64 = 300.0;
 const SAME_TRIP_METERS: f64 = 30_000.0;
-/// An address belongs to a name that ends at most this many bytes before it.
-const MAX_ADDRESS_DISTANCE: usize = 6;
 
 #[derive(Debug)]
 pub struct Candidate<'a> {
@@ -29,12 +26,6 @@ pub struct Candidate<'a> {
     /// The name of `entry` that the caption matched.
     pub name: &'a str,
     pub confidence: f64,
-}
-
-#[derive(Debug, PartialEq, Eq)]
-pub struct UnresolvedName<'a> {
-    pub name: &'a str,
-    pub address: Option<&'a str>,
 }
 
 /// Both lists are in the caption's order.
@@ -96,7 +87,12 @@ pub fn select_places<'a>(
             });
         }
     }
-    let mut unresolved = list_unresolved(caption, context, &selected);
+    let checked_phrases: Vec<&Phrase> = selected
+        .iter()
+        .filter(|found| found.confidence >= CHECKED_CONFIDENCE)
+        .map(|found| found.phrase)
+        .collect();
+    let mut unresolved = list_unresolved(caption, context, &checked_phrases);
     remove_setting(&mut selected);
 
     selected.sort_by(|first, second| second.confidence.total_cmp(&first.confidence));
@@ -248,69 +244,4 @@ fn remove_setting(selected: &mut Vec<Match>) {
         };
         towns.iter().any(is_far) && venues.iter().all(is_far)
     });
-}
-
-fn list_unresolved<'a>(
-    caption: &'a Caption,
-    context: &Context,
-    selected: &[Match],
-) -> Vec<UnresolvedName<'a>> {
-    let is_checked = |found: &&Match| found.confidence >= CHECKED_CONFIDENCE;
-    let lists_places = selected
-        .iter()
-        .filter(is_checked)
-        .any(|found| found.phrase.marker == Marker::BulletItem);
-    let taken_ranges: Vec<&Range<usize>> = selected
-        .iter()
-        .filter(is_checked)
-        .map(|found| &found.phrase.range)
-        .collect();
-
-    let mut names: Vec<(&Phrase, Option<&str>)> = Vec::new();
-    for phrase in caption.list_name_phrases(lists_places) {
-        let is_taken = taken_ranges
-            .iter()
-            .any(|range| overlaps(range, &phrase.range));
-        let is_area = phrase
-            .query
-            .get_words()
-            .iter()
-            .all(|word| context.is_area_word(word));
-        let is_repeated = names.iter().any(|(other, _)| other.query == phrase.query);
-        if !is_taken && !is_area && !is_repeated {
-            names.push((phrase, None));
-        }
-    }
-
-    let mut bare_addresses = Vec::new();
-    for range in &caption.addresses {
-        let address = &caption.text[range.clone()];
-        let is_only_subject = names.len() == 1 && !selected.iter().any(|found| is_checked(&found));
-        let owner = names.iter_mut().find(|(phrase, _)| {
-            is_only_subject
-                || range
-                    .start
-                    .checked_sub(phrase.range.end)
-                    .is_some_and(|gap| gap <= MAX_ADDRESS_DISTANCE)
-        });
-        match owner {
-            Some((_, owner_address)) => *owner_address = owner_address.or(Some(address)),
-            None if !selected.iter().any(|found| is_checked(&found)) => {
-                bare_addresses.push(UnresolvedName {
-                    name: address,
-                    address: Some(address),
-                });
-            }
-            None => {}
-        }
-    }
-    let names = names.into_iter().map(|(phrase, address)| UnresolvedName {
-        name: &caption.text[phrase.range.clone()],
-        address,
-    });
-    names.chain(bare_addresses).collect()
-}
-
-fn overlaps(first: &Range<usize>, second: &Range<usize>) -> bool {
-    first.start < second.end && second.start < first.end
 }

@@ -170,6 +170,24 @@ fn part_of_a_longer_name_is_unchecked() {
 }
 
 #[test]
+fn unknown_name_on_a_plain_line_is_unresolved() {
+    let outcome = detect(
+        "A weekend in Porto\nZorblat Taco Lab\nSave this for later!",
+        &[],
+    );
+    assert_eq!(outcome.unresolved, ["Zorblat Taco Lab"]);
+}
+
+#[test]
+fn plain_lines_beside_a_known_place_are_names_in_any_script() {
+    let outcome = detect(
+        "Best Porto Eats\nCasa Guedes\nzorblat\nחומוס אליהו\nwe ate so much",
+        &["Casa Guedes"],
+    );
+    assert_eq!(outcome.unresolved, ["zorblat", "חומוס אליהו"]);
+}
+
+#[test]
 fn namesake_in_another_city_leaves_the_name_unresolved() {
     let expected = Outcome {
         unresolved: vec!["Casa Guedes".to_owned()],
