@@ -11,6 +11,7 @@ use serde::Deserialize;
 use serde_json::{Value, json};
 use url::Url;
 
+const MEDIUM_LIST_PLACE_COUNT: usize = 300;
 const LARGE_LIST_PLACE_COUNT: usize = 2000;
 
 /// A request gets the first response whose `url_part` its URL contains, or else 404.
@@ -45,7 +46,11 @@ impl FixtureLinkFetcher {
         };
         let large_list =
             FetchResponse::from_body(build_list_reply("A very long list", LARGE_LIST_PLACE_COUNT));
-        let mut fetcher = Self::default().with_response("!1sSampleLargeList", large_list);
+        let medium_list =
+            FetchResponse::from_body(build_list_reply("A year in Porto", MEDIUM_LIST_PLACE_COUNT));
+        let mut fetcher = Self::default()
+            .with_response("!1sSampleMediumList", medium_list)
+            .with_response("!1sSampleLargeList", large_list);
         for definition in
             serde_json::from_slice::<Vec<FixtureDefinition>>(&read_file("responses.json")?)?
         {
