@@ -15,7 +15,7 @@ export const forwards = {
   failedTitle: 'זה לא הצליח',
   paste: {
     label: 'הדבקת קישור',
-    placeholder: 'קישור לפוסט או למפה',
+    placeholder: 'פוסט או מפה',
     paste: 'הדבקה',
     submit: 'איתור',
     importFile: 'ייבוא קובץ',
