@@ -33,7 +33,7 @@ test('a pin selects its row', async () => {
   renderMapDetail();
   await layOutMap();
   await act(async () => fireEvent.press(screen.getByLabelText(TOWER.name)));
-  expect(screen.getAllByTestId('place-row')[1]).toBeSelected();
+  expect(screen.getByRole('button', { name: `${TOWER.name}. ${TOWER.note}` })).toBeSelected();
 });
 
 test('the selected pin opens the Place Sheet', async () => {

@@ -24,11 +24,7 @@ export function PlaceRow({ place, shareToken, isSelected, onOpen, onShowOnMap }:
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View
-      testID="place-row"
-      aria-selected={isSelected}
-      style={[styles.frame, isSelected && styles.selected]}
-    >
+    <View testID="place-row" style={[styles.frame, isSelected && styles.selected]}>
       <View style={styles.row}>
         <Touchable
           accessibilityLabel={t('mapDetail.showOnMap', { name: place.name })}
@@ -44,6 +40,7 @@ export function PlaceRow({ place, shareToken, isSelected, onOpen, onShowOnMap }:
         </Touchable>
         <Touchable
           accessibilityLabel={[place.name, place.note].join('. ')}
+          aria-selected={isSelected}
           onPress={() => onOpen(place)}
           style={styles.text}
         >
