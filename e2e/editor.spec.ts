@@ -49,7 +49,7 @@ test('a search result becomes a place with its booking link', async ({ openApp, 
   });
 });
 
-test('dragging the pin moves a place and keeps its name', async ({ openApp, user }) => {
+test('dragging the pin moves a place and keeps its name and address', async ({ openApp, user }) => {
   const map = await createOwnMap(user, samplePlaces.slice(0, 1));
   const page = await openApp({ path: getPlaceFormPath(map), user });
   await pressButton(page, 'Change location');
@@ -65,7 +65,28 @@ test('dragging the pin moves a place and keeps its name', async ({ openApp, user
   await expect
     .poll(async () => (await listPlaces(user, map))[0].lat)
     .toBeLessThan(map.places[0].lat);
-  await pollPlaceNames(user, map).toEqual([firstName]);
+  expect(await listPlaces(user, map)).toMatchObject([
+    { name: firstName, address: samplePlaces[0].address },
+  ]);
+});
+
+test('a dropped pin is named after the nearest gazetteer entry', async ({ openApp, user }) => {
+  const map = await createOwnMap(user);
+  const page = await openApp({ path: `/maps/${map.id}/place-form`, user });
+  // The test database has no gazetteer.
+  const entry = { name: 'Tasca do Zé', address: 'Rua Nova 1', category: 'food', lat: 0, lng: 0 };
+  await page.route('**/geocode/reverse?*', (route) => route.fulfill({ json: { items: [entry] } }));
+  await page
+    .getByRole('dialog')
+    .getByTestId('map')
+    .click({ position: { x: 60, y: 200 } });
+  await expect(page.getByText(entry.name)).toBeVisible();
+  await pressButton(page, 'Use this spot');
+  await pressButton(page, 'Save place');
+
+  await expect
+    .poll(async () => (await listPlaces(user, map))[3])
+    .toMatchObject({ ...entry, lat: expect.closeTo(41.15, 1), lng: expect.closeTo(-8.62, 1) });
 });
 
 test('dragging a row reorders the places', async ({ openApp, user }) => {

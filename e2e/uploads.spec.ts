@@ -1,5 +1,11 @@
 import { expect, test } from './support';
-import { createOwnMap, getField, getPlaceFormPath, pressButton } from './support/authoring';
+import {
+  confirmDialog,
+  createOwnMap,
+  getField,
+  getPlaceFormPath,
+  pressButton,
+} from './support/authoring';
 import {
   chooseFiles,
   createLongVideo,
@@ -79,6 +85,19 @@ test('an 11th item is refused and the first 10 are stored', async ({ openApp, us
 
   await expect(page.getByText('A place holds up to 10 photos and videos.')).toBeVisible();
   await expect(page.getByTestId('stored-media')).toHaveCount(10, { timeout: 150_000 });
+});
+
+test('a stored item can become the cover, and be removed', async ({ openApp, user }) => {
+  const { page, listMedia } = await openPlaceForm(openApp, user);
+  await chooseFiles(page, [samplePhoto, sampleVideo]);
+  await pressButton(page, 'Video 2');
+  await pressButton(page, 'Make it the cover');
+  await pressButton(page, 'Photo 2');
+  await pressButton(page, 'Remove');
+  await confirmDialog(page, 'Remove');
+
+  await expect(page.getByTestId('stored-media')).toHaveCount(1);
+  expect(await listMedia()).toMatchObject([{ kind: 'video' }]);
 });
 
 test('a chosen photo becomes the avatar', async ({ openApp, user }) => {

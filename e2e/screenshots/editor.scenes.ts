@@ -106,6 +106,43 @@ defineScene('editor-drop-pin', async ({ openApp, t }) => {
   return page;
 });
 
+defineScene('editor-search', async ({ openApp, t }) => {
+  const { page } = await openPlaceForm(openApp, samplePlaces.length);
+  await getField(page, t('pickers.place.searchPlaceholder')).fill('cafe');
+  await page.getByRole('dialog').getByText('Café').first().waitFor();
+  return page;
+});
+
+defineScene('editor-restored-draft', async ({ openApp, t }) => {
+  const { page } = await openPlaceForm(openApp);
+  await getField(page, t('editor.place.fields.note')).fill('Ask for the counter seats.');
+  await page.reload();
+  await page.getByText(t('editor.draft.restored')).waitFor();
+  return page;
+});
+
+defineScene('editor-delete-map', async ({ openApp, t }) => {
+  const page = await openEditor(openApp);
+  await pressButton(page, t('editor.mapMenuLabel'));
+  await pressButton(page, t('editor.deleteMap.action'));
+  return page;
+});
+
+defineScene('editor-unavailable', async ({ openApp, t }) => {
+  const map = await createOwnMap(await signInUser(), []);
+  const page = await openApp({ path: `/maps/${map.id}/edit`, user: await signInUser() });
+  await page.getByText(t('editor.unavailable')).waitFor();
+  return page;
+});
+
+defineScene('editor-own-place', async ({ openApp, t }) => {
+  const user = await signInUser();
+  const { places } = await createOwnMap(user);
+  const page = await openApp({ path: `/places/${places[0]?.id}`, user });
+  await page.getByText(t('editor.addToMap.action')).scrollIntoViewIfNeeded();
+  return page;
+});
+
 defineScene('editor-place', async ({ openApp, t }) => {
   const { page } = await openPlaceForm(openApp);
   await getField(page, t('editor.place.fields.name')).waitFor();

@@ -7,7 +7,8 @@ import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '..
 import type { Upload } from '../../uploads/uploadQueue';
 import { Badge, Icon, Photo, ProgressBar, Text, Touchable } from '../ui';
 
-const TILE_SIZE = 96;
+/** Fits three tiles in a row on a screen of 320 points, and four on one of 390. */
+const TILE_SIZE = 83;
 
 export function AddMediaTile({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
@@ -58,27 +59,31 @@ export function UploadTile({ upload, label, onCancel }: UploadTileProps) {
   const styles = useStyles();
   const { files, isHeld, progress, error } = upload;
   const hasFailed = error !== null;
+  const isWaitingForSave = isHeld && files !== null;
   const preview = files && (files.poster ?? files.file);
 
   return (
     <View testID="upload" style={styles.tile}>
       {preview && <Image source={{ uri: preview.uri }} style={StyleSheet.absoluteFill} />}
       {hasFailed && (
-        <View style={[StyleSheet.absoluteFill, styles.failure]}>
+        <View style={[StyleSheet.absoluteFill, styles.scrim]}>
           <Icon name="alert-circle" size={30} color="onMedia" />
         </View>
       )}
-      {!hasFailed && !files && (
-        <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />
+      {!hasFailed && !isWaitingForSave && (
+        <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+          <ActivityIndicator aria-hidden color={colors.onMedia} />
+        </View>
       )}
-      {!hasFailed && files?.poster && <Icon name="play-circle" size={34} color="onMedia" />}
+      {isWaitingForSave && files.poster && <Icon name="play-circle" size={34} color="onMedia" />}
       {!hasFailed && files && !isHeld && (
-        <ProgressBar
-          progress={progress ?? 0}
-          color="primary"
-          accessibilityLabel={t('media.uploadingLabel', { label })}
-          style={styles.progress}
-        />
+        <View style={styles.progress}>
+          <ProgressBar
+            progress={progress ?? 0}
+            color="primary"
+            accessibilityLabel={t('media.uploadingLabel', { label })}
+          />
+        </View>
       )}
       <Touchable
         accessibilityLabel={t('media.cancelLabel', { label })}
@@ -111,8 +116,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   coverBadge: { position: 'absolute', bottom: spacing.xs, start: spacing.xs },
-  failure: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.backdrop },
-  progress: { position: 'absolute', bottom: spacing.sm, start: spacing.sm, end: spacing.sm },
+  scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.backdrop },
+  progress: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    start: spacing.sm,
+    end: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.onMedia,
+    borderRadius: radii.pill,
+  },
   cancelTarget: {
     position: 'absolute',
     top: 0,

@@ -1,10 +1,9 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { countryCodes, getCountryName } from '../../i18n';
-import { SCREEN_MARGIN, spacing } from '../../styles';
+import { createThemedStyles, SCREEN_MARGIN, spacing } from '../../styles';
 import { matchesCountry, sortCountries } from '../../utils/countries';
 import { Flag, Icon, ListRow, SearchField, Sheet, Text } from '../ui';
 
@@ -30,6 +29,7 @@ function CountryList({
   onSelect,
 }: Pick<CountryPickerProps, 'selectedCode' | 'onSelect'>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [query, setQuery] = useState('');
   const sortedCodes = useMemo(
     () =>
@@ -67,7 +67,12 @@ function CountryList({
   );
 }
 
-const styles = StyleSheet.create({
-  search: { marginHorizontal: SCREEN_MARGIN, marginBottom: spacing.sm },
+const useStyles = createThemedStyles(({ colors }) => ({
+  search: {
+    marginHorizontal: SCREEN_MARGIN,
+    marginBottom: spacing.sm,
+    backgroundColor: colors.surfaceMuted,
+    boxShadow: 'none',
+  },
   empty: { padding: spacing.xl },
-});
+}));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MapDetail, Place } from '../../api';
 import { PlaceMap } from '../../components/map';
@@ -10,10 +10,13 @@ import { Card, Flag, Icon, Text, Touchable } from '../../components/ui';
 import { getCountryName, joinDetails } from '../../i18n';
 import { SCREEN_MARGIN, spacing } from '../../styles';
 
+const MAP_HEIGHT_RATIO = 0.2;
+
 /** The map's pins, and its details as a button that edits them. */
 export function EditorHeader({ map, places }: { map: MapDetail; places: Place[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const pins = useMemo(
     () => places.map((place, index) => ({ ...place, number: index + 1 })),
     [places],
@@ -21,7 +24,7 @@ export function EditorHeader({ map, places }: { map: MapDetail; places: Place[] 
   return (
     <View style={styles.header}>
       <Card padded={false}>
-        {pins.length > 0 && <PlaceMap isStatic points={pins} style={styles.map} />}
+        {pins.length > 0 && <PlaceMap isStatic points={pins} style={{ height: mapHeight }} />}
         <Touchable
           accessibilityLabel={`${map.title}, ${t('editor.map.editTitle')}`}
           onPress={() => navigation.navigate('MapForm', { mapId: map.id })}
@@ -61,7 +64,6 @@ export function EditorHeader({ map, places }: { map: MapDetail; places: Place[] 
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg, padding: SCREEN_MARGIN, paddingBottom: spacing.sm },
-  map: { height: 170 },
   details: { gap: spacing.xs, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },

@@ -27,9 +27,9 @@ export function LocationField<Output extends PlaceInput>({
   const navigation = useNavigation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [suggestedName, setSuggestedName] = useState('');
-  const [lat, lng, category] = useWatch({
+  const [lat, lng, category, name] = useWatch({
     control: form.control,
-    name: ['lat', 'lng', 'category'],
+    name: ['lat', 'lng', 'category', 'name'],
   });
   const pins = useMemo(
     () => (lat === null || lng === null ? [] : [{ id: placeId, name: '', lat, lng, category }]),
@@ -40,11 +40,11 @@ export function LocationField<Output extends PlaceInput>({
     [map.places, placeId],
   );
   const [pin] = pins;
+  // A place that the user has named or saved takes nothing from a venue beside its moved pin.
+  const keepsName = name !== '' && name !== suggestedName;
 
   function applyPlace(picked: PickedPlace) {
     const values = form.getValues();
-    // A name that the user typed or saved stays, and so does its category.
-    const keepsName = values.name !== '' && values.name !== suggestedName;
     if (!keepsName) setSuggestedName(picked.name ?? '');
     form.reset({
       ...values,
@@ -70,12 +70,12 @@ export function LocationField<Output extends PlaceInput>({
       )}
       {(isPickerOpen || !pin) && (
         <PlacePicker
-          suggestsName
+          suggestsName={!keepsName}
           title={t(pin ? 'editor.place.changeLocation' : 'editor.addPlace')}
           near={pin ?? otherPlaces.at(-1)}
           countryCode={map.countryCode}
           otherPins={otherPlaces}
-          initialPlace={pin && { ...pin, name: form.getValues('name'), address: null }}
+          initialPlace={pin && { ...pin, name, address: null }}
           onPick={applyPlace}
           onClose={() => (pin ? setIsPickerOpen(false) : navigation.goBack())}
         />

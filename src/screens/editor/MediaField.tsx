@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { hasErrorStatus, isTransientError, type Media } from '../../api';
 import { Notice } from '../../components/feedback';
@@ -11,7 +11,7 @@ import { mediaLimits } from '../../constants/media';
 import { usePlaceUploads, useUploadQueue } from '../../contexts/UploadsContext';
 import { getErrorMessage } from '../../i18n';
 import type { PickOptions } from '../../services/media/types';
-import { SCREEN_MARGIN, spacing } from '../../styles';
+import { spacing } from '../../styles';
 import type { Upload } from '../../uploads/uploadQueue';
 import { StoredMediaMenu } from './StoredMediaMenu';
 
@@ -25,7 +25,7 @@ function canRetry({ error }: Upload): boolean {
   return isTransientError(error) || hasErrorStatus(error, 401);
 }
 
-/** A strip of the place's photos and videos, followed by its unfinished uploads. */
+/** A grid of the place's photos and videos, followed by its unfinished uploads. */
 export function MediaField({ placeId, storedMedia }: MediaFieldProps) {
   const { t } = useTranslation();
   const queue = useUploadQueue();
@@ -64,13 +64,7 @@ export function MediaField({ placeId, storedMedia }: MediaFieldProps) {
           {`${usedCount}/${mediaLimits.countPerPlace}`}
         </Text>
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.strip}
-        contentContainerStyle={styles.stripContent}
-      >
+      <View style={styles.grid}>
         <AddMediaTile
           onPress={() => (freeCount > 0 ? setIsSourceMenuOpen(true) : setHasExceededLimit(true))}
         />
@@ -94,7 +88,7 @@ export function MediaField({ placeId, storedMedia }: MediaFieldProps) {
             onCancel={() => cancelUpload(upload)}
           />
         ))}
-      </ScrollView>
+      </View>
       <Text variant="caption" color="textSecondary">
         {t(storedMedia ? 'media.hint' : 'media.draftHint')}
       </Text>
@@ -152,6 +146,5 @@ const styles = StyleSheet.create({
   labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   label: { flex: 1 },
   count: { writingDirection: 'ltr' },
-  strip: { marginHorizontal: -SCREEN_MARGIN },
-  stripContent: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
