@@ -3,6 +3,8 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use crate::models::place::MAX_PLACES_PER_MAP;
+
 pub struct ExistingPlace {
     pub id: Uuid,
     pub name: String,
@@ -55,4 +57,28 @@ pub async fn list_saved_places(
     )
     .fetch_all(connection)
     .await
+}
+
+/// When the hidden map has no room for `new_count` more places, deletes those that are neither
+/// saved nor visited. Until then they stay, so that Undo and a queued save still find them.
+pub async fn make_room_in_hidden_map(
+    connection: &mut PgConnection,
+    map_id: Uuid,
+    new_count: usize,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM places USING maps
+         WHERE maps.id = $1 AND maps.is_hidden AND maps.place_count + $2 > $3
+             AND places.map_id = maps.id
+             AND NOT EXISTS (
+                 SELECT FROM library_entries entries
+                 WHERE entries.map_id = maps.id AND entries.target_id = places.id AND is_present
+             )",
+        map_id,
+        new_count as i32,
+        MAX_PLACES_PER_MAP as i32,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }

@@ -32,7 +32,8 @@ mod users;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-/// Routes match in order, so a literal path goes before a pattern that would also match it.
+/// Routes match in order, so a literal path goes before a pattern that would also match it,
+/// whatever their methods: the request log names the first pattern that matches the path.
 pub fn configure(config: &mut ServiceConfig) {
     account::configure(config);
     account_deletion::configure(config);
@@ -54,8 +55,8 @@ pub fn configure(config: &mut ServiceConfig) {
     media_editing::configure(config);
     page_assets::configure(config);
     pages::configure(config);
-    place_editing::configure(config);
     places::configure(config);
+    place_editing::configure(config);
     purchases::configure(config);
     search::configure(config);
     sharing::configure(config);

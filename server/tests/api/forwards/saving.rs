@@ -88,6 +88,26 @@ async fn saves_an_unsaved_place_again_under_its_earlier_id() {
 }
 
 #[tokio::test]
+async fn unsaved_places_do_not_use_up_the_limit_of_saved_places() {
+    let (server, user) = start_server().await;
+    save_to_saved_places(&user, &forward_link(&server, &user, PLACE_LINK).await).await;
+    let earlier_path = format!("/places/{}", list_saved_place_ids(&user).await[0]);
+    server.execute_sql(
+        "INSERT INTO places (map_id, name, lat, lng, sort_order)
+         SELECT id, 'Unsaved', 0, 0, index FROM maps, generate_series(1, 4999) index WHERE is_hidden",
+    ).await;
+
+    let outcome = save_to_saved_places(
+        &user,
+        &forward_link(&server, &user, &build_post_link(1)).await,
+    )
+    .await;
+
+    assert_ne!(outcome["addedCount"], 0);
+    assert_eq!(user.get(&earlier_path).await.expect_ok()["name"], "Torre");
+}
+
+#[tokio::test]
 async fn skips_a_nearby_place_of_the_same_name_and_keeps_a_distant_one() {
     let (server, user) = start_server().await;
     let job = forward_link(&server, &user, PLACE_LINK).await;
