@@ -8,14 +8,14 @@ export const assistant = {
   examples: {
     rooftop: 'Quiet rooftop bar',
     pastry: 'Pastries in Lisbon',
-    waterfall: 'A waterfall in Iceland',
+    waterfall: 'A waterfall in Indonesia',
   },
   suggestions: {
     sunset: 'Sunset spot',
     breakfast: 'Breakfast',
     coffee: 'Good coffee',
     wine: 'Wine bar',
-    garden: 'Quiet garden',
+    garden: 'Lovely garden',
     museum: 'Museum',
   },
   newChat: 'New chat',

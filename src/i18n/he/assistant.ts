@@ -8,14 +8,14 @@ export const assistant = {
   examples: {
     rooftop: 'בר שקט על הגג',
     pastry: 'מאפים בליסבון',
-    waterfall: 'מפל באיסלנד',
+    waterfall: 'מפל באינדונזיה',
   },
   suggestions: {
     sunset: 'מקום לשקיעה',
     breakfast: 'ארוחת בוקר',
     coffee: 'קפה טוב',
     wine: 'בר יין',
-    garden: 'גן שקט',
+    garden: 'גן יפה',
     museum: 'מוזיאון',
   },
   newChat: 'שיחה חדשה',
