@@ -36,6 +36,7 @@ export function LeafletMarker({ map, marker, onPress, onDragEnd }: LeafletMarker
       autoPanOnFocus: false,
     }).addTo(map);
     layer.getElement()?.setAttribute('aria-label', accessibilityLabel);
+    if (!isInteractive) layer.getElement()?.setAttribute('role', 'img');
     layer.on('click keypress', () => handlePress());
     layer.on('dragend', () => {
       const position = layer.getLatLng().wrap();

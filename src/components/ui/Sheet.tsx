@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,10 +57,29 @@ export function Sheet({ visible, ...contentProps }: SheetProps) {
   );
 }
 
+// The library's own parts are announced as sliders, with English labels. These are decorative.
+
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    />
   );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
 }
 
 function SheetContent({
@@ -106,14 +126,16 @@ function SheetContent({
       <View style={styles.fill}>
         <BottomSheet
           accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
           enablePanDownToClose
           enableDynamicSizing={layout === 'content'}
           snapPoints={layout === 'list' ? LIST_SNAP_POINTS : undefined}
           topInset={insets.top + spacing.sm}
           onClose={onClose}
           backdropComponent={Backdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
+          backgroundComponent={Background}
+          handleComponent={Handle}
         >
           {layout === 'list' ? (
             <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
@@ -137,8 +159,15 @@ function SheetContent({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  background: { borderRadius: radii.sheet, backgroundColor: colors.surface },
-  handle: { width: 38, height: 5, backgroundColor: colors.border },
+  background: { pointerEvents: 'none', borderRadius: radii.sheet, backgroundColor: colors.surface },
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
