@@ -3,6 +3,7 @@ const { version } = require('../package.json');
 const { ios: permissionTexts } = require('./locales/en.json');
 
 const APP_ID = 'app.fondmap';
+const PRIMARY_COLOR = '#0E7490';
 const BRAND_COLOR = '#58BEDB';
 const DARK_BRAND_COLOR = '#134B5E';
 
@@ -46,6 +47,7 @@ function createAppConfig({
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${assetDirectory}/icon.png`,
+    primaryColor: PRIMARY_COLOR,
     locales: {
       en: `${rootDirectory}/config/locales/en.json`,
       he: `${rootDirectory}/config/locales/he.json`,
@@ -54,6 +56,12 @@ function createAppConfig({
     ios: {
       bundleIdentifier: APP_ID,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: {
+          NSAllowsArbitraryLoads: false,
+          NSAllowsLocalNetworking: apiUrl.startsWith('http:'),
+        },
+      },
       ...linkConfig.ios,
     },
     android: {
@@ -72,7 +80,8 @@ function createAppConfig({
       'expo-image',
       'expo-video',
       ['expo-secure-store', { faceIDPermission: false }],
-      ['expo-localization', { supportsRTL: true, supportedLocales: ['en', 'he'] }],
+      // No `supportsRTL`: on iOS it overwrites the direction that src/services/layoutDirection.ts sets.
+      ['expo-localization', { supportedLocales: ['en', 'he'] }],
       [
         'expo-splash-screen',
         {
@@ -88,7 +97,8 @@ function createAppConfig({
           locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never requested, but expo-location links CoreMotion, so the App Store requires the text.
+          motionUsagePermission: permissionTexts.NSMotionUsageDescription,
         },
       ],
       [
