@@ -93,6 +93,18 @@ test('applies a camera move that arrives before the native map is ready', () => 
   expect(mockNativeMap.setCamera).toHaveBeenCalledWith(expect.objectContaining({ zoom: 9 }));
 });
 
+test('keeps the camera where the user left it when the native map is ready again', () => {
+  renderMap();
+  fireEvent(getNativeMap(), 'layout', { nativeEvent: { layout: { width: 256 } } });
+  fireEvent(getNativeMap(), 'mapReady');
+  const region = { latitude: 35, longitude: 135, latitudeDelta: 50, longitudeDelta: 45 };
+  fireEvent(getNativeMap(), 'regionChangeComplete', region);
+
+  fireEvent(getNativeMap(), 'mapReady');
+
+  expect(mockNativeMap.setCamera).toHaveBeenLastCalledWith(expect.objectContaining({ zoom: 3 }));
+});
+
 test('stops tracking view changes once a marker is drawn', () => {
   renderMap();
   expect(screen.getByTestId('native-marker').props.tracksViewChanges).toBe(true);

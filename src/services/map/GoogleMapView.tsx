@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
+import MapView, { PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 
 import { getRegionCamera, MAX_ZOOM, MIN_ZOOM, type Camera } from '../../utils/geo/camera';
 import { normalizeLongitude, type Coordinates } from '../../utils/geo/coordinates';
@@ -36,13 +36,14 @@ export function GoogleMapView({
   const widthRef = useRef(0);
   // The native map ignores camera moves and padding until it is ready.
   const [isReady, setIsReady] = useState(false);
-  const pendingCameraRef = useRef(initialCamera);
+  // Android reports `ready` again whenever its screen returns, so this follows every move.
+  const latestCameraRef = useRef(initialCamera);
 
   useImperativeHandle(ref, () => ({
     moveCamera(camera, { isAnimated }) {
-      if (!isReady) {
-        pendingCameraRef.current = camera;
-      } else if (isAnimated) {
+      latestCameraRef.current = camera;
+      if (!isReady) return;
+      if (isAnimated) {
         mapRef.current?.animateCamera(toNativeCamera(camera), { duration: ANIMATION_DURATION_MS });
       } else {
         mapRef.current?.setCamera(toNativeCamera(camera));
@@ -52,7 +53,14 @@ export function GoogleMapView({
 
   function handleMapReady() {
     setIsReady(true);
-    mapRef.current?.setCamera(toNativeCamera(pendingCameraRef.current));
+    mapRef.current?.setCamera(toNativeCamera(latestCameraRef.current));
+  }
+
+  function handleRegionChange(region: Region) {
+    if (widthRef.current === 0) return;
+    const camera = getRegionCamera(region, widthRef.current);
+    if (isReady) latestCameraRef.current = camera;
+    onCameraChange(camera);
   }
 
   return (
@@ -81,9 +89,7 @@ export function GoogleMapView({
         widthRef.current = event.nativeEvent.layout.width;
       }}
       onMapReady={handleMapReady}
-      onRegionChangeComplete={(region) => {
-        if (widthRef.current > 0) onCameraChange(getRegionCamera(region, widthRef.current));
-      }}
+      onRegionChangeComplete={handleRegionChange}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onPress?.(toCoordinates(nativeEvent.coordinate));
       }}
