@@ -8,10 +8,13 @@ import { TEST_API_URL } from './mockApi';
 
 export function createMemoryTokenStore(initialToken: string | null = null): TokenStore {
   let storedToken = initialToken;
+  let signedOutTokens: string[] = [];
   return {
     readToken: async () => storedToken,
     writeToken: async (token) => void (storedToken = token),
     deleteToken: async () => void (storedToken = null),
+    readSignedOutTokens: async () => signedOutTokens,
+    writeSignedOutTokens: async (tokens) => void (signedOutTokens = tokens),
   };
 }
 

@@ -16,7 +16,7 @@ export const httpClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
 
 httpClient.interceptors.request.use(
   (config) => {
-    if (credentials) config.headers.Authorization = `Bearer ${credentials.token}`;
+    if (credentials) config.headers.Authorization ??= `Bearer ${credentials.token}`;
     return config;
   },
   null,

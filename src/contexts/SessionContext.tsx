@@ -11,6 +11,8 @@ import {
 
 import { requestApi, type Account } from '../api';
 import { setApiCredentials } from '../api/client';
+import { RetryingTask } from '../offline/retryingTask';
+import { revokeQueuedSessions } from '../offline/sessionRevocation';
 import {
   guestSession,
   saveAccount,
@@ -87,6 +89,13 @@ export function SessionProvider({
   useEffect(() => {
     if (token !== null && isOnline) requestApi('get', '/me').then(updateAccount, () => undefined);
   }, [token, isOnline, updateAccount]);
+
+  useEffect(() => {
+    const revocation = new RetryingTask(() => revokeQueuedSessions(tokenStore, token));
+    revocation.setEnabled(isOnline);
+    void revocation.run();
+    return () => revocation.setEnabled(false);
+  }, [tokenStore, token, isOnline]);
 
   const session = useMemo<Session>(() => {
     const signedOutStatus = account ? 'expired' : 'guest';

@@ -3,6 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { requestApi } from '../api';
 import { destroyLibrary } from '../contexts/LibraryContext';
 import { useSession } from '../contexts/SessionContext';
+import { queueRevocation } from '../offline/sessionRevocation';
+import { useServices } from '../services/ServicesContext';
 
 /** Returns a function that removes the session and all of its account's data from the phone. */
 function useForgetAccount(): () => Promise<void> {
@@ -13,17 +15,15 @@ function useForgetAccount(): () => Promise<void> {
   };
 }
 
-/** Returns `signOut`, which also works offline: revoking the session on the server is best effort. */
+/** Returns `signOut`. The session provider revokes the token once the server is reachable. */
 export function useSignOut(): () => Promise<void> {
   const { token } = useSession();
+  const { tokenStore } = useServices();
   const forgetAccount = useForgetAccount();
-  // The phone goes first, so that the server's closing of the socket is not taken for an expiry.
-  return () =>
-    forgetAccount().finally(() => {
-      if (token === null) return;
-      const headers = { Authorization: `Bearer ${token}` };
-      requestApi('delete', '/auth/sessions/current', { headers }).catch(() => undefined);
-    });
+  return async () => {
+    if (token !== null) await queueRevocation(tokenStore, token);
+    await forgetAccount();
+  };
 }
 
 export function useDeleteAccount() {

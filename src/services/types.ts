@@ -10,6 +10,9 @@ export interface TokenStore {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
+  /** The tokens of sessions that ended on this phone and that the server has yet to revoke. */
+  readSignedOutTokens(): Promise<string[]>;
+  writeSignedOutTokens(tokens: string[]): Promise<void>;
 }
 
 export interface ConnectivityMonitor {

@@ -11,11 +11,15 @@ import { fakeIncomingShares } from './fakeIncomingShares';
 import { fakeLocation } from './fakeLocation';
 
 const TOKEN_KEY = 'fondmap.preview.token';
+const SIGNED_OUT_TOKENS_KEY = 'fondmap.preview.signedOutTokens';
 
 const localStorageTokenStore: TokenStore = {
   readToken: async () => localStorage.getItem(TOKEN_KEY),
   writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
   deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  readSignedOutTokens: async () => JSON.parse(localStorage.getItem(SIGNED_OUT_TOKENS_KEY) ?? '[]'),
+  writeSignedOutTokens: async (tokens) =>
+    localStorage.setItem(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens)),
 };
 
 function createFakeBilling(accountId: string): FakeBilling {

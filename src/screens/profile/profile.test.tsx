@@ -148,6 +148,18 @@ describe('signing out', () => {
       { authorization: `Bearer ${TEST_TOKEN}` },
     ]);
   });
+
+  test('an offline sign-out revokes the token when the connection returns', async () => {
+    const { setOnline } = renderScreen(ProfileScreen, { user, screens, isOnline: false });
+    await pressButton('Sign out');
+    await confirmDialog('Sign out');
+    await screen.findByText('You’re signed out');
+    expect(getRequests('DELETE /auth/sessions/current')).toEqual([]);
+
+    setOnline(true);
+
+    await waitFor(() => expect(getRequests('DELETE /auth/sessions/current')).toHaveLength(1));
+  });
 });
 
 describe('deleting the account', () => {
