@@ -27,9 +27,10 @@ export function updatePendingForwards(
   update: (forwards: PendingForward[]) => PendingForward[],
 ): Promise<PendingForward[]> {
   return mutex.runExclusive(async () => {
-    const json = await AsyncStorage.getItem(STORAGE_KEY);
-    const forwards = update(JSON.parse(json ?? '[]') as PendingForward[]);
-    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(forwards));
+    const json = (await AsyncStorage.getItem(STORAGE_KEY)) ?? '[]';
+    const forwards = update(JSON.parse(json) as PendingForward[]);
+    const nextJson = JSON.stringify(forwards);
+    if (nextJson !== json) await AsyncStorage.setItem(STORAGE_KEY, nextJson);
     return forwards;
   });
 }
