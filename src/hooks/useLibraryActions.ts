@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import type { MapDetail, Place } from '../api';
@@ -6,6 +5,7 @@ import { useSnackbar } from '../components/feedback';
 import { useLibraryAccess, useLibrarySelector } from '../contexts/LibraryContext';
 import type { Library, Undo } from '../offline/library';
 import type { Collection, SyncState } from '../offline/types';
+import { playHaptic } from '../utils/haptics';
 
 /** The sync state of a map or place in `collection`, or undefined when it is not a member. */
 export function useSyncState(collection: Collection, targetId: string): SyncState | undefined {
@@ -48,12 +48,7 @@ function useToggle(
 
   function toggle() {
     if (syncState) return removeItem(collection, targetId);
-    const feedback =
-      collection === 'visits'
-        ? Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)
-        : Haptics.selectionAsync();
-    // A phone without a haptic engine rejects.
-    feedback.catch(() => undefined);
+    playHaptic(collection === 'visits' ? 'success' : 'selection');
     changeLibrary(t(`library.added.${collection}`), addItem);
   }
 

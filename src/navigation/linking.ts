@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { RootStackParamList } from './types';
 
@@ -6,6 +7,8 @@ import type { RootStackParamList } from './types';
 export function createLinking(apiUrl: string): LinkingOptions<RootStackParamList> {
   return {
     prefixes: ['fondmap://', apiUrl],
+    // The default drops a launch URL that takes over 150 ms to arrive, as on a slow cold start.
+    getInitialURL: () => Linking.getInitialURL(),
     config: {
       initialRouteName: 'Tabs',
       screens: {

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { ConnectivityMonitor } from './types';
 
@@ -9,6 +10,8 @@ export function createNetInfoConnectivity(apiUrl: string): ConnectivityMonitor {
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
   });
+  // iOS reports no network change to a suspended app, and fails the check that was in flight.
+  AppState.addEventListener('change', (state) => state === 'active' && void NetInfo.refresh());
   return {
     subscribe: (listener) =>
       NetInfo.addEventListener((state) =>

@@ -43,7 +43,14 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      {/* TalkBack ignores the dialog's modal flag, which only VoiceOver reads. */}
+      <View
+        importantForAccessibility={request ? 'no-hide-descendants' : 'auto'}
+        collapsable={false}
+        style={styles.app}
+      >
+        {children}
+      </View>
       {request && (
         <Modal
           visible
@@ -82,6 +89,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  app: { flex: 1 },
   dialog: {
     width: '86%',
     maxWidth: 400,

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import {
   createThemedStyles,
   MIN_TOUCH_SIZE,
@@ -35,18 +36,28 @@ export { useSnackbar };
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [options, setOptions] = useState<SnackbarOptions | null>(null);
   const dismiss = useCallback(() => setOptions(null), []);
+  const keyboardHeight = useKeyboardHeight();
   return (
     <SnackbarContext value={setOptions}>
       {children}
-      {options && <Snackbar options={options} onDismiss={dismiss} />}
+      {options && (
+        <Snackbar options={options} keyboardHeight={keyboardHeight} onDismiss={dismiss} />
+      )}
     </SnackbarContext>
   );
 }
 
-function Snackbar({ options, onDismiss }: { options: SnackbarOptions; onDismiss: () => void }) {
+interface SnackbarProps {
+  options: SnackbarOptions;
+  keyboardHeight: number;
+  onDismiss: () => void;
+}
+
+function Snackbar({ options, keyboardHeight, onDismiss }: SnackbarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottom = keyboardHeight + insets.bottom + TAB_BAR_HEIGHT + spacing.xl;
   const action = options.onUndo
     ? { label: t('common.undo'), onPress: options.onUndo }
     : options.action;
@@ -59,10 +70,7 @@ function Snackbar({ options, onDismiss }: { options: SnackbarOptions; onDismiss:
   }, [options, onDismiss]);
 
   return (
-    <View
-      pointerEvents="box-none"
-      style={[styles.container, { bottom: insets.bottom + TAB_BAR_HEIGHT + spacing.xl }]}
-    >
+    <View pointerEvents="box-none" style={[styles.container, { bottom }]} testID="snackbar">
       <Animated.View role="status" entering={FadeInDown.duration(180)} style={styles.snackbar}>
         <Text variant="label" color="onInverseSurface" style={styles.message}>
           {options.message}

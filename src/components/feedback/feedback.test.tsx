@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { renderWithProviders } from '../../../test/render';
 import { Button, Text } from '../ui';
@@ -21,6 +22,19 @@ test('Undo runs its action and hides the snackbar', async () => {
 
   expect(onUndo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Removed')).toBeNull();
+});
+
+test('the snackbar lies above an open keyboard', async () => {
+  function SaveButton() {
+    const showSnackbar = useSnackbar();
+    return <Button label="Save" onPress={() => showSnackbar({ message: 'Not saved' })} />;
+  }
+  renderWithProviders(<SaveButton />);
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+  pressButton('Save');
+
+  expect(await screen.findByTestId('snackbar')).toHaveStyle({ bottom: 380 });
 });
 
 test.each([

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '../../styles';
+import { playHaptic } from '../../utils/haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -21,7 +22,10 @@ export function Checkbox({ label, checked, onChange, children, style }: Checkbox
       accessibilityRole="checkbox"
       accessibilityLabel={label}
       aria-checked={checked}
-      onPress={() => onChange(!checked)}
+      onPress={() => {
+        playHaptic('selection');
+        onChange(!checked);
+      }}
       style={[styles.row, style]}
     >
       <Icon

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radii, useTheme, type ColorName } from '../../styles';
+import { playHaptic } from '../../utils/haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -54,7 +55,10 @@ export function SegmentedControl<Value extends string>({
             accessibilityRole="tab"
             accessibilityLabel={option.label}
             aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              if (!isSelected) playHaptic('selection');
+              onChange(option.value);
+            }}
             style={[styles.target, fillsWidth && styles.stretched]}
           >
             <View

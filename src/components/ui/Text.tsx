@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useLocale } from '../../i18n';
 import { typography, useTheme, type ColorName, type TextVariant } from '../../styles';
@@ -20,6 +20,8 @@ export interface TextProps extends NativeTextProps {
 
 const PARAGRAPH_VARIANTS: TextVariant[] = ['note', 'noteSmall', 'body'];
 const MAX_FONT_SCALE = 2;
+/** From this scale, one line holds too little of a name, so single-line text gets a second. */
+const LARGE_FONT_SCALE = 1.5;
 
 function getPlainText(children: ReactNode): string {
   return Children.toArray(children)
@@ -32,6 +34,8 @@ export function Text({
   color = 'text',
   userText = false,
   align = userText && PARAGRAPH_VARIANTS.includes(variant) ? 'content' : 'start',
+  numberOfLines,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...textProps
 }: TextProps) {
@@ -45,10 +49,13 @@ export function Text({
     content: writingDirection,
   } as const;
   const textAlign = align === 'center' ? align : getTextAlign(edges[align]);
+  const isLarge =
+    Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier ?? Infinity) >= LARGE_FONT_SCALE;
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      numberOfLines={numberOfLines === 1 && isLarge ? 2 : numberOfLines}
       {...textProps}
       style={[typography[variant], { color: colors[color], writingDirection, textAlign }, style]}
     />

@@ -61,6 +61,8 @@ export function TextField<Values extends FieldValues, Output = Values>({
       </View>
       <View style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
         <Input
+          // The field grows, so iOS scrolls the form, not the field, to keep the caret in view.
+          scrollEnabled={false}
           {...inputProps}
           ref={ref}
           accessibilityLabel={label}

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { I18nManager } from 'react-native';
+import { I18nManager, PixelRatio } from 'react-native';
 import { z } from 'zod';
 
 import { buildMedia } from '../../../test/builders';
@@ -12,6 +12,15 @@ import { ActionMenu, Button, Photo, Screen, Text, TextField } from '.';
 afterEach(() => jest.restoreAllMocks());
 
 describe('Text', () => {
+  test.each([
+    [1, 1],
+    [2, 2],
+  ])('at a font scale of %d, single-line text takes up to %d lines', async (fontScale, lineCount) => {
+    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+    renderWithProviders(<Text numberOfLines={1}>Café Guarany</Text>);
+    expect(await screen.findByText('Café Guarany')).toHaveProp('numberOfLines', lineCount);
+  });
+
   test('a Hebrew note runs right to left in the English app', async () => {
     renderWithProviders(
       <Text variant="note" userText>

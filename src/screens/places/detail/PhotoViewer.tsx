@@ -36,7 +36,7 @@ export function PhotoViewer({ photos, index, onIndexChange, onClose }: PhotoView
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.viewer}>
+      <GestureHandlerRootView style={styles.viewer} onAccessibilityEscape={onClose}>
         {photo && (
           <ZoomablePhoto
             key={photo.id}

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { LoopingVideo } from '../../../components/LoopingVideo';
 import { IconButton } from '../../../components/ui';
+import { useIsForeground } from '../../../hooks/useIsForeground';
 import { radii, SCREEN_MARGIN, spacing } from '../../../styles';
 
 /** Loops a video over its poster, muted at first. It leaves the poster showing if it cannot play. */
@@ -13,13 +14,15 @@ export function PlaceVideo({ url }: { url: string }) {
   const [isPaused, setIsPaused] = useState(useReducedMotion());
   const [isMuted, setIsMuted] = useState(true);
   const [hasFailed, setHasFailed] = useState(false);
+  // The system pauses the player in the background and does not resume it.
+  const isForeground = useIsForeground();
 
   if (hasFailed) return null;
   return (
     <>
       <LoopingVideo
         url={url}
-        isPlaying={!isPaused}
+        isPlaying={!isPaused && isForeground}
         isMuted={isMuted}
         onError={() => setHasFailed(true)}
       />
