@@ -16,6 +16,8 @@ export interface DevServerOptions {
   osmFile?: string;
   /** Leaves an empty database empty. */
   skipsSeed?: boolean;
+  /** Leaves the jobs to another server on the same database. */
+  skipsJobs?: boolean;
   /** Keeps mail, which holds sign-in codes, out of the server's output. */
   isMailQuiet?: boolean;
   /** Replaces configuration variables of the server. */
@@ -40,6 +42,7 @@ export async function spawnDevServer(options: DevServerOptions): Promise<DevServ
     `--data-directory=${getDataDirectory(getDatabaseName(databaseUrl))}`,
     ...(osmFile ? [`--osm-file=${osmFile}`] : []),
     ...(skipsSeed ? ['--skip-seed'] : []),
+    ...(options.skipsJobs ? ['--skip-jobs'] : []),
     ...(options.isMailQuiet ? ['--quiet-mail'] : []),
     ...Object.entries(options.variables ?? {}).map(([name, value]) => `--set=${name}=${value}`),
   ];

@@ -107,7 +107,8 @@ export const test = base.extend<Fixtures & TestOptions>({
     const cleanup = new CleanupStack();
     await provide(async () => {
       const { binaryPath, databaseUrl } = getStack();
-      const server = await startServer(binaryPath, databaseUrl);
+      // Its workers would send other tests' sign-in codes to its own mail sink.
+      const server = await startServer(binaryPath, databaseUrl, { skipsJobs: true });
       cleanup.add(() => stopProcess(server.process));
       return server.apiUrl;
     });

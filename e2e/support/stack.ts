@@ -29,12 +29,17 @@ export function getStack(): Stack {
 }
 
 /** Starts a dev server on free ports, with its output appended to `SERVER_LOG_FILE`. */
-export async function startServer(binaryPath: string, databaseUrl: string): Promise<DevServer> {
+export async function startServer(
+  binaryPath: string,
+  databaseUrl: string,
+  { skipsJobs = false } = {},
+): Promise<DevServer> {
   mkdirSync(path.dirname(SERVER_LOG_FILE), { recursive: true });
   const logFile = openSync(SERVER_LOG_FILE, 'a');
   const server = await spawnDevServer({
     binaryPath,
     databaseUrl,
+    skipsJobs,
     isMailQuiet: true,
     stdio: ['ignore', logFile, 'inherit'],
   });

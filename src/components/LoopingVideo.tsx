@@ -15,6 +15,8 @@ export function LoopingVideo({ url, isPlaying, isMuted, onError }: LoopingVideoP
   const player = useVideoPlayer(url, (newPlayer) => {
     newPlayer.loop = true;
     newPlayer.muted = isMuted;
+    // The iOS default stops the user's music even for a muted video.
+    newPlayer.audioMixingMode = 'auto';
   });
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();

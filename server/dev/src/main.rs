@@ -35,6 +35,9 @@ struct Arguments {
     /// Leave an empty database empty.
     #[arg(long)]
     skip_seed: bool,
+    /// Serve HTTP only, and leave the jobs to another process on the same database.
+    #[arg(long)]
+    skip_jobs: bool,
     /// Do not print mail, so that the output is the server's log alone.
     #[arg(long)]
     quiet_mail: bool,
@@ -75,6 +78,12 @@ async fn main() -> anyhow::Result<()> {
     if let Some(osm_file) = arguments.osm_file {
         println!("Loading {} into the gazetteer.", osm_file.display());
         import_gazetteer(&state.pool, vec![osm_file], ImportMode::Merge, |_| {}).await?;
+    }
+    if arguments.skip_jobs {
+        let listener = TcpListener::bind(arguments.api_address)?;
+        // Nothing cancels the shutdown token; a signal ends the process.
+        let server = startup::start_http_server(Arc::new(state), listener, Default::default())?;
+        return Ok(server.await?);
     }
     startup::serve(state).await
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { useSession } from '../../contexts/SessionContext';
 import { getDisplayName } from '../../i18n/socialFormat';
@@ -22,6 +22,8 @@ export function CommentComposer({ draft, inputRef, onSubmit }: CommentComposerPr
   const styles = useStyles();
   const navigation = useNavigation();
   const { user } = useSession();
+  const { fontScale } = useWindowDimensions();
+  const oneLineStyle = { height: MIN_TOUCH_SIZE * fontScale };
 
   if (!user) {
     return (
@@ -69,7 +71,7 @@ export function CommentComposer({ draft, inputRef, onSubmit }: CommentComposerPr
           placeholder={t('social.comments.placeholder')}
           value={draft.text}
           onChangeText={draft.setText}
-          style={[styles.input, draft.text === '' && styles.emptyInput]}
+          style={[styles.input, draft.text === '' && oneLineStyle]}
         />
         <IconButton
           variant="primary"
@@ -102,5 +104,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: colors.surfaceMuted,
   },
-  emptyInput: { height: MIN_TOUCH_SIZE },
 }));
