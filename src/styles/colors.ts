@@ -25,10 +25,10 @@ const light = {
   onInverseSurface: '#F1EEE9',
   inversePrimary: '#5CC4E2',
   skeleton: '#E9E4DC',
-  backdrop: 'rgba(13, 23, 28, 0.62)',
+  backdrop: 'rgba(13, 23, 28, 0.55)',
   /** Text and icons on photos, category colors and other dark fills, in both schemes. */
   onMedia: '#FFFFFF',
-  mediaControl: 'rgba(13, 23, 28, 0.55)',
+  mediaControl: 'rgba(13, 23, 28, 0.62)',
   mediaBackground: '#0D171C',
   like: '#E5485F',
 };

@@ -19,6 +19,7 @@ export const place = {
     commission: '{{name}} may earn a commission.',
   },
   media: {
+    viewer: 'Photos',
     viewPhoto: 'View photo {{number}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',

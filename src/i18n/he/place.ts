@@ -19,6 +19,7 @@ export const place = {
     commission: 'הזמנה בקישור עשויה לזכות את {{name}} בעמלה.',
   },
   media: {
+    viewer: 'תמונות',
     viewPhoto: 'הצגת תמונה {{number}} מתוך {{total}}',
     previous: 'התמונה הקודמת',
     next: 'התמונה הבאה',

@@ -31,6 +31,7 @@ export function PhotoViewer({ photos, index, onIndexChange, onClose }: PhotoView
 
   return (
     <Modal
+      accessibilityLabel={t('place.media.viewer')}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
