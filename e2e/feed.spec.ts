@@ -5,7 +5,7 @@ import { findFeedPlace, getFeedPage, swipeFeed } from './support/social';
 const BROOKLYN = { lat: 40.701, lng: -73.996 };
 const KYOTO = { lat: 35.039, lng: 135.729 };
 
-test('acceptance check 2: Near me with location denied switches to Worldwide and shows a notice', async ({
+test('acceptance 2: Near me with location denied switches to Worldwide and shows a notice', async ({
   openApp,
   t,
 }) => {

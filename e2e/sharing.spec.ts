@@ -25,7 +25,7 @@ async function addPlaceByPin(page, position, name, note) {
   await expect(page.getByTestId('editor-place').filter({ hasText: name })).toBeVisible();
 }
 
-test('acceptance check 5: a new map is private, and its link opens it read-only for a guest', async ({
+test('acceptance 5: a new map is private, and its link opens it read-only for a guest', async ({
   openApp,
   user,
 }) => {
@@ -57,7 +57,7 @@ test('acceptance check 5: a new map is private, and its link opens it read-only 
   await expect(guestPage.locator('form, input, textarea')).toHaveCount(0);
 });
 
-test('acceptance check 6: a revoked link shows "Map not available"', async ({ openApp, user }) => {
+test('acceptance 6: a revoked link shows "Map not available"', async ({ openApp, user }) => {
   const map = await createOwnMap(user);
   const { url } = await user.api.put(`/maps/${map.id}/share`);
   const page = await openApp({ path: `/maps/${map.id}`, user });

@@ -8,7 +8,7 @@ async function getPackBalance({ api }: TestUser) {
   return (await api.get<Schemas['Quota']>('/forwards/quota')).packBalance;
 }
 
-test('acceptance check 9: a pack of 10 pays for the next social forward', async ({
+test('acceptance 9: a pack of 10 pays for the next social forward', async ({
   openApp,
   user,
   t,
