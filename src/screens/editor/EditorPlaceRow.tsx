@@ -1,4 +1,3 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
@@ -7,6 +6,7 @@ import type { Place } from '../../api';
 import { UploadStatus } from '../../components/media/UploadStatus';
 import { Icon, IconButton, Photo, Text, Touchable, type MenuAction } from '../../components/ui';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, SCREEN_MARGIN, spacing } from '../../styles';
+import { playHaptic } from '../../utils/haptics';
 
 const DRAG_DELAY_MS = 100;
 
@@ -25,7 +25,7 @@ export function EditorPlaceRow({ place, index, actions, onEdit, onOpenMenu }: Ed
   const drag = useReorderableDrag();
 
   function startDrag() {
-    impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+    playHaptic('impact');
     drag();
   }
 
