@@ -6,6 +6,7 @@ import { buildMapDetail } from '../test/builders';
 import { createFakeServices } from '../test/fakeServices';
 import { mockApi } from '../test/mockApi';
 import { App } from './App';
+import { saveHasSeenWelcome } from './offline/welcomeStorage';
 
 // expo-video has no Jest mock, and these tests play no video.
 jest.mock('expo-video', () => ({}));
@@ -14,6 +15,7 @@ const SHARE_URL = 'fondmap://m/AbC123';
 
 // Keeps the cache's garbage collection timers from outliving the tests.
 beforeEach(() => jest.useFakeTimers());
+beforeEach(saveHasSeenWelcome);
 afterEach(() => jest.useRealTimers());
 
 function renderApp(serviceOverrides = {}) {
@@ -28,6 +30,14 @@ test('a phone that reports iw-IL starts in Hebrew', async () => {
 
 test('a share link opens its map on a cold start', async () => {
   Linking.getInitialURL.mockResolvedValueOnce(SHARE_URL);
+  renderApp();
+  expect(await screen.findByText('Slow mornings in Porto')).toBeOnTheScreen();
+});
+
+test('a launch URL that the system reports late still opens its map', async () => {
+  Linking.getInitialURL.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, 1_000, SHARE_URL)),
+  );
   renderApp();
   expect(await screen.findByText('Slow mornings in Porto')).toBeOnTheScreen();
 });

@@ -41,7 +41,7 @@ function AppContent({ services }: { services: Services }) {
         linking={linking}
       >
         <ThemedStatusBar />
-        <RootNavigator />
+        <RootNavigator isFirstLaunch={startupState.isFirstLaunch} />
         <IncomingShareListener />
       </AppProviders>
     </SafeAreaProvider>

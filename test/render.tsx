@@ -47,7 +47,7 @@ export function renderWithProviders(element: ReactElement, options: RenderOption
       <GestureHandlerRootView>
         <AppProviders
           services={services}
-          startupState={{ appearancePreference: 'light', session }}
+          startupState={{ appearancePreference: 'light', session, isFirstLaunch: false }}
           queryClient={queryClient}
         >
           {children}

@@ -13,6 +13,8 @@ import { signInUser, type TestUser } from './users';
 
 /** The localStorage key of the preview's token store. */
 const TOKEN_STORAGE_KEY = 'fondmap.preview.token';
+/** The key of src/offline/welcomeStorage.ts. */
+const WELCOME_STORAGE_KEY = 'welcome.v1';
 
 export interface AppOptions {
   /** A path that the app's linking handles, such as `/m/TOKEN`. */
@@ -23,6 +25,8 @@ export interface AppOptions {
   language?: Language;
   theme?: 'light' | 'dark';
   isOffline?: boolean;
+  /** Opens the app as newly installed, with its welcome. */
+  isFirstLaunch?: boolean;
   /** Opens the app signed in as this user. */
   user?: TestUser;
   /** Runs before the app loads, for example to call `page.route`. */
@@ -60,8 +64,10 @@ function createAppUrl(options: AppOptions & TestOptions): string {
 }
 
 /** Storage state is applied once, so a sign-out lasts across a reload. */
-function createStorageState({ token }: TestUser) {
-  const localStorage = [{ name: TOKEN_STORAGE_KEY, value: token }];
+function createStorageState({ user, isFirstLaunch }: AppOptions) {
+  const localStorage = [];
+  if (user) localStorage.push({ name: TOKEN_STORAGE_KEY, value: user.token });
+  if (!isFirstLaunch) localStorage.push({ name: WELCOME_STORAGE_KEY, value: 'seen' });
   return { cookies: [], origins: [{ origin: getStack().previewUrl, localStorage }] };
 }
 
@@ -74,7 +80,7 @@ export const test = base.extend<Fixtures & TestOptions>({
     await provide(async (options = {}) => {
       const context = await browser.newContext({
         colorScheme: options.theme ?? colorScheme,
-        storageState: options.user && createStorageState(options.user),
+        storageState: createStorageState(options),
       });
       contexts.push(context);
       recordProblems(context, problems);

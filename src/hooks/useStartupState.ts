@@ -5,12 +5,25 @@ import { setApiBaseUrl } from '../api/client';
 import { loadAppearancePreference, type AppearancePreference } from '../contexts/AppearanceContext';
 import { i18n, selectLanguage } from '../i18n';
 import { loadSession, type StoredSession } from '../offline/sessionStorage';
-import type { Services } from '../services/types';
+import { loadHasSeenWelcome } from '../offline/welcomeStorage';
+import type { Services, TokenStore } from '../services/types';
 import { fontAssets } from '../styles/fonts';
 
 export interface StartupState {
   appearancePreference: AppearancePreference;
   session: StoredSession;
+  /** False for a restored account too, whose user knows the app. */
+  isFirstLaunch: boolean;
+}
+
+async function loadStartupState(tokenStore: TokenStore): Promise<StartupState> {
+  const [appearancePreference, session, hasSeenWelcome] = await Promise.all([
+    loadAppearancePreference(),
+    loadSession(tokenStore),
+    loadHasSeenWelcome(),
+    loadFonts(fontAssets),
+  ]);
+  return { appearancePreference, session, isFirstLaunch: !hasSeenWelcome && !session.account };
 }
 
 /**
@@ -31,8 +44,8 @@ export function useStartupState({
 
   useEffect(() => {
     setApiBaseUrl(apiUrl);
-    Promise.all([loadAppearancePreference(), loadSession(tokenStore), loadFonts(fontAssets)]).then(
-      ([appearancePreference, session]) => setResult({ state: { appearancePreference, session } }),
+    loadStartupState(tokenStore).then(
+      (state) => setResult({ state }),
       (error: unknown) => setResult({ error }),
     );
   }, [apiUrl, tokenStore]);

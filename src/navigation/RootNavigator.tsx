@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ErrorBoundary } from '../components/feedback';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
@@ -26,6 +27,7 @@ import { BlockedUsersScreen } from '../screens/social/BlockedUsersScreen';
 import { FollowingScreen } from '../screens/social/FollowingScreen';
 import { StatisticsScreen } from '../screens/social/StatisticsScreen';
 import { StoreScreen } from '../screens/store/StoreScreen';
+import { WelcomeGate } from '../screens/welcome/WelcomeGate';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -40,10 +42,25 @@ function renderScreenLayout({ children }: { children: ReactNode }) {
   );
 }
 
-export function RootNavigator() {
+export function RootNavigator({ isFirstLaunch }: { isFirstLaunch: boolean }) {
+  const isMotionReduced = useReducedMotion();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+        // On iOS 26 a swipe anywhere goes back by default, which competes with panning a map.
+        fullScreenGestureEnabled: false,
+      }}
+      screenLayout={renderScreenLayout}
+    >
+      <Stack.Screen name="Tabs">
+        {() => (
+          <WelcomeGate isFirstLaunch={isFirstLaunch}>
+            <TabNavigator />
+          </WelcomeGate>
+        )}
+      </Stack.Screen>
       <Stack.Screen name="MapDetail" component={MapDetailScreen} />
       <Stack.Screen name="MapEditor" component={MapEditorScreen} />
       <Stack.Screen name="BecomeCreator" component={BecomeCreatorScreen} />
@@ -63,7 +80,7 @@ export function RootNavigator() {
       <Stack.Screen name="Following" component={FollowingScreen} />
       <Stack.Screen name="Statistics" component={StatisticsScreen} />
       {/* Not a native modal presentation, which would cover the snackbar and dialogs on iOS. */}
-      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+      <Stack.Group screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}>
         <Stack.Screen name="Store" component={StoreScreen} />
         <Stack.Screen name="Place" component={PlaceScreen} />
         <Stack.Screen name="MapForm" component={MapFormScreen} />

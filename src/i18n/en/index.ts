@@ -17,6 +17,7 @@ import { place } from './place';
 import { sharing } from './sharing';
 import { social } from './social';
 import { store } from './store';
+import { welcome } from './welcome';
 
 export const en = {
   account,
@@ -38,4 +39,5 @@ export const en = {
   sharing,
   social,
   store,
+  welcome,
 };
