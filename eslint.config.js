@@ -86,6 +86,10 @@ module.exports = defineConfig([
         ...directionRules,
         ...standInRules,
         ...translationRules,
+        {
+          selector: "JSXAttribute[name.name='pointerEvents']",
+          message: 'The pointerEvents prop is deprecated: set it in the style.',
+        },
       ],
       'i18next/no-literal-string': [
         'error',

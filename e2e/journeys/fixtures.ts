@@ -1,6 +1,6 @@
 import { expect, test as base } from '../support';
 
-/** Warnings of libraries about the browser, which a phone never prints. */
+/** Libraries cause these in a browser. The app's own code uses neither API. */
 const LIBRARY_WARNING = /^(props\.pointerEvents is deprecated|Animated: `useNativeDriver`)/;
 
 /** The usual fixtures. A console warning fails the test too, as an error always does. */

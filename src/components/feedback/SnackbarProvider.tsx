@@ -70,7 +70,7 @@ function Snackbar({ options, keyboardHeight, onDismiss }: SnackbarProps) {
   }, [options, onDismiss]);
 
   return (
-    <View pointerEvents="box-none" style={[styles.container, { bottom }]} testID="snackbar">
+    <View style={[styles.container, { bottom }]} testID="snackbar">
       <Animated.View role="status" entering={FadeInDown.duration(180)} style={styles.snackbar}>
         <Text variant="label" color="onInverseSurface" style={styles.message}>
           {options.message}
@@ -95,7 +95,12 @@ function Snackbar({ options, keyboardHeight, onDismiss }: SnackbarProps) {
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  container: { position: 'absolute', start: SCREEN_MARGIN, end: SCREEN_MARGIN },
+  container: {
+    pointerEvents: 'box-none',
+    position: 'absolute',
+    start: SCREEN_MARGIN,
+    end: SCREEN_MARGIN,
+  },
   snackbar: {
     flexDirection: 'row',
     alignItems: 'center',

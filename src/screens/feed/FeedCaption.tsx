@@ -27,7 +27,7 @@ export function FeedCaption({ place }: { place: PlaceDetail }) {
 
   return (
     <>
-      <View pointerEvents="box-none" style={styles.row}>
+      <View style={[styles.row, styles.byline]}>
         <Touchable
           accessibilityRole="link"
           accessibilityLabel={getDisplayName(creator)}
@@ -87,6 +87,7 @@ export function FeedCaption({ place }: { place: PlaceDetail }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  byline: { pointerEvents: 'box-none' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   shrink: { flexShrink: 1 },
   fixed: { flexShrink: 0 },

@@ -69,9 +69,9 @@ export function FeedPage({ place, offset, playback }: FeedPageProps) {
           style={[styles.muteButton, { top: insets.top + spacing.sm }]}
         />
       )}
-      <View pointerEvents="box-none" style={styles.overlay}>
+      <View style={styles.overlay}>
         <LinearGradient colors={[CLEAR, DARK]} locations={[0, 0.6]} style={styles.bottomScrim} />
-        <View pointerEvents="box-none" style={styles.caption}>
+        <View style={styles.caption}>
           <MediaDots index={mediaIndex} count={place.media.length} />
           <FeedCaption place={place} />
         </View>
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
   },
   muteButton: { position: 'absolute', end: spacing.md },
   overlay: {
+    pointerEvents: 'box-none',
     position: 'absolute',
     start: 0,
     end: 0,
@@ -105,5 +106,5 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.xs,
     paddingBottom: spacing.lg,
   },
-  caption: { flex: 1, gap: spacing.xs },
+  caption: { pointerEvents: 'box-none', flex: 1, gap: spacing.xs },
 });

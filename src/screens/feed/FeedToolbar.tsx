@@ -26,7 +26,7 @@ export function FeedToolbar(props: FeedToolbarProps) {
   const isOnline = useIsOnline();
   const { requestLocation } = useLocation();
   return (
-    <View pointerEvents="box-none" style={[styles.toolbar, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.toolbar, { top: insets.top + spacing.sm }]}>
       <SegmentedControl
         variant="media"
         value={mode}
@@ -71,6 +71,7 @@ export function FeedToolbar(props: FeedToolbarProps) {
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   toolbar: {
+    pointerEvents: 'box-none',
     position: 'absolute',
     start: SCREEN_MARGIN,
     end: SCREEN_MARGIN,
