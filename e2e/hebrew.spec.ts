@@ -36,3 +36,18 @@ test('the back button lies to the right of the title', async ({ openApp }) => {
 
   expect(backX).toBeGreaterThan(titleX);
 });
+
+test('the link placeholder fits its field on a 320 px screen', async ({ openApp, t }) => {
+  const page = await openApp({ path: '/saved' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  const field = page.getByRole('textbox', { name: t('forwards.paste.label') });
+
+  const spareWidth = await field.evaluate(async (input: HTMLInputElement) => {
+    await document.fonts.ready;
+    const context = document.createElement('canvas').getContext('2d');
+    context.font = getComputedStyle(input).font;
+    return input.clientWidth - context.measureText(input.placeholder).width;
+  });
+
+  expect(spareWidth).toBeGreaterThan(0);
+});
