@@ -8,7 +8,8 @@ import {
 } from '../../dev/launcher/database';
 import { getPort, LOOPBACK_HOST } from '../../dev/launcher/ports';
 import { stopProcess } from '../../dev/launcher/processes';
-import { publishStack, startServer } from './stack';
+import { checkForLeaks } from './leaks';
+import { getStack, publishStack, startServer } from './stack';
 import { exportPreview, servePreview } from './staticPreview';
 
 async function reuseDevStack(): Promise<void> {
@@ -40,7 +41,7 @@ async function startFreshStack(): Promise<() => Promise<void>> {
     const preview = await servePreview(apiUrl);
     cleanup.add(preview.stop);
     publishStack({ apiUrl, mailUrl, previewUrl: preview.url, databaseUrl, binaryPath });
-    return () => cleanup.run();
+    return () => checkForLeaks(getStack()).finally(() => cleanup.run());
   } catch (error) {
     await cleanup.run();
     throw error;

@@ -49,7 +49,11 @@ async fn get_deletion_page(
 /// Handles a step of the deletion page.
 #[utoipa::path(
     request_body(content = DeletionForm, content_type = "application/x-www-form-urlencoded"),
-    responses((status = 200, description = "The next step", content_type = "text/html"))
+    responses(
+        (status = 200, description = "The next step", content_type = "text/html"),
+        (status = "default", description = "The same step with its error, or a refused request",
+            content(("text/html"), (ApiError = "application/json"))),
+    )
 )]
 #[post("/account/delete")]
 async fn submit_deletion_form(

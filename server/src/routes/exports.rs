@@ -41,7 +41,7 @@ struct ExportQuery {
     responses((status = 200, description = "The file", content(
         (String = "application/vnd.google-earth.kml+xml"),
         (String = "application/gpx+xml"),
-        (String = "application/geo+json"),
+        (Object = "application/geo+json"),
         (String = "text/csv"),
     )))
 )]
