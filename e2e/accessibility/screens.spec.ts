@@ -23,6 +23,11 @@ test.describe.configure({ mode: 'parallel' });
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 test.describe('a guest, in English and light', () => {
+  test('the welcome', async ({ openApp, t }) => {
+    const page = await openApp({ isFirstLaunch: true });
+    await audit('Welcome', getHeading(page, t('welcome.discover.title')));
+  });
+
   test('Explore, Browse and Search', async ({ openApp, t }) => {
     const page = await openApp();
     await getMarkers(page).first().waitFor();
