@@ -8,6 +8,7 @@ import {
   samplePlaces,
 } from './support/authoring';
 import { findSeededPlace } from './support/map';
+import { signUpInApp } from './support/signIn';
 
 const [firstName, secondName, thirdName] = samplePlaces.map(({ name }) => name);
 
@@ -178,4 +179,13 @@ test('"Add to my map" copies a place to a new map and credits its creator', asyn
   expect(await listPlaces(user, map)).toMatchObject([
     { name: source.name, note: '', credit: { creator: { id: source.creator.id } } },
   ]);
+});
+
+test('a guest’s "Add to my map" resumes after sign-in', async ({ openApp, api }) => {
+  const source = await findSeededPlace(api, 'Café Guarany');
+  const page = await openApp({ path: `/places/${source.id}` });
+  await pressButton(page, 'Add to my map');
+  await signUpInApp(page);
+
+  await expect(page.getByRole('dialog', { name: 'Add to a map' })).toBeVisible();
 });

@@ -102,6 +102,24 @@ test('a private post is read from its pasted caption', async ({ openApp, user, t
   await expect(getCandidate(page, 'Livraria Lello')).toBeChecked();
 });
 
+test('an unknown name on a plain caption line can be found on the map', async ({
+  openApp,
+  user,
+  t,
+}) => {
+  const page = await openApp({ user, path: '/saved' });
+  await pasteLink(page, sampleLinks.privatePost.text);
+  await clickButton(page, t('forwards.caption.title'));
+  await page
+    .getByRole('textbox', { name: t('forwards.caption.label') })
+    .fill('Porto\nLivraria Lello\nZorblat Taco Lab');
+  await clickButton(page, t('forwards.findPlaces'));
+
+  await expect(getCandidate(page, 'Livraria Lello')).toBeChecked();
+  const name = t('forwards.review.findNameOnMap', { name: 'Zorblat Taco Lab' });
+  await expect(page.getByRole('button', { name })).toBeVisible();
+});
+
 test('a guest’s link resumes after sign-in', async ({ openApp, t }) => {
   const page = await openApp();
   await shareToApp(page, sampleLinks.list.text);

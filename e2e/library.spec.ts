@@ -63,6 +63,28 @@ test('acceptance 12: filtering Saved by a country leaves only its maps', async (
   await expect(getSavedRow(page, maps[1].title)).toBeVisible();
 });
 
+for (const filter of ['Continent', 'Creator']) {
+  test(`the ${filter} filter of Saved leaves only the matching map`, async ({
+    openApp,
+    api,
+    user,
+  }) => {
+    const maps = await Promise.all(['PT', 'JP'].map((code) => findCountryMap(api, code)));
+    await addToLibrary(user, 'save_map', maps);
+    const page = await openApp({ user, path: '/saved' });
+    await expect(page.getByTestId('saved-row')).toHaveCount(2);
+
+    await page.getByRole('button', { name: filter, exact: true }).click();
+    const name = filter === 'Continent' ? 'Asia' : maps[1].owner.displayName;
+    await page.getByRole('dialog').getByRole('button', { name }).click();
+
+    await expect(page.getByTestId('saved-row').filter({ visible: true })).toContainText([
+      maps[1].title,
+    ]);
+    await expect(getSavedRow(page, maps[0].title)).toBeHidden();
+  });
+}
+
 test('sorting by distance puts the nearest place first', async ({ openApp, api, user }) => {
   const [farPlace] = (await findCountryMap(api, 'JP')).places;
   await addToLibrary(user, 'save_place', [farPlace, await findSeededPlace(api, 'Café Guarany')]);
