@@ -1,5 +1,4 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
-import * as Haptics from 'expo-haptics';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import type { PlaceWithTotals } from '../api/social';
 import { useSnackbar } from '../components/feedback';
 import { useRequireAccount } from '../contexts/SignInGateContext';
 import { getErrorMessage } from '../i18n';
+import { playHaptic } from '../utils/haptics';
 
 const relationPaths = {
   like: '/places/{id}/like',
@@ -68,8 +68,7 @@ function useToggle(kind: 'like' | 'follow', targetId: string, isActiveOnServer: 
   const isActive = lastChange ? lastChange.kind === kind && lastChange.isActive : isActiveOnServer;
 
   function toggle() {
-    // A phone without a haptic engine rejects.
-    Haptics.selectionAsync().catch(() => undefined);
+    playHaptic('selection');
     requireAccount(() => changeRelation({ kind, targetId, isActive: !isActive }));
   }
 

@@ -5,14 +5,13 @@ export const welcome = {
   progress: 'Step {{number}} of {{total}}',
   discover: {
     title: 'Maps made by people',
-    message:
-      'Every pin is a place that someone loved, with a note on what makes it worth the trip.',
+    message: 'Every pin is a place that someone loved, with a note that says why.',
     sampleTitle: 'The corner café',
     sampleText: 'Take the window seat before ten.',
   },
   collect: {
     title: 'Saw it in a post?',
-    message: 'Share a post or a maps link to Fondmap, and its places land on your map.',
+    message: 'Share a post or a maps link here, and its places land on your map.',
     sampleTitle: '3 places found',
     sampleText: 'From the post that you shared',
   },

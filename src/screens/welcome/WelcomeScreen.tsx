@@ -102,7 +102,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   skip: { borderRadius: radii.pill, backgroundColor: colors.surface, boxShadow: shadows.card },
   panel: {
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingTop: spacing.xl,
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,
