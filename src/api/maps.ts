@@ -61,12 +61,13 @@ export function createPlace(mapId: string, placeId: string, input: PlaceInput): 
 }
 
 export async function fetchMapExport(id: string, format: ExportFormat): Promise<string> {
-  const text = await requestApi('get', '/maps/{id}/export', {
+  // `responseType` keeps GeoJSON as text too, although the API document types it as an object.
+  const text = (await requestApi('get', '/maps/{id}/export', {
     path: { id },
     query: { format },
     responseType: 'text',
     timeout: EXPORT_TIMEOUT_MS,
-  });
+  })) as string;
   // Decoding drops the byte order mark, without which Excel misreads UTF-8.
   return format === 'csv' ? text.replace(/^\uFEFF?/, '\uFEFF') : text;
 }
