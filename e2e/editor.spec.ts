@@ -50,6 +50,21 @@ test('a search result becomes a place with its booking link', async ({ openApp, 
   });
 });
 
+test('the first pin of a map is dropped on a view of its country', async ({ openApp, user }) => {
+  const map = await createOwnMap(user, []);
+  const page = await openApp({ path: `/maps/${map.id}/edit`, user });
+  const capitalReply = page.waitForResponse('**/geocode?query=Lisbon');
+  await pressButton(page, 'Add a place');
+  await capitalReply;
+
+  await expect(async () => {
+    const pinRequest = page.waitForRequest('**/geocode/reverse?*');
+    await page.getByRole('dialog').getByTestId('map').click();
+    const { searchParams } = new URL((await pinRequest).url());
+    expect(Number(searchParams.get('lat'))).toBeCloseTo(38.7, 0);
+  }).toPass({ timeout: 30_000 });
+});
+
 test('dragging the pin moves a place and keeps its name and address', async ({ openApp, user }) => {
   const map = await createOwnMap(user, samplePlaces.slice(0, 1));
   const page = await openApp({ path: getPlaceFormPath(map), user });

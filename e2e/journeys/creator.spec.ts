@@ -6,8 +6,6 @@ import { signUpInApp } from '../support/signIn';
 import { openComments, postComment, signInNamedUser } from '../support/social';
 import { JOURNEY_TIMEOUT_MS, test } from './fixtures';
 
-/** Far from the seed, so that other tests' nearby places stay the same. */
-const VALLETTA = { lat: 35.898, lng: 14.514 };
 const MAP_TITLE = 'Malta by ferry';
 const PLACE_NAME = 'Sliema ferry pier';
 const NOTE = 'Sit on the top deck, on the left, at sunset.';
@@ -20,7 +18,7 @@ test('a creator builds a map with media and a discount, publishes it and answers
   t,
 }) => {
   test.setTimeout(JOURNEY_TIMEOUT_MS);
-  const phone = await openApp({ path: '/my-maps', location: VALLETTA });
+  const phone = await openApp({ path: '/my-maps' });
 
   await test.step('signs up and starts a map', async () => {
     await pressButton(phone, 'Sign in');

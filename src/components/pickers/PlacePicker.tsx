@@ -1,11 +1,11 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Category } from '../../api';
-import { useReverseGeocode, type GeocodeResult } from '../../hooks/useGeocode';
+import { useCapital, useReverseGeocode, type GeocodeResult } from '../../hooks/useGeocode';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createThemedStyles, SCREEN_MARGIN, spacing, ThemeContext, useTheme } from '../../styles';
 import type { Coordinates } from '../../utils/geo/coordinates';
@@ -25,7 +25,7 @@ interface PlacePickerProps {
   initialQuery?: string;
   /** Where the map starts, and around which the search prefers places. */
   near?: Coordinates;
-  /** Without `near`, search results in this country come first. */
+  /** Without `near`, the map starts on this country, and search results in it come first. */
   countryCode?: string;
   initialPlace?: PickedPlace;
   /** Drawn for orientation. Memoize the array. */
@@ -37,6 +37,7 @@ interface PlacePickerProps {
 }
 
 const NEIGHBOURHOOD_ZOOM = 14;
+const COUNTRY_ZOOM = 7;
 const NO_PINS: MapPin[] = [];
 
 /** Covers its screen while the user searches the geocoder or drops a pin. */
@@ -84,6 +85,14 @@ function PlacePickerContent({
       : pin;
   const startZoom = initialPlace ? PLACE_ZOOM : NEIGHBOURHOOD_ZOOM;
   useHardwareBack(onClose);
+
+  const capital = useCapital(near ? undefined : countryCode);
+  const showCountry = useEffectEvent(({ lat, lng }: Coordinates) => {
+    if (!pin) mapRef.current?.moveCamera({ center: { lat, lng }, zoom: COUNTRY_ZOOM });
+  });
+  useEffect(() => {
+    if (capital) showCountry(capital);
+  }, [capital]);
 
   function showPlace(nextPlace: PickedPlace) {
     Keyboard.dismiss();
