@@ -1,6 +1,11 @@
 import type { ChildProcess, StdioOptions } from 'node:child_process';
 
+import { ROOT_DIRECTORY } from './paths';
 import { startProcess, waitForSuccess } from './processes';
+
+export const PLATFORMS = ['ios', 'android'];
+/** React Native ships no Hermes compiler for Linux on Arm. */
+const canCompileBytecode = !(process.platform === 'linux' && process.arch === 'arm64');
 
 interface ExpoOptions {
   projectDirectory: string;
@@ -30,5 +35,28 @@ export function spawnExpo(args: string[], options: ExpoOptions): ChildProcess {
 export function buildBasemap(): Promise<void> {
   return waitForSuccess(
     startProcess(process.execPath, ['--import', 'tsx', 'dev/preview/basemap/build.ts']),
+  );
+}
+
+/** Exports the release app's bundle and source map for each of `PLATFORMS`. */
+export function exportReleaseBundles(outputDirectory: string): Promise<void> {
+  const args = [
+    'export',
+    ...PLATFORMS.map((platform) => `--platform=${platform}`),
+    ...(canCompileBytecode ? [] : ['--no-bytecode']),
+    '--source-maps',
+    `--output-dir=${outputDirectory}`,
+  ];
+  return waitForSuccess(
+    spawnExpo(args, {
+      projectDirectory: ROOT_DIRECTORY,
+      apiUrl: 'https://api.example.com',
+      env: {
+        CONTACT_EMAIL: 'support@example.com',
+        GOOGLE_MAPS_IOS_API_KEY: 'unused',
+        GOOGLE_MAPS_ANDROID_API_KEY: 'unused',
+      },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    }),
   );
 }

@@ -2,18 +2,14 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { spawnExpo } from '../launcher/expo';
+import { exportReleaseBundles, PLATFORMS } from '../launcher/expo';
 import { ROOT_DIRECTORY } from '../launcher/paths';
-import { waitForSuccess } from '../launcher/processes';
 import { runScript, SetupError } from '../launcher/script';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
-const PLATFORMS = ['ios', 'android'];
 /** Source map paths start at the repository root. */
 const APP_SOURCE = '/src/App.tsx';
 const DEV_SOURCE = /^\/(dev|e2e|test|bench)\//;
-/** React Native ships no Hermes compiler for Linux on Arm. */
-const canCompileBytecode = !(process.platform === 'linux' && process.arch === 'arm64');
 
 async function checkBundle(platform: string): Promise<void> {
   const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
@@ -34,24 +30,6 @@ async function checkBundle(platform: string): Promise<void> {
 }
 
 runScript(async () => {
-  const args = [
-    'export',
-    ...PLATFORMS.map((platform) => `--platform=${platform}`),
-    ...(canCompileBytecode ? [] : ['--no-bytecode']),
-    '--source-maps',
-    `--output-dir=${OUTPUT_DIRECTORY}`,
-  ];
-  await waitForSuccess(
-    spawnExpo(args, {
-      projectDirectory: ROOT_DIRECTORY,
-      apiUrl: 'https://api.example.com',
-      env: {
-        CONTACT_EMAIL: 'support@example.com',
-        GOOGLE_MAPS_IOS_API_KEY: 'unused',
-        GOOGLE_MAPS_ANDROID_API_KEY: 'unused',
-      },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    }),
-  );
+  await exportReleaseBundles(OUTPUT_DIRECTORY);
   for (const platform of PLATFORMS) await checkBundle(platform);
 });
