@@ -1,20 +1,19 @@
 -- $1 viewer id, $2 longitude, $3 latitude, $4 radius in meters, $5 category or NULL,
 -- $6 and $7 the distance and id to continue after, $8 row limit, $9 whether to require media.
 --
--- The index orders by planar distance in degrees, which is not the true order. Any $8 matching
--- places still bound the distance of the true nearest $8, so a box search of that size finds them.
-WITH planar_nearest AS (
-    SELECT distance_meters(location, point($2, $3)) AS distance
-    FROM listed_places($1)
-    WHERE location <@ (SELECT bounds FROM bounding_boxes(point($2, $3), $4) bounds LIMIT 1)
-        AND ($5::category IS NULL OR category = $5)
-        AND (NOT $9::boolean OR feed_time IS NOT NULL)
-        AND ($6::float8 < 0 OR distance_meters(location, point($2, $3)) > $6)
-    ORDER BY location <-> point($2, $3)
-    LIMIT $8::bigint
-), search_radius AS (
-    SELECT CASE WHEN count(*) = $8 THEN least(max(distance), $4) ELSE $4 END AS meters
-    FROM planar_nearest
+-- The index orders by planar distance in degrees, which is not the true order. A degree is at most
+-- 111,196 m, so the $8th place in that order still bounds the distance of the true nearest $8, and
+-- a box search of that size finds them.
+WITH search_radius AS MATERIALIZED (
+    SELECT least($4::float8, 111196 * (
+        SELECT location <-> point($2, $3) AS degrees
+        FROM listed_places($1)
+        WHERE location <@ (SELECT bounds FROM bounding_boxes(point($2, $3), $4) bounds LIMIT 1)
+            AND ($5::category IS NULL OR category = $5)
+            AND (NOT $9::boolean OR feed_time IS NOT NULL)
+            AND ($6::float8 < 0 OR distance_meters(location, point($2, $3)) > $6)
+        ORDER BY degrees OFFSET $8::bigint - 1 LIMIT 1
+    )) AS meters
 )
 SELECT candidates.id AS "id!", candidates.distance AS "distance!"
 FROM search_radius
