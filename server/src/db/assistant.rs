@@ -94,15 +94,10 @@ pub async fn find_candidates(
 
 /// The number of public places that meet each condition, at most [`MAX_FREQUENCY`].
 pub async fn count_frequencies(pool: &PgPool, conditions: &[TsQuery]) -> sqlx::Result<Vec<i64>> {
-    let no_exclusion = TsQuery::any([]);
     sqlx::query_scalar!(
-        r#"SELECT (
-               SELECT count(*)
-               FROM match_notes(NULL, condition::tsquery, $2::text::tsquery, NULL, NULL, $3)
-           ) AS "count!"
+        r#"SELECT count_notes(condition::tsquery, $2) AS "count!"
            FROM unnest($1::text[]) WITH ORDINALITY conditions (condition, index) ORDER BY index"#,
         &to_sql_array(conditions),
-        no_exclusion.as_sql(),
         MAX_FREQUENCY,
     )
     .fetch_all(pool)
