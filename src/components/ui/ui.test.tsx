@@ -15,11 +15,14 @@ describe('Text', () => {
   test.each([
     [1, 1],
     [2, 2],
-  ])('at a font scale of %d, single-line text takes up to %d lines', async (fontScale, lineCount) => {
-    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
-    renderWithProviders(<Text numberOfLines={1}>Café Guarany</Text>);
-    expect(await screen.findByText('Café Guarany')).toHaveProp('numberOfLines', lineCount);
-  });
+  ])(
+    'at a font scale of %d, single-line text takes up to %d lines',
+    async (fontScale, lineCount) => {
+      jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+      renderWithProviders(<Text numberOfLines={1}>Café Guarany</Text>);
+      expect(await screen.findByText('Café Guarany')).toHaveProp('numberOfLines', lineCount);
+    },
+  );
 
   test('a Hebrew note runs right to left in the English app', async () => {
     renderWithProviders(
