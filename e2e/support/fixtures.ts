@@ -104,10 +104,14 @@ export const test = base.extend<Fixtures & TestOptions>({
     await provide(await signInUser());
   },
 
-  async t({ language }, provide) {
-    await i18n.changeLanguage(language);
-    await provide(i18n.t);
-  },
+  // Automatic, because helpers share `i18n` and must not see an earlier test's language.
+  t: [
+    async ({ language }, provide) => {
+      await i18n.changeLanguage(language);
+      await provide(i18n.t);
+    },
+    { auto: true },
+  ],
 
   async startApiProcess({}, provide) {
     const cleanup = new CleanupStack();
