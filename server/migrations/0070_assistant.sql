@@ -28,6 +28,9 @@ BEGIN
 END
 $$;
 
+-- Tells count_notes whether a match is public without reading its place.
+CREATE INDEX places_public_id_index ON places (id) WHERE is_public;
+
 -- The number of public places that meet condition, which has no AND, up to row_limit. Of a term
 -- that is in more than gin_fuzzy_search_limit places, the scan keeps a sample of about that many,
 -- which is still far above row_limit.
@@ -38,7 +41,7 @@ SET gin_fuzzy_search_limit = 4000 AS $$
 BEGIN
     RETURN count(*) FROM (
         SELECT FROM note_terms
-        WHERE terms @@ condition AND (SELECT is_public FROM places WHERE id = place_id)
+        WHERE terms @@ condition AND (SELECT true FROM listed_places(NULL) WHERE id = place_id)
         LIMIT row_limit
     ) matches;
 END
