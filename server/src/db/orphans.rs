@@ -72,12 +72,15 @@ pub async fn delete_expired_media(
     executor: impl PgExecutor<'_>,
     retention_days: i32,
 ) -> sqlx::Result<()> {
+    // IS NOT NULL tells the planner that few rows match, which it cannot tell from a parameter.
     sqlx::query!(
         "WITH expired_places AS (
-             SELECT id, owner_id FROM places WHERE deleted_at < now() - make_interval(days => $1)
+             SELECT id, owner_id FROM places
+             WHERE deleted_at IS NOT NULL AND deleted_at < now() - make_interval(days => $1)
              UNION
              SELECT places.id, places.owner_id FROM maps JOIN places ON places.map_id = maps.id
-             WHERE maps.deleted_at < now() - make_interval(days => $1)
+             WHERE maps.deleted_at IS NOT NULL
+                 AND maps.deleted_at < now() - make_interval(days => $1)
          ), deleted_media AS (
              DELETE FROM media USING expired_places WHERE media.place_id = expired_places.id
              RETURNING expired_places.owner_id, media.id
