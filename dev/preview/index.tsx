@@ -22,6 +22,8 @@ Object.defineProperties(window.visualViewport, {
   width: { get: () => document.body.clientWidth },
   height: { get: () => document.body.clientHeight },
 });
+// A module imported above has already made react-native-web measure the window.
+window.visualViewport?.dispatchEvent(new Event('resize'));
 
 function Preview() {
   return (
