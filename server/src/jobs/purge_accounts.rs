@@ -19,6 +19,10 @@ pub async fn purge_deleted_accounts(state: &AppState) -> anyhow::Result<()> {
 
 /// The user's row goes last: while it exists, the purge is known to be incomplete.
 async fn purge_account(state: &AppState, user_id: Uuid) -> anyhow::Result<()> {
+    // Before the objects, so that an upload which finishes after them leaves a candidate.
+    sqlx::query!("DELETE FROM orphan_candidates WHERE owner_id = $1", user_id)
+        .execute(&state.pool)
+        .await?;
     state
         .object_store
         .delete_prefix(&format!("users/{user_id}/"))

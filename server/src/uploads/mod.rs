@@ -62,22 +62,40 @@ pub async fn store_media_objects(
         placeholder_hash: image.placeholder_hash,
     };
 
-    orphans::insert_candidate(&state.pool, target.owner_id, ObjectKind::Media, row.id).await?;
     let store_variant = async |variant: MediaVariant, body: ByteStream| {
         let key = variant.build_object_key(target.owner_id, target.media_id);
         state.object_store.put_object(&key, body).await
     };
-    tokio::try_join!(
-        store_variant(MediaVariant::Display, image.display.bytes.into()),
-        store_variant(MediaVariant::Thumbnail, image.thumbnail.bytes.into()),
-    )?;
-    if let Some((_, video_file)) = &video {
-        let body = ByteStream::from_path(video_file.path())
-            .await
-            .map_err(ApiError::internal)?;
-        store_variant(MediaVariant::Video, body).await?;
-    }
+    let write = async {
+        tokio::try_join!(
+            store_variant(MediaVariant::Display, image.display.bytes.into()),
+            store_variant(MediaVariant::Thumbnail, image.thumbnail.bytes.into()),
+        )?;
+        if let Some((_, video_file)) = &video {
+            let body = ByteStream::from_path(video_file.path())
+                .await
+                .map_err(ApiError::internal)?;
+            store_variant(MediaVariant::Video, body).await?;
+        }
+        Ok(())
+    };
+    write_tracked_objects(state, target.owner_id, ObjectKind::Media, row.id, write).await?;
     Ok(row)
+}
+
+/// Records an orphan candidate before `write`, in case of a crash, and again after it, because a
+/// purge of the owner's account in between removes the first one.
+async fn write_tracked_objects(
+    state: &AppState,
+    owner_id: Uuid,
+    kind: ObjectKind,
+    object_id: Uuid,
+    write: impl Future<Output = ApiResult<()>>,
+) -> ApiResult<()> {
+    orphans::insert_candidate(&state.pool, owner_id, kind, object_id).await?;
+    let result = write.await;
+    orphans::insert_candidate(&state.pool, owner_id, kind, object_id).await?;
+    result
 }
 
 pub async fn store_avatar(state: &AppState, user_id: Uuid, file: NamedTempFile) -> ApiResult<()> {
@@ -99,12 +117,9 @@ pub async fn store_avatar_object(
     })
     .await?;
     let avatar_id = Uuid::new_v4();
-    orphans::insert_candidate(&state.pool, user_id, ObjectKind::Avatar, avatar_id).await?;
     let key = ObjectKind::Avatar.build_key(user_id, avatar_id);
-    state
-        .object_store
-        .put_object(&key, avatar.bytes.into())
-        .await?;
+    let write = state.object_store.put_object(&key, avatar.bytes.into());
+    write_tracked_objects(state, user_id, ObjectKind::Avatar, avatar_id, write).await?;
     Ok(avatar_id)
 }
 

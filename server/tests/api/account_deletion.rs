@@ -120,6 +120,24 @@ async fn no_table_and_no_object_holds_anything_of_the_user_after_the_purge() {
 }
 
 #[tokio::test]
+async fn the_purge_removes_the_record_of_a_recent_upload() {
+    let server = TestServer::start().await;
+    let user = server.create_user("Noa").await;
+    let request = user.build_request(Method::PUT, "/me/avatar");
+    send_request(request.multipart(build_photo_form()))
+        .await
+        .expect_ok();
+
+    user.delete("/me").await.expect_ok();
+    server.run_due_jobs().await;
+
+    assert_eq!(
+        server.find_tables_matching(&user.id.to_string()).await,
+        [""; 0]
+    );
+}
+
+#[tokio::test]
 async fn a_new_account_with_the_same_address_survives_the_purge() {
     let server = TestServer::start().await;
     let user = server.create_user("Noa").await;
