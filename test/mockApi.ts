@@ -4,7 +4,7 @@ import { httpClient, setApiBaseUrl } from '../src/api/client';
 
 export const TEST_API_URL = 'http://127.0.0.1:1';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** The method and path, e.g. `GET /maps/map-1`. */
   route: string;
   query: Record<string, unknown>;

@@ -5,7 +5,7 @@ import { getDataDirectory } from './paths';
 import { findFreePort, LOOPBACK_HOST } from './ports';
 import { startProcess } from './processes';
 
-export interface DevServerOptions {
+interface DevServerOptions {
   /** The path of the `fondmap-dev` binary. */
   binaryPath: string;
   databaseUrl: string;

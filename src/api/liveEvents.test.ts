@@ -1,7 +1,7 @@
 import { FakeWebSocket } from '../../test/FakeWebSocket';
 import { connectLiveEvents } from './liveEvents';
 
-function connect() {
+function connectSocket() {
   const listeners = { onEvent: jest.fn(), onSessionEnded: jest.fn() };
   const disconnect = connectLiveEvents({
     url: 'https://127.0.0.1/events',
@@ -15,26 +15,26 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('the token travels in the first message and not in the URL', () => {
-  const { socket } = connect();
+  const { socket } = connectSocket();
   socket.emitOpen();
   expect(socket.url).toBe('wss://127.0.0.1/events');
   expect(socket.sentMessages).toEqual([{ token: 'secret' }]);
 });
 
 test('an event reaches the listener', () => {
-  const { socket, onEvent } = connect();
+  const { socket, onEvent } = connectSocket();
   socket.emitEvent({ type: 'library_changed' });
   expect(onEvent).toHaveBeenCalledWith({ type: 'library_changed' });
 });
 
 test('a lost connection is opened again', () => {
-  connect().socket.emitClose(1006);
+  connectSocket().socket.emitClose(1006);
   jest.runOnlyPendingTimers();
   expect(FakeWebSocket.instances).toHaveLength(2);
 });
 
 test('an ended session is reported and not retried', () => {
-  const { socket, onSessionEnded } = connect();
+  const { socket, onSessionEnded } = connectSocket();
   socket.emitClose(4401);
   jest.runOnlyPendingTimers();
   expect(onSessionEnded).toHaveBeenCalledTimes(1);
@@ -42,7 +42,7 @@ test('an ended session is reported and not retried', () => {
 });
 
 test('disconnecting cancels a scheduled retry', () => {
-  const { socket, disconnect } = connect();
+  const { socket, disconnect } = connectSocket();
   socket.emitClose(1006);
   disconnect();
   jest.runOnlyPendingTimers();

@@ -72,7 +72,11 @@ export async function fetchMapExport(id: string, format: ExportFormat): Promise<
   return format === 'csv' ? text.replace(/^\uFEFF?/, '\uFEFF') : text;
 }
 
+export function getPublicMapLink(mapId: string): string {
+  return getApiUrl(`/maps/${mapId}/page`);
+}
+
 /** The address to hand out: a public map's page, a shared map's secret link, or null. */
 export function getMapLink(map: Pick<MapDetail, 'id' | 'visibility' | 'shareUrl'>): string | null {
-  return map.visibility === 'public' ? getApiUrl(`/maps/${map.id}/page`) : map.shareUrl;
+  return map.visibility === 'public' ? getPublicMapLink(map.id) : map.shareUrl;
 }

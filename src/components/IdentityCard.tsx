@@ -5,7 +5,7 @@ import { formatNumber } from '../i18n';
 import { createThemedStyles, spacing } from '../styles';
 import { Card, Text } from './ui';
 
-export interface Statistic {
+interface Statistic {
   label: string;
   value: number;
 }

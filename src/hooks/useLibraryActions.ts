@@ -46,13 +46,13 @@ function useToggle(
   const changeLibrary = useLibraryChange();
   const removeItem = useRemoveFromLibrary();
 
-  function toggle() {
+  function toggleItem() {
     if (syncState) return removeItem(collection, targetId);
     playHaptic(collection === 'visits' ? 'success' : 'selection');
     changeLibrary(t(`library.added.${collection}`), addItem);
   }
 
-  return { isActive: syncState !== undefined, syncState, toggle };
+  return { isActive: syncState !== undefined, syncState, toggle: toggleItem };
 }
 
 export function useSaveMap(map: MapDetail, shareToken?: string) {

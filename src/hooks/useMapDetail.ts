@@ -4,7 +4,7 @@ import { requestApi, type MapDetail } from '../api';
 import { useOfflineCopy } from './useOfflineCopy';
 
 /** Names a map by its id, by its share token, or by both. */
-export interface MapReference {
+interface MapReference {
   mapId?: string;
   shareToken?: string;
 }

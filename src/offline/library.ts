@@ -9,7 +9,7 @@ import { GUEST_SCOPE, ScopedStorage, type KeyValueStorage } from './scopedStorag
 import { prefetchThumbnails } from './thumbnails';
 import type { Collection, ImageCache, LibraryApi } from './types';
 
-export interface LibraryOptions {
+interface LibraryOptions {
   /** Null for the guest. */
   userId: string | null;
   storage: KeyValueStorage;

@@ -8,7 +8,7 @@ const RECEIPT: Receipt = { store: 'google_play', receipt: 'token-1' };
 const OTHER_RECEIPT: Receipt = { store: 'app_store', receipt: 'jws-1' };
 const GRANTED_PURCHASE = { id: 'purchase-1', status: 'granted', credits: 10 };
 
-function submit(receipts: Receipt[], accountId = 'user-1') {
+function submitSignedIn(receipts: Receipt[], accountId = 'user-1') {
   return submitReceipts(accountId, receipts, () => true);
 }
 
@@ -21,7 +21,7 @@ test('stores a receipt before it sends it', async () => {
     },
   });
 
-  await submit([RECEIPT]);
+  await submitSignedIn([RECEIPT]);
 
   expect(storedValue).toBe(JSON.stringify([RECEIPT]));
 });
@@ -33,10 +33,12 @@ test.each([
   ['a pending payment', { ...GRANTED_PURCHASE, status: 'pending' }],
 ])('sends a receipt again after %s', async (_name, reply) => {
   mockApi({ 'POST /purchases': reply });
-  await submit([RECEIPT]);
+  await submitSignedIn([RECEIPT]);
   mockApi({ 'POST /purchases': GRANTED_PURCHASE });
 
-  expect(await submit([])).toEqual([{ status: 'granted', purchaseId: 'purchase-1', credits: 10 }]);
+  expect(await submitSignedIn([])).toEqual([
+    { status: 'granted', purchaseId: 'purchase-1', credits: 10 },
+  ]);
 });
 
 test.each([
@@ -46,36 +48,40 @@ test.each([
   ["another account's purchase", createErrorReply(409, 'purchase_of_another_account')],
 ])('deletes a receipt after %s', async (_name, reply) => {
   mockApi({ 'POST /purchases': reply });
-  await submit([RECEIPT]);
+  await submitSignedIn([RECEIPT]);
 
-  expect(await submit([])).toEqual([]);
+  expect(await submitSignedIn([])).toEqual([]);
 });
 
 test('keeps one copy of each receipt when submissions overlap', async () => {
-  await Promise.all([submit([RECEIPT]), submit([OTHER_RECEIPT]), submit([RECEIPT])]);
+  await Promise.all([
+    submitSignedIn([RECEIPT]),
+    submitSignedIn([OTHER_RECEIPT]),
+    submitSignedIn([RECEIPT]),
+  ]);
 
-  expect(await submit([])).toHaveLength(2);
+  expect(await submitSignedIn([])).toHaveLength(2);
 });
 
 test("does not send one account's receipt for another account", async () => {
-  await submit([RECEIPT], 'user-1');
+  await submitSignedIn([RECEIPT], 'user-1');
 
-  expect(await submit([], 'user-2')).toEqual([]);
+  expect(await submitSignedIn([], 'user-2')).toEqual([]);
 });
 
 test('keeps a receipt unsent when its account has signed out', async () => {
   await submitReceipts('user-1', [RECEIPT], () => false);
 
   expect(getRequests('POST /purchases')).toEqual([]);
-  expect(await submit([])).toHaveLength(1);
+  expect(await submitSignedIn([])).toHaveLength(1);
 });
 
 test('sends a new receipt and keeps the stored ones when the storage cannot be read', async () => {
-  await submit([RECEIPT]);
+  await submitSignedIn([RECEIPT]);
   jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('read failed'));
 
-  await submit([OTHER_RECEIPT]);
-  await submit([]);
+  await submitSignedIn([OTHER_RECEIPT]);
+  await submitSignedIn([]);
 
   const sentReceipts = getRequests('POST /purchases').map((request) => request.body);
   expect(sentReceipts).toEqual([RECEIPT, OTHER_RECEIPT, RECEIPT]);

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { hasErrorStatus, requestApi } from '../api';
 import type { Receipt } from '../services/billing';
+import { Mutex } from './mutex';
 
 export type ReceiptOutcome =
   | { status: 'granted'; purchaseId: string; credits: number }
@@ -22,14 +23,14 @@ async function loadReceipts(accountId: string): Promise<Receipt[]> {
   return JSON.parse((await AsyncStorage.getItem(getStorageKey(accountId))) ?? '[]') as Receipt[];
 }
 
-let lastUpdate: Promise<unknown> = Promise.resolve();
+const mutex = new Mutex();
 
 /** Updates run one at a time, so that none overwrites another. Resolves to the new list. */
 function updateReceipts(
   accountId: string,
   update: (receipts: Receipt[]) => Receipt[],
 ): Promise<Receipt[]> {
-  const result = lastUpdate.then(async () => {
+  return mutex.runExclusive(async () => {
     const receipts = update(await loadReceipts(accountId));
     const key = getStorageKey(accountId);
     await (receipts.length > 0
@@ -37,8 +38,6 @@ function updateReceipts(
       : AsyncStorage.removeItem(key));
     return receipts;
   });
-  lastUpdate = result.catch(() => undefined);
-  return result;
 }
 
 function excludeReceipts(receipts: Receipt[], excluded: Receipt[]): Receipt[] {

@@ -5,7 +5,7 @@ import { fillGradients, fills, type FillName, type Gradient } from './colors';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-export interface CategoryStyle {
+interface CategoryStyle {
   icon: IconName;
   color: string;
   gradient: Gradient;
@@ -15,7 +15,7 @@ function createCategoryStyle(icon: IconName, fillName: FillName): CategoryStyle 
   return { icon, color: fills[fillName], gradient: fillGradients[fillName] };
 }
 
-export const categoryStyles: Record<Category, CategoryStyle> = {
+const categoryStyles: Record<Category, CategoryStyle> = {
   cafe: createCategoryStyle('cafe', 'bronze'),
   food: createCategoryStyle('restaurant', 'terracotta'),
   bar: createCategoryStyle('wine', 'plum'),

@@ -29,6 +29,11 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+/** Removes invisible characters, such as the direction marks in text copied from Hebrew. */
+export function removeFormatCharacters(text: string): string {
+  return text.replace(/\p{Cf}/gu, '');
+}
+
 /** Lower-cases `text` and removes accents and Hebrew points, for matching on the phone. */
 export function normalizeForSearch(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().trim();

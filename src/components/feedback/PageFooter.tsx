@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../i18n';
 import { spacing, useTheme } from '../../styles';
-import { Notice } from './Notice';
+import { ErrorNotice } from './ErrorNotice';
 
 export interface PagedQuery {
   error: unknown;
@@ -33,14 +32,7 @@ export function PageFooter({ query }: { query: PagedQuery }) {
     );
   }
   if (!query.isFetchNextPageError) return null;
-  return (
-    <Notice
-      tone="error"
-      message={getErrorMessage(query.error)}
-      action={{ label: t('common.retry'), onPress: () => query.fetchNextPage() }}
-      style={styles.footer}
-    />
-  );
+  return <ErrorNotice error={query.error} onRetry={query.fetchNextPage} style={styles.footer} />;
 }
 
 const styles = StyleSheet.create({ footer: { marginTop: spacing.lg } });

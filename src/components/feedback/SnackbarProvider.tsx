@@ -17,7 +17,7 @@ import { createRequiredContext } from '../../utils/createRequiredContext';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export interface SnackbarOptions {
+interface SnackbarOptions {
   message: string;
   /** Adds an Undo button. */
   onUndo?: () => void;
@@ -35,13 +35,13 @@ export { useSnackbar };
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [options, setOptions] = useState<SnackbarOptions | null>(null);
-  const dismiss = useCallback(() => setOptions(null), []);
+  const dismissSnackbar = useCallback(() => setOptions(null), []);
   const keyboardHeight = useKeyboardHeight();
   return (
     <SnackbarContext value={setOptions}>
       {children}
       {options && (
-        <Snackbar options={options} keyboardHeight={keyboardHeight} onDismiss={dismiss} />
+        <Snackbar options={options} keyboardHeight={keyboardHeight} onDismiss={dismissSnackbar} />
       )}
     </SnackbarContext>
   );

@@ -8,3 +8,5 @@ export * from './QueryState';
 export * from './Skeleton';
 export * from './SnackbarProvider';
 export * from './StateView';
+export * from './useConfirmDiscard';
+export * from './useErrorSnackbar';

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../i18n';
 import type { PickedMedia, PickOptions } from '../../services/media/types';
 import { useServices } from '../../services/ServicesContext';
-import { useSnackbar } from '../feedback';
+import { useErrorSnackbar, useSnackbar } from '../feedback';
 
 /** Returns `pickMedia`, which tells the user about a refusal or failure and then resolves to []. */
 export function useMediaPicker(): (options: PickOptions) => Promise<PickedMedia[]> {
   const { t } = useTranslation();
   const { media, location } = useServices();
   const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
 
   return async (options) => {
     try {
@@ -20,7 +20,7 @@ export function useMediaPicker(): (options: PickOptions) => Promise<PickedMedia[
         action: { label: t('media.openSettings'), onPress: () => void location.openSettings() },
       });
     } catch (error) {
-      showSnackbar({ message: getErrorMessage(error) });
+      showError(error);
     }
     return [];
   };

@@ -3,10 +3,9 @@ import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useGeocode, type GeocodeResult } from '../../hooks/useGeocode';
-import { getErrorMessage } from '../../i18n';
 import { getCategoryStyle, spacing, useTheme } from '../../styles';
 import type { Coordinates } from '../../utils/geo/coordinates';
-import { Notice } from '../feedback';
+import { ErrorNotice, Notice } from '../feedback';
 import { Card, ListRow, Text } from '../ui';
 
 interface GeocodeResultsProps {
@@ -24,15 +23,7 @@ export function GeocodeResults({ query, near, countryCode, onSelect }: GeocodeRe
   const isLocal = (result: GeocodeResult) => result.countryCode === countryCode;
   const results = data && [...data.filter(isLocal), ...data.filter((result) => !isLocal(result))];
 
-  if (error) {
-    return (
-      <Notice
-        tone="error"
-        message={getErrorMessage(error)}
-        action={{ label: t('common.retry'), onPress: () => void refetch() }}
-      />
-    );
-  }
+  if (error) return <ErrorNotice error={error} onRetry={refetch} />;
   if (results?.length === 0) return <Notice message={t('pickers.place.noResults')} />;
   return (
     <Card padded={false} style={styles.card}>

@@ -8,10 +8,10 @@ import { z } from 'zod';
 import { flattenPages, type MapSummary } from '../../api';
 import { textLimits } from '../../constants/limits';
 import { useOwnMaps } from '../../hooks/useOwnMaps';
-import { getCountryName, getErrorMessage, joinDetails } from '../../i18n';
+import { getCountryName, joinDetails } from '../../i18n';
 import { SCREEN_MARGIN, spacing } from '../../styles';
 import { createTextSchema } from '../../utils/validation';
-import { Notice, RowsSkeleton } from '../feedback';
+import { ErrorNotice, RowsSkeleton } from '../feedback';
 import { Button, Flag, ListRow, Sheet, TextField } from '../ui';
 
 interface MapPickerProps {
@@ -20,7 +20,7 @@ interface MapPickerProps {
   suggestedTitle?: string;
   /** True while the caller saves to the chosen map. */
   isBusy: boolean;
-  errorMessage: string | null;
+  error: unknown;
   /** Returns why `map` cannot be chosen, or null. */
   getDisabledReason?: (map: MapSummary) => string | null;
   onSelect: (map: MapSummary) => void;
@@ -51,9 +51,7 @@ export function MapPicker(props: MapPickerProps) {
         props.onClose();
       }}
     >
-      {props.errorMessage && (
-        <Notice tone="error" message={props.errorMessage} style={styles.notice} />
-      )}
+      <ErrorNotice error={props.error} style={styles.notice} />
       {isCreating ? (
         <View style={styles.form}>
           <TextField
@@ -109,14 +107,7 @@ function OwnMapRows({ isBusy, getDisabledReason, onSelect }: MapPickerProps) {
           />
         );
       })}
-      {query.error && (
-        <Notice
-          tone="error"
-          message={getErrorMessage(query.error)}
-          action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-          style={styles.notice}
-        />
-      )}
+      <ErrorNotice error={query.error} onRetry={query.refetch} style={styles.notice} />
       {query.hasNextPage && (
         <Button
           variant="text"

@@ -57,7 +57,7 @@ function ReportForm({ target, onClose }: ReportSheetProps) {
       showSnackbar({ message: t('social.safety.reportSent') });
     },
   });
-  const submit = handleSubmit(({ details }) => {
+  const submitForm = handleSubmit(({ details }) => {
     if (selectedReason) report.mutate({ reason: selectedReason, details });
   });
 
@@ -91,7 +91,7 @@ function ReportForm({ target, onClose }: ReportSheetProps) {
         label={t('social.safety.sendReport')}
         disabled={selectedReason === null}
         loading={report.isPending}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

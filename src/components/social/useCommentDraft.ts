@@ -75,7 +75,7 @@ export function useCommentDraft(placeId: string) {
     if (!isMountedRef.current) showSnackbar({ message: failureMessage });
   }
 
-  async function submit() {
+  async function postComment() {
     if (!user || !trimmedText) return;
     const { repliedComment, failedId: id = randomUUID() } = draft;
     const comment: PlaceComment = {
@@ -104,6 +104,6 @@ export function useCommentDraft(placeId: string) {
     setText: (text: string) => saveDraft({ text, repliedComment: draft.repliedComment }),
     setRepliedComment: (repliedComment?: PlaceComment) =>
       saveDraft({ text: draft.text, repliedComment }),
-    submit,
+    submit: postComment,
   };
 }

@@ -78,10 +78,6 @@ export function ListRow({
   );
 }
 
-export function Divider() {
-  return <View style={useStyles().divider} />;
-}
-
 /** A card of rows with dividers between them and an optional title above. */
 export function ListGroup({ title, children }: { title?: string; children: ReactNode }) {
   const styles = useStyles();
@@ -101,7 +97,7 @@ export function ListGroup({ title, children }: { title?: string; children: React
       <Card padded={false}>
         {Children.map(rows, (row, index) => (
           <Fragment>
-            {index > 0 && <View style={styles.insetDivider} />}
+            {index > 0 && <View style={styles.divider} />}
             {row}
           </Fragment>
         ))}
@@ -130,8 +126,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   destructiveTile: { backgroundColor: colors.errorContainer },
   text: { flex: 1, gap: 1 },
   value: { maxWidth: '40%' },
-  divider: { height: 1, backgroundColor: colors.border },
-  insetDivider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
+  divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
   group: { gap: spacing.sm },
   groupTitle: { paddingHorizontal: spacing.xs },
 }));

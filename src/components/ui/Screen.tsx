@@ -16,7 +16,7 @@ interface ScreenProps extends HeaderProps {
 }
 
 /** The height that content must keep clear at the bottom: 0 above the tab bar, else the safe area. */
-export function useBottomInset(): number {
+function useBottomInset(): number {
   const insets = useSafeAreaInsets();
   return useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
 }

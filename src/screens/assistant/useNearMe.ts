@@ -11,7 +11,7 @@ export function useNearMe() {
   const [hasPrompted, setHasPrompted] = useState(false);
   const position = isEnabled ? roundedPosition : null;
 
-  async function toggle() {
+  async function toggleNearMe() {
     setIsEnabled(position === null);
     if (roundedPosition) return;
     await promptForLocation();
@@ -24,7 +24,7 @@ export function useNearMe() {
     isLocating: isEnabled && status === 'loading',
     /** Why the toggle stayed off after the user pressed it. */
     problem: hasPrompted && problem !== 'undetermined' ? problem : null,
-    toggle,
+    toggle: toggleNearMe,
     dismissProblem: () => setHasPrompted(false),
   };
 }

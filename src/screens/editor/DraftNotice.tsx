@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Notice, useConfirm } from '../../components/feedback';
+import { Notice, useConfirmDiscard } from '../../components/feedback';
 import { Button, Text } from '../../components/ui';
 import { createThemedStyles, radii, spacing } from '../../styles';
 
@@ -16,17 +16,10 @@ interface DraftNoticeProps {
 export function DraftNotice({ isRestored, conflicts, onDiscard }: DraftNoticeProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
 
-  async function confirmDiscard() {
-    const isConfirmed = await confirm({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      destructive: true,
-    });
-    if (isConfirmed) onDiscard();
+  async function discardIfConfirmed() {
+    if (await confirmDiscard()) onDiscard();
   }
 
   if (conflicts.length > 0) {
@@ -50,7 +43,7 @@ export function DraftNotice({ isRestored, conflicts, onDiscard }: DraftNoticePro
           compact
           variant="outline"
           label={t('editor.conflict.useSaved')}
-          onPress={confirmDiscard}
+          onPress={discardIfConfirmed}
         />
       </View>
     );
@@ -60,7 +53,7 @@ export function DraftNotice({ isRestored, conflicts, onDiscard }: DraftNoticePro
     <Notice
       icon="document-text"
       message={t('editor.draft.restored')}
-      action={{ label: t('editor.draft.discard'), onPress: confirmDiscard }}
+      action={{ label: t('editor.draft.discard'), onPress: discardIfConfirmed }}
     />
   );
 }

@@ -67,7 +67,7 @@ function MapForm({ title, map, loadedDraft }: MapFormProps) {
     },
     { changesListings: map?.visibility === 'public' },
   );
-  const submit = handleSubmit((input) =>
+  const submitForm = handleSubmit((input) =>
     saveMap.mutate(input, {
       onSuccess: ({ id }) =>
         map ? navigation.goBack() : navigation.replace('MapEditor', { mapId: id }),
@@ -96,7 +96,7 @@ function MapForm({ title, map, loadedDraft }: MapFormProps) {
                   : 'pickers.map.create',
             )}
             loading={saveMap.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { requestApi, type MapDetail } from '../../api';
 import { fetchMapExport, type ExportFormat } from '../../api/maps';
-import { useConfirm, useSnackbar } from '../../components/feedback';
+import { useConfirm, useErrorSnackbar, useSnackbar } from '../../components/feedback';
 import { ActionMenu, IconButton } from '../../components/ui';
-import { getErrorMessage } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 import type { IconName } from '../../styles';
@@ -27,9 +26,9 @@ export function MapMenu({ map }: { map: MapDetail }) {
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const { shareFile } = useServices();
   const [openMenu, setOpenMenu] = useState<'actions' | 'export' | null>(null);
-  const showError = (error: unknown) => showSnackbar({ message: getErrorMessage(error) });
 
   const exportMap = useMutation({
     async mutationFn({ format, mimeType }: (typeof exportFormats)[number]) {

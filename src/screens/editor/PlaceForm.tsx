@@ -55,7 +55,7 @@ export function PlaceForm({ title, map, place, loadedDraft }: PlaceFormProps) {
     },
     { changesListings: isPublic },
   );
-  const submit = form.handleSubmit((input) =>
+  const submitForm = form.handleSubmit((input) =>
     savePlace.mutate(input, {
       onSuccess: () => navigation.goBack(),
       onError(error) {
@@ -86,7 +86,7 @@ export function PlaceForm({ title, map, place, loadedDraft }: PlaceFormProps) {
           <Button
             label={t(conflicts.length > 0 ? 'editor.conflict.saveMine' : 'editor.place.save')}
             loading={savePlace.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { reorderItems } from 'react-native-reorderable-list';
 
 import { requestApi, type Media } from '../../api';
-import { useConfirm, useSnackbar } from '../../components/feedback';
+import { useConfirm, useErrorSnackbar } from '../../components/feedback';
 import { ActionMenu, type MenuAction } from '../../components/ui';
 import { useMapWrite } from '../../hooks/useMapWrite';
-import { getErrorMessage } from '../../i18n';
 import { PhotoViewer } from '../places/detail/PhotoViewer';
 
 interface StoredMediaMenuProps {
@@ -20,13 +19,13 @@ interface StoredMediaMenuProps {
 export function StoredMediaMenu({ placeId, mediaList, selection, onClose }: StoredMediaMenuProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const write = useMapWrite((send: () => Promise<unknown>) => send(), { scopeId: placeId });
   const photos = mediaList.filter(({ kind }) => kind === 'photo');
 
   function applyChange(send: () => Promise<unknown>) {
-    write.mutateAsync(send).catch((error) => showSnackbar({ message: getErrorMessage(error) }));
+    write.mutateAsync(send).catch(showError);
   }
 
   function moveMedia(fromIndex: number, toIndex: number) {

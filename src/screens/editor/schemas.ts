@@ -4,16 +4,16 @@ import type { MapDetail, Place } from '../../api';
 import { textLimits } from '../../constants/limits';
 import { i18n } from '../../i18n';
 import { categories } from '../../styles';
+import { removeFormatCharacters } from '../../utils/text';
 import { createTextSchema } from '../../utils/validation';
 
 const URL_SCHEME = /^[a-z][a-z\d+.-]*:(?!\d)/i;
 /** A host with a dot and no credentials, then anything without white space. */
 const HTTPS_URL = /^https:\/\/[^\s/?#@.]+(\.[^\s/?#@.]+)+([/?#]\S*)?$/i;
-const FORMAT_CHARACTERS = /\p{Cf}/gu;
 
 /** Adds the scheme that people leave out, and drops the direction marks that pasting brings. */
 function normalizeUrl(text: string): string {
-  const url = text.replace(FORMAT_CHARACTERS, '').trim();
+  const url = removeFormatCharacters(text).trim();
   return url === '' || URL_SCHEME.test(url) ? url : `https://${url}`;
 }
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getApiUrl } from '../../api';
+import { getPublicMapLink } from '../../api/maps';
 import type { PlaceDetail } from '../../api/social';
-import { useSnackbar } from '../../components/feedback';
+import { useErrorSnackbar } from '../../components/feedback';
 import {
   CommentsSheet,
   PlaceSafetyButton,
@@ -13,7 +13,6 @@ import {
 } from '../../components/social';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { useSavePlace } from '../../hooks/useLibraryActions';
-import { getErrorMessage } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
 import { MIN_TOUCH_SIZE, spacing, type ColorName, type IconName } from '../../styles';
 
@@ -41,16 +40,14 @@ function FeedAction(props: FeedActionProps) {
 export function FeedActions({ place }: { place: PlaceDetail }) {
   const { t } = useTranslation();
   const { shareLink } = useServices();
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const [areCommentsOpen, setAreCommentsOpen] = useState(false);
   const { isLiked, ...likeAction } = useLikeAction(place);
   const commentsAction = useCommentsAction(place);
   const { isActive: isSaved, toggle: toggleSaved } = useSavePlace(place);
 
   function sharePlace() {
-    shareLink({ title: place.name, url: getApiUrl(`/maps/${place.mapId}/page`) }).catch(
-      (error: unknown) => showSnackbar({ message: getErrorMessage(error) }),
-    );
+    shareLink({ title: place.name, url: getPublicMapLink(place.mapId) }).catch(showError);
   }
 
   return (

@@ -59,7 +59,7 @@ export function FeedMedia({ media, category, hasPlayer, playback, onDoublePress 
     onDoublePress();
   }
 
-  function retry() {
+  function reloadMedia() {
     setHasFailed(false);
     setRetryCount(retryCount + 1);
   }
@@ -108,7 +108,7 @@ export function FeedMedia({ media, category, hasPlayer, playback, onDoublePress 
           tone="accent"
           icon="image-outline"
           message={t(`feed.mediaFailed.${media.kind}`)}
-          action={{ label: t('common.retry'), onPress: retry }}
+          action={{ label: t('common.retry'), onPress: reloadMedia }}
           style={styles.failure}
         />
       )}

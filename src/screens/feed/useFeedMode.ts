@@ -18,7 +18,7 @@ export function useFeedMode() {
   if (selectedMode === 'near' && center === null && roundedPosition) setCenter(roundedPosition);
   const isFallback = selectedMode === 'near' && center === null && problem !== null;
 
-  function restart() {
+  function restartFeed() {
     setCenter(null);
     setPassIndex(passIndex + 1);
   }
@@ -27,7 +27,7 @@ export function useFeedMode() {
     setSelectedMode(nextMode);
     setIsNoticeDismissed(false);
     if (nextMode === 'near' && problem !== null) void promptForLocation();
-    if (!isFallback) restart();
+    if (!isFallback) restartFeed();
   }
 
   return {
@@ -39,6 +39,6 @@ export function useFeedMode() {
     locationProblem: isFallback && !isNoticeDismissed ? problem : null,
     dismissNotice: () => setIsNoticeDismissed(true),
     selectMode,
-    restart,
+    restart: restartFeed,
   };
 }

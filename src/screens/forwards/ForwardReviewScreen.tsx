@@ -7,6 +7,7 @@ import { Screen } from '../../components/ui';
 import { usePendingForwards } from '../../contexts/PendingForwardsContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useForwardJob } from '../../hooks/useForwards';
+import { useSignInAction } from '../../hooks/useSignInAction';
 import type { RootScreenProps } from '../../navigation/types';
 import { ForwardProgress } from './ForwardProgress';
 import { NoPlacesView } from './NoPlacesView';
@@ -14,11 +15,9 @@ import { PendingForwardView } from './PendingForwardView';
 import { ReviewView } from './ReviewView';
 
 /** Follows one forward from the waiting link to its places. */
-export function ForwardReviewScreen({
-  route: { params },
-  navigation,
-}: RootScreenProps<'ForwardReview'>) {
+export function ForwardReviewScreen({ route: { params } }: RootScreenProps<'ForwardReview'>) {
   const { t } = useTranslation();
+  const signInAction = useSignInAction();
   const { status } = useSession();
   const { pendingForwards, jobIdByPendingId } = usePendingForwards();
   const pendingId = 'pendingId' in params ? params.pendingId : '';
@@ -32,7 +31,7 @@ export function ForwardReviewScreen({
           icon="person-circle-outline"
           title={t('forwards.signIn.title')}
           message={t('forwards.signIn.message')}
-          action={{ label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') }}
+          action={signInAction}
         />
       </Screen>
     );

@@ -8,7 +8,7 @@ import {
   QueryState,
   StateView,
   useConfirm,
-  useSnackbar,
+  useErrorSnackbar,
 } from '../../components/feedback';
 import type { ForwardEntry } from '../../components/forwards/forwardEntries';
 import { ForwardEntryRow } from '../../components/forwards/ForwardEntryRow';
@@ -19,7 +19,6 @@ import { usePendingForwards } from '../../contexts/PendingForwardsContext';
 import { useSession } from '../../contexts/SessionContext';
 import { useDeleteForward } from '../../hooks/useForwards';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { getErrorMessage } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles';
 
@@ -67,7 +66,7 @@ export function ForwardsScreen({ navigation }: RootScreenProps<'Forwards'>) {
 function HistoryRow({ entry }: { entry: ForwardEntry }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const { removePendingForward } = usePendingForwards();
   const deleteForward = useDeleteForward();
 
@@ -83,7 +82,7 @@ function HistoryRow({ entry }: { entry: ForwardEntry }) {
       'jobId' in entry.params
         ? deleteForward.mutateAsync(entry.id)
         : removePendingForward(entry.id);
-    await removal.catch((error: unknown) => showSnackbar({ message: getErrorMessage(error) }));
+    await removal.catch(showError);
   }
 
   return (

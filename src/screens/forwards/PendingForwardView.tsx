@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../../api';
-import { StateView, useSnackbar } from '../../components/feedback';
+import { StateView, useErrorSnackbar } from '../../components/feedback';
 import { formatResetTime } from '../../components/forwards/QuotaRow';
 import { useQuotaFooter } from '../../components/forwards/useQuotaFooter';
 import { Screen } from '../../components/ui';
@@ -28,7 +28,7 @@ export function PendingForwardView({ forward }: { forward: PendingForward }) {
 function PendingState({ forward: { id, refusal } }: { forward: PendingForward }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const isOnline = useIsOnline();
   const quota = useForwardQuota().data;
   const { isServerUnreachable, resendPendingForward, removePendingForward } = usePendingForwards();
@@ -50,7 +50,6 @@ function PendingState({ forward: { id, refusal } }: { forward: PendingForward })
     });
   }, [isUnusable, navigation, removePendingForward, id]);
 
-  const showError = (error: unknown) => showSnackbar({ message: getErrorMessage(error) });
   const closeAction = { label: t('common.done'), onPress: () => navigation.goBack() };
   const removeAction = {
     label: t('forwards.removeLink'),

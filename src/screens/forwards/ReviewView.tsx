@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ForwardJob, SaveDestination, UnresolvedPlace } from '../../api/forwards';
-import { Notice, useSnackbar } from '../../components/feedback';
+import { ErrorNotice, useSnackbar } from '../../components/feedback';
 import { useQuotaFooter } from '../../components/forwards/useQuotaFooter';
 import { MapPicker } from '../../components/pickers/MapPicker';
 import { PlacePicker } from '../../components/pickers/PlacePicker';
 import { Button, Screen } from '../../components/ui';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSaveForward } from '../../hooks/useForwards';
-import { getErrorMessage, joinDetails } from '../../i18n';
+import { joinDetails } from '../../i18n';
 import { spacing } from '../../styles';
 import { ReviewList } from './ReviewList';
 import { buildReview, type ReviewEdits } from './reviewState';
@@ -32,7 +32,6 @@ export function ReviewView({ job }: { job: ForwardJob }) {
   const review = useMemo(() => buildReview(job, edits), [job, edits]);
   const disableDiscardGuard = useDiscardGuard(Object.keys(edits.placements).length > 0);
   const count = review.selections.length;
-  const errorMessage = saveForward.error && getErrorMessage(saveForward.error);
 
   function openMap(mapId: string) {
     navigation.dispatch(StackActions.replace('MapDetail', { mapId }));
@@ -106,7 +105,7 @@ export function ReviewView({ job }: { job: ForwardJob }) {
       title={t(`forwards.titles.${job.sourceType}`)}
       footer={
         <>
-          {errorMessage && !isMapPickerOpen && <Notice tone="error" message={errorMessage} />}
+          {!isMapPickerOpen && <ErrorNotice error={saveForward.error} />}
           {quotaFooter}
           {actions}
         </>
@@ -134,7 +133,7 @@ export function ReviewView({ job }: { job: ForwardJob }) {
           job.sourceType === 'map_list' || job.sourceType === 'file' ? (job.title ?? '') : ''
         }
         isBusy={saveForward.isPending}
-        errorMessage={errorMessage}
+        error={saveForward.error}
         getDisabledReason={(map) =>
           map.visibility === 'public' ? t('forwards.review.publicMap') : null
         }

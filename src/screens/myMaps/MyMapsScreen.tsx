@@ -17,6 +17,7 @@ import { useSession } from '../../contexts/SessionContext';
 import { useRequireAccount } from '../../contexts/SignInGateContext';
 import { useFileImport } from '../../hooks/useFileImport';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSignInAction } from '../../hooks/useSignInAction';
 import { getErrorMessage } from '../../i18n';
 import { SCREEN_MARGIN } from '../../styles';
 import { OwnMapCard } from './OwnMapCard';
@@ -33,7 +34,7 @@ export function MyMapsScreen() {
   const listPadding = useListPadding();
   const hasMaps = status !== 'guest' && maps !== undefined && maps.length > 0;
 
-  const signIn = { label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') };
+  const signInAction = useSignInAction();
   const newMap = {
     label: t('myMaps.newMap'),
     icon: 'add',
@@ -62,7 +63,7 @@ export function MyMapsScreen() {
           title={t('myMaps.signedOut.title')}
           message={t('myMaps.signedOut.message')}
           action={newMap}
-          secondaryAction={signIn}
+          secondaryAction={signInAction}
         />
       );
     }
@@ -115,7 +116,7 @@ export function MyMapsScreen() {
           tone="accent"
           icon="key"
           message={t('account.signIn.expired')}
-          action={signIn}
+          action={signInAction}
           style={styles.notice}
         />
       )}

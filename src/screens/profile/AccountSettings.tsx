@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import type { Account } from '../../api';
-import { useConfirm, useSnackbar } from '../../components/feedback';
+import { useConfirm, useErrorSnackbar, useSnackbar } from '../../components/feedback';
 import { ListGroup, ListRow } from '../../components/ui';
 import { useLibrarySummary } from '../../contexts/LibraryContext';
 import { useRequireAccount } from '../../contexts/SignInGateContext';
 import { useExportAccount } from '../../hooks/useAccount';
 import { useSignOut } from '../../hooks/useSignOut';
-import { getErrorMessage } from '../../i18n';
 import { useTheme } from '../../styles';
 import { StoreRow } from '../store/StoreRow';
 
@@ -19,14 +18,11 @@ export function AccountSettings({ account }: { account: Account }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const requireAccount = useRequireAccount();
   const { pendingOperationCount } = useLibrarySummary();
   const exportAccount = useExportAccount();
   const signOut = useSignOut();
-
-  function showError(error: unknown) {
-    showSnackbar({ message: getErrorMessage(error) });
-  }
 
   async function confirmSignOut() {
     const hasPendingOperations = pendingOperationCount > 0;

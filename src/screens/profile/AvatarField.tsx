@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { isTransientError, requestApi, type Account } from '../../api';
 import { uploadAvatar } from '../../api/uploads';
-import { Notice } from '../../components/feedback';
+import { ErrorNotice } from '../../components/feedback';
 import { useMediaPicker } from '../../components/media/useMediaPicker';
 import { ActionMenu, Avatar, Button, ProgressBar, type MenuAction } from '../../components/ui';
 import { useSession } from '../../contexts/SessionContext';
-import { getErrorMessage } from '../../i18n';
 import type { PickedMedia, PickOptions } from '../../services/media/types';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../styles';
@@ -84,13 +83,10 @@ export function AvatarField({ account }: { account: Account }) {
         onPress={change.isPending ? cancelChange : () => setIsMenuOpen(true)}
       />
       {change.isError && (
-        <Notice
-          tone="error"
-          message={getErrorMessage(change.error)}
-          action={
-            isTransientError(change.error)
-              ? { label: t('common.retry'), onPress: () => change.mutate(change.variables) }
-              : undefined
+        <ErrorNotice
+          error={change.error}
+          onRetry={
+            isTransientError(change.error) ? () => change.mutate(change.variables) : undefined
           }
           style={styles.notice}
         />

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { requestApi } from '../../api';
 import { ErrorNotice, useSnackbar } from '../../components/feedback';
-import { Button, Checkbox, ListGroup, ListRow, Screen, Text, TextField } from '../../components/ui';
+import { Button, Checkbox, ListGroup, ListRow, Screen, Text } from '../../components/ui';
 import { textLimits } from '../../constants/limits';
 import { useSession } from '../../contexts/SessionContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -15,6 +15,7 @@ import { i18n } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { profileSchema } from '../../utils/profileSchema';
 import { createTextSchema } from '../../utils/validation';
+import { ProfileFields } from './ProfileFields';
 
 const creatorSchema = profileSchema.extend({
   bio: createTextSchema(textLimits.bio, { required: true }),
@@ -45,7 +46,7 @@ export function BecomeCreatorScreen({ navigation }: RootScreenProps<'BecomeCreat
       void queryClient.invalidateQueries();
     },
   });
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     becomeCreator.mutate(values, {
       onSuccess() {
         disableDiscardGuard();
@@ -83,28 +84,13 @@ export function BecomeCreatorScreen({ navigation }: RootScreenProps<'BecomeCreat
           <Button
             label={t('sharing.creator.submit')}
             loading={becomeCreator.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }
     >
       <Text variant="note">{t('sharing.creator.intro')}</Text>
-      <TextField
-        control={control}
-        name="displayName"
-        label={t('account.profile.name')}
-        maxCharacters={textLimits.displayName}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
-      <TextField
-        multiline
-        control={control}
-        name="bio"
-        label={t('account.profile.bio')}
-        hint={t('account.profile.bioHint')}
-        maxCharacters={textLimits.bio}
-      />
+      <ProfileFields control={control} />
       <ListGroup>
         <ListRow
           icon="footsteps"

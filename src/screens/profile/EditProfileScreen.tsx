@@ -3,14 +3,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice, useSnackbar } from '../../components/feedback';
-import { Button, Screen, TextField } from '../../components/ui';
-import { textLimits } from '../../constants/limits';
+import { Button, Screen } from '../../components/ui';
 import { useSession } from '../../contexts/SessionContext';
 import { useUpdateProfile } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RootScreenProps } from '../../navigation/types';
 import { profileSchema } from '../../utils/profileSchema';
 import { AvatarField } from './AvatarField';
+import { ProfileFields } from './ProfileFields';
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   });
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     updateProfile.mutate(values, {
       onSuccess: () => {
         disableDiscardGuard();
@@ -40,27 +40,12 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
       footer={
         <>
           <ErrorNotice error={updateProfile.error} />
-          <Button label={t('common.save')} loading={updateProfile.isPending} onPress={submit} />
+          <Button label={t('common.save')} loading={updateProfile.isPending} onPress={submitForm} />
         </>
       }
     >
       {account && <AvatarField account={account} />}
-      <TextField
-        control={control}
-        name="displayName"
-        label={t('account.profile.name')}
-        maxCharacters={textLimits.displayName}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
-      <TextField
-        multiline
-        control={control}
-        name="bio"
-        label={t('account.profile.bio')}
-        hint={t('account.profile.bioHint')}
-        maxCharacters={textLimits.bio}
-      />
+      <ProfileFields control={control} />
     </Screen>
   );
 }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useConfirm, useSnackbar } from '../../components/feedback';
+import { useConfirm, useErrorSnackbar } from '../../components/feedback';
 import { ListGroup, ListRow, SegmentedControl } from '../../components/ui';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useLocation } from '../../contexts/LocationContext';
 import { useLocationPrompt } from '../../hooks/useLocationPrompt';
-import { getErrorMessage } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../styles';
 
@@ -15,16 +14,12 @@ const APPEARANCES = ['system', 'light', 'dark'] as const;
 export function PreferenceSettings() {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const { location } = useServices();
   const { preference, savePreference } = useAppearance();
   const { problem } = useLocation();
   const promptForLocation = useLocationPrompt();
   const hasLocationPermission = problem === null || problem === 'unavailable';
-
-  function showError(error: unknown) {
-    showSnackbar({ message: getErrorMessage(error) });
-  }
 
   // The system's page for this app holds both its permissions and its language.
   function openSystemSettings() {

@@ -7,6 +7,7 @@ import { IDENTITY_AVATAR_SIZE, IdentityCard } from '../../components/IdentityCar
 import { Avatar, Badge, BrandGradient, Button, Icon, Text } from '../../components/ui';
 import { useLibrarySummary } from '../../contexts/LibraryContext';
 import { useSession } from '../../contexts/SessionContext';
+import { useSignInAction } from '../../hooks/useSignInAction';
 import { radii, spacing } from '../../styles';
 
 export function ProfileCard() {
@@ -19,9 +20,7 @@ export function ProfileCard() {
     { label: t('account.profile.visitedCountries'), value: summary.visitedCountryCount },
     { label: t('account.profile.savedMaps'), value: summary.savedMapCount },
   ];
-  const signInButton = (
-    <Button label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
-  );
+  const signInButton = <Button {...useSignInAction()} />;
 
   if (!account) {
     return (

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, Screen, Text } from '../../components/ui';
 import { useSession } from '../../contexts/SessionContext';
-import { CommunityGroup, SafetyGroup } from '../social/ProfileGroups';
 import { AccountSettings } from './AccountSettings';
+import { CommunityGroup } from './CommunityGroup';
 import { PreferenceSettings } from './PreferenceSettings';
 import { ProfileCard } from './ProfileCard';
+import { SafetyGroup } from './SafetyGroup';
 
 const legalDocuments = [
   { document: 'privacy', icon: 'shield-checkmark-outline' },

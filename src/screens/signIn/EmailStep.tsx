@@ -10,10 +10,9 @@ import { ErrorNotice } from '../../components/feedback';
 import { PasswordField } from '../../components/PasswordField';
 import { Button, Text, TextField } from '../../components/ui';
 import { useSendSignInCode, useSignIn } from '../../hooks/useAccount';
+import { removeFormatCharacters } from '../../utils/text';
 import { SignInCard } from './SignInCard';
 
-/** Invisible direction marks, which arrive with an address copied from Hebrew text. */
-const FORMAT_CHARACTERS = /\p{Cf}/gu;
 /** A loose check for typing mistakes. The server decides what a valid address is. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
@@ -34,7 +33,7 @@ export function EmailStep({ initialEmail, onCodeSent, onSignedIn }: EmailStepPro
   const schema = z.object({
     email: z
       .string()
-      .overwrite((text) => text.replace(FORMAT_CHARACTERS, ''))
+      .overwrite(removeFormatCharacters)
       .trim()
       .regex(EMAIL_PATTERN, t('account.signIn.invalidEmail')),
     password: z.string().min(usesPassword ? 1 : 0, t('common.validation.required')),
@@ -44,7 +43,7 @@ export function EmailStep({ initialEmail, onCodeSent, onSignedIn }: EmailStepPro
     defaultValues: { email: initialEmail, password: '' },
   });
 
-  const submit = handleSubmit(({ email, password }) => {
+  const submitForm = handleSubmit(({ email, password }) => {
     if (mutation.isPending) return;
     if (usesPassword) signIn.mutate({ email, password }, { onSuccess: onSignedIn });
     else sendCode.mutate(email, { onSuccess: () => onCodeSent(email) });
@@ -66,7 +65,7 @@ export function EmailStep({ initialEmail, onCodeSent, onSignedIn }: EmailStepPro
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint={usesPassword ? 'next' : 'send'}
-          onSubmitEditing={() => (usesPassword ? setFocus('password') : submit())}
+          onSubmitEditing={() => (usesPassword ? setFocus('password') : submitForm())}
         />
         {usesPassword && (
           <PasswordField
@@ -75,14 +74,14 @@ export function EmailStep({ initialEmail, onCodeSent, onSignedIn }: EmailStepPro
             label={t('account.signIn.password')}
             autoComplete="current-password"
             enterKeyHint="done"
-            onSubmitEditing={() => submit()}
+            onSubmitEditing={() => submitForm()}
           />
         )}
         <ErrorNotice error={mutation.error} />
         <Button
           label={t(usesPassword ? 'common.signIn' : 'account.signIn.sendCode')}
           loading={mutation.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
         <Button
           compact

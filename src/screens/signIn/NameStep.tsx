@@ -17,7 +17,7 @@ export function NameStep({ onDone }: { onDone: () => void }) {
     resolver: zodResolver(nameSchema),
     defaultValues: { displayName: '' },
   });
-  const submit = handleSubmit((values) => updateProfile.mutate(values, { onSuccess: onDone }));
+  const submitForm = handleSubmit((values) => updateProfile.mutate(values, { onSuccess: onDone }));
 
   return (
     <SignInCard
@@ -33,10 +33,10 @@ export function NameStep({ onDone }: { onDone: () => void }) {
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       <ErrorNotice error={updateProfile.error} />
-      <Button label={t('common.continue')} loading={updateProfile.isPending} onPress={submit} />
+      <Button label={t('common.continue')} loading={updateProfile.isPending} onPress={submitForm} />
       <Button compact variant="text" label={t('account.signIn.skip')} onPress={onDone} />
     </SignInCard>
   );

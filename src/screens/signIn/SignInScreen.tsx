@@ -15,7 +15,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { settlePendingAction } = useSignInGate();
   const [step, setStep] = useState<'email' | 'code' | 'name'>('email');
   const [email, setEmail] = useState(account?.email ?? '');
-  const close = () => navigation.goBack();
+  const closeScreen = () => navigation.goBack();
 
   useEffect(() => settlePendingAction, [settlePendingAction]);
 
@@ -24,7 +24,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
       {step === 'email' && (
         <EmailStep
           initialEmail={email}
-          onSignedIn={close}
+          onSignedIn={closeScreen}
           onCodeSent={(sentEmail) => {
             setEmail(sentEmail);
             setStep('code');
@@ -35,10 +35,10 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         <CodeStep
           email={email}
           onChangeEmail={() => setStep('email')}
-          onSignedIn={({ isNewUser }) => (isNewUser ? setStep('name') : close())}
+          onSignedIn={({ isNewUser }) => (isNewUser ? setStep('name') : closeScreen())}
         />
       )}
-      {step === 'name' && <NameStep onDone={close} />}
+      {step === 'name' && <NameStep onDone={closeScreen} />}
     </Screen>
   );
 }

@@ -5,9 +5,9 @@ import { buildAccount, buildUserSummary } from '../../../test/builders';
 import { getRequests, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
 import { buildActivity, buildPage } from '../../../test/socialBuilders';
+import { SafetyGroup } from '../profile/SafetyGroup';
 import { ActivityScreen } from './ActivityScreen';
 import { BlockedUsersScreen } from './BlockedUsersScreen';
-import { SafetyGroup } from './ProfileGroups';
 import { StatisticsScreen } from './StatisticsScreen';
 
 const user = buildAccount();

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, StateView } from '../../components/feedback';
 import { Screen } from '../../components/ui';
 import { usePurchases } from '../../contexts/PurchasesContext';
 import { useSession } from '../../contexts/SessionContext';
+import { useSignInAction } from '../../hooks/useSignInAction';
 import { useServices } from '../../services/ServicesContext';
 import { BalanceCard } from './BalanceCard';
 import { PackBenefits } from './PackBenefits';
@@ -12,7 +12,7 @@ import { PackShop } from './PackShop';
 
 export function StoreScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const signInAction = useSignInAction();
   const { createBilling } = useServices();
   const { user } = useSession();
   const { billing } = usePurchases();
@@ -33,7 +33,7 @@ export function StoreScreen() {
         icon="ticket-outline"
         title={t('store.signedOut.title')}
         message={t('store.signedOut.message')}
-        action={{ label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') }}
+        action={signInAction}
       />
     </Screen>
   );

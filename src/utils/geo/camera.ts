@@ -17,7 +17,7 @@ export interface Size {
 }
 
 /** The visible area as the native map reports it. */
-export interface Region {
+interface Region {
   latitude: number;
   longitude: number;
   latitudeDelta: number;

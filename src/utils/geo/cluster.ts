@@ -9,7 +9,7 @@ import {
   unprojectPoint,
 } from './mercator';
 
-export const CLUSTER_RADIUS_PIXELS = 60;
+const CLUSTER_RADIUS_PIXELS = 60;
 /** Beyond this zoom a phone shows too little of the surroundings to orient the user. */
 const STREET_ZOOM = 17.5;
 const ISOLATION_MARGIN = 1.15;

@@ -12,7 +12,6 @@ import { ActionTile } from '../../../components/place';
 import { useSession } from '../../../contexts/SessionContext';
 import { useRequireAccount } from '../../../contexts/SignInGateContext';
 import { useMapWrite } from '../../../hooks/useMapWrite';
-import { getErrorMessage } from '../../../i18n';
 import { CopyNoteSheet } from './CopyNoteSheet';
 
 type Step =
@@ -51,7 +50,7 @@ export function AddToMapTile({ place, shareToken }: AddToMapTileProps) {
     return { map, copy };
   });
 
-  function addTo(destination: Destination) {
+  function addPlaceTo(destination: Destination) {
     copyPlace.mutate(destination, {
       onSuccess({ map, copy }) {
         setStep(null);
@@ -89,16 +88,16 @@ export function AddToMapTile({ place, shareToken }: AddToMapTileProps) {
         key={newMapId}
         visible={step?.kind === 'map'}
         isBusy={copyPlace.isPending}
-        errorMessage={copyPlace.error && getErrorMessage(copyPlace.error)}
+        error={copyPlace.error}
         getDisabledReason={({ id }) =>
           id === place.mapId ? t('editor.errors.place_already_in_map') : null
         }
         onSelect={(map) =>
-          map.visibility === 'public' ? showStep({ kind: 'note', map }) : addTo({ map })
+          map.visibility === 'public' ? showStep({ kind: 'note', map }) : addPlaceTo({ map })
         }
         onCreate={(title) =>
           place.countryCode
-            ? addTo({ title, countryCode: place.countryCode })
+            ? addPlaceTo({ title, countryCode: place.countryCode })
             : showStep({ kind: 'country', title })
         }
         onClose={() => showStep(null)}
@@ -108,7 +107,7 @@ export function AddToMapTile({ place, shareToken }: AddToMapTileProps) {
           visible
           onSelect={(countryCode) => {
             showStep({ kind: 'map' });
-            addTo({ title: step.title, countryCode });
+            addPlaceTo({ title: step.title, countryCode });
           }}
           onClose={() => showStep({ kind: 'map' })}
         />
@@ -118,7 +117,7 @@ export function AddToMapTile({ place, shareToken }: AddToMapTileProps) {
         placeName={place.name}
         isBusy={copyPlace.isPending}
         error={copyPlace.error}
-        onSubmit={(note) => step?.kind === 'note' && addTo({ map: step.map, note })}
+        onSubmit={(note) => step?.kind === 'note' && addPlaceTo({ map: step.map, note })}
         onClose={() => showStep(null)}
       />
     </>

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListGroup, ListRow } from '../../components/ui';
 import { useSession } from '../../contexts/SessionContext';
 import { useUnreadActivityCount } from '../../hooks/useActivity';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { useServices } from '../../services/ServicesContext';
 
 /** Profile's entries to the inbox, the followed creators and a creator's statistics. */
 export function CommunityGroup() {
@@ -38,31 +36,6 @@ export function CommunityGroup() {
           onPress={() => navigation.navigate('Statistics')}
         />
       )}
-    </ListGroup>
-  );
-}
-
-export function SafetyGroup() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { account } = useSession();
-  const { contactEmail } = useServices();
-  const openUrl = useOpenUrl();
-  return (
-    <ListGroup title={t('social.safety.title')}>
-      {account && (
-        <ListRow
-          icon="ban-outline"
-          title={t('social.safety.blockedUsers')}
-          onPress={() => navigation.navigate('BlockedUsers')}
-        />
-      )}
-      <ListRow
-        icon="mail-outline"
-        title={t('social.safety.contact')}
-        subtitle={contactEmail}
-        onPress={() => openUrl(`mailto:${contactEmail}`)}
-      />
     </ListGroup>
   );
 }
