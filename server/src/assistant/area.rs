@@ -62,7 +62,7 @@ impl Area {
 
 pub struct Destination {
     pub area: Area,
-    /// As the user typed it.
+    /// As the user typed it, without a Hebrew prefix.
     pub name: String,
     pub remaining_text: String,
 }
@@ -89,7 +89,7 @@ pub async fn find_destination(pool: &PgPool, text: &str) -> sqlx::Result<Option<
     };
     Ok(area.map(|(phrase, area)| Destination {
         area,
-        name: text[phrase.range.clone()].to_owned(),
+        name: phrase.get_typed_name(text).to_owned(),
         remaining_text: remove_destination(text, phrase),
     }))
 }

@@ -27,9 +27,9 @@ export const assistant = {
     nearby_one: 'המלצה אחת של יוצרים לידכם.',
     nearby_two: 'שתי המלצות של יוצרים לידכם.',
     nearby_other: '{{count}} המלצות של יוצרים לידכם.',
-    destination_one: 'המלצה אחת של יוצרים לחיפוש ״{{destination}}״.',
-    destination_two: 'שתי המלצות של יוצרים לחיפוש ״{{destination}}״.',
-    destination_other: '{{count}} המלצות של יוצרים לחיפוש ״{{destination}}״.',
+    destination_one: 'המלצה אחת של יוצרים באזור {{destination}}.',
+    destination_two: 'שתי המלצות של יוצרים באזור {{destination}}.',
+    destination_other: '{{count}} המלצות של יוצרים באזור {{destination}}.',
     worldwide_one: 'המלצה אחת של יוצרים מרחבי העולם.',
     worldwide_two: 'שתי המלצות של יוצרים מרחבי העולם.',
     worldwide_other: '{{count}} המלצות של יוצרים מרחבי העולם.',
@@ -40,7 +40,7 @@ export const assistant = {
   noMatch: {
     nearby: 'לא נמצאו לידכם המלצות מתאימות. נסו אזור רחב יותר או מילים אחרות.',
     destination:
-      'לא נמצאו המלצות מתאימות לחיפוש ״{{destination}}״. נסו אזור רחב יותר או מילים אחרות.',
+      'לא נמצאו המלצות מתאימות באזור {{destination}}. נסו חיפוש רחב יותר או מילים אחרות.',
     worldwide: 'עדיין אין המלצות מתאימות. נסו פחות מילים, למשל סוג המקום ודבר אחד שחשוב לכם.',
   },
   widen: 'חיפוש בכל העולם',

@@ -32,6 +32,21 @@ pub struct DestinationPhrase {
     /// Whether it follows a word such as "in". Many small towns share their name with an ordinary
     /// word, so only these phrases are looked up in the gazetteer.
     pub is_introduced: bool,
+    /// Whether `range` starts with the Hebrew prefix for "in".
+    pub has_prefix: bool,
+}
+
+impl DestinationPhrase {
+    /// The name as it is spelled in the request `text`, without a Hebrew prefix.
+    pub fn get_typed_name<'a>(&self, text: &'a str) -> &'a str {
+        let phrase = &text[self.range.clone()];
+        let name_start = phrase
+            .char_indices()
+            .filter(|(_, character)| character.is_alphanumeric())
+            .nth(usize::from(self.has_prefix))
+            .map_or(0, |(index, _)| index);
+        &phrase[name_start..]
+    }
 }
 
 /// `name` is normalised.
@@ -73,6 +88,7 @@ pub fn list_destination_phrases(text: &str) -> Vec<DestinationPhrase> {
                         name,
                         range: range.clone(),
                         is_introduced,
+                        has_prefix: first_word.len() < token.text.len(),
                     });
                 }
             }

@@ -29,3 +29,16 @@ fn the_introduction_is_removed_with_the_destination() {
     let phrase = find_phrase(text, "netherlands").unwrap();
     assert_eq!(remove_destination(text, &phrase), "cheese with kids");
 }
+
+#[test]
+fn the_typed_name_has_no_hebrew_prefix() {
+    for (text, name, expected_name) in [
+        ("בר בפורטו", "פורטו", "פורטו"),
+        ("בר בבודפשט", "בודפשט", "בודפשט"),
+        ("בר בודפשט", "בודפשט", "בודפשט"),
+        ("bar in New York", "new york", "New York"),
+    ] {
+        let phrase = find_phrase(text, name).unwrap();
+        assert_eq!(phrase.get_typed_name(text), expected_name, "{text}");
+    }
+}
