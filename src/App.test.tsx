@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Font from 'expo-font';
 import { Linking } from 'react-native';
 
 import { buildMapDetail } from '../test/builders';
@@ -10,6 +11,7 @@ import { saveHasSeenWelcome } from './offline/welcomeStorage';
 
 // expo-video has no Jest mock, and these tests play no video.
 jest.mock('expo-video', () => ({}));
+jest.mock('expo-font', () => ({ loadAsync: jest.fn(async () => undefined) }));
 
 const SHARE_URL = 'fondmap://m/AbC123';
 
@@ -52,6 +54,15 @@ test('a share link opens its map while the app is running', async () => {
   );
 
   expect(await screen.findByText('Slow mornings in Porto')).toBeOnTheScreen();
+});
+
+test('the app starts when its fonts fail to load', async () => {
+  const consoleWarn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  Font.loadAsync.mockRejectedValueOnce(new Error('timeout'));
+  renderApp();
+
+  expect(await screen.findByRole('tab', { name: 'Explore' })).toBeOnTheScreen();
+  consoleWarn.mockRestore();
 });
 
 test('unreadable storage shows an error, and Retry starts the app', async () => {

@@ -21,7 +21,8 @@ async function loadStartupState(tokenStore: TokenStore): Promise<StartupState> {
     loadAppearancePreference(),
     loadSession(tokenStore),
     loadHasSeenWelcome(),
-    loadFonts(fontAssets),
+    // Text falls back to the system font, so a failed or timed-out load must not stop the app.
+    loadFonts(fontAssets).catch((error: unknown) => console.warn('Font loading failed', error)),
   ]);
   return { appearancePreference, session, isFirstLaunch: !hasSeenWelcome && !session.account };
 }
