@@ -1,10 +1,11 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 
 import { ConfirmProvider, SnackbarProvider } from './components/feedback';
 import { MapChangeListener } from './components/MapChangeListener';
+import { OverlayHost } from './components/ui';
 import { AppearanceProvider } from './contexts/AppearanceContext';
 import { ConnectivityProvider } from './contexts/ConnectivityContext';
 import { LibraryProvider } from './contexts/LibraryContext';
@@ -48,7 +49,7 @@ export function AppProviders({
               <InterfaceProviders linking={linking}>
                 <FeatureProviders>
                   <LocationProvider>
-                    <Portal.Host>{children}</Portal.Host>
+                    <OverlayHost>{children}</OverlayHost>
                   </LocationProvider>
                 </FeatureProviders>
               </InterfaceProviders>

@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ErrorBoundary } from '../components/feedback';
+import { OverlayHost } from '../components/ui';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { CreatorScreen } from '../screens/creator/CreatorScreen';
 import { MapEditorScreen } from '../screens/editor/MapEditorScreen';
@@ -37,7 +37,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 function renderScreenLayout({ children }: { children: ReactNode }) {
   return (
     <ErrorBoundary>
-      <Portal.Host>{children}</Portal.Host>
+      <OverlayHost>{children}</OverlayHost>
     </ErrorBoundary>
   );
 }

@@ -6,6 +6,7 @@ import { Modal } from 'react-native-paper';
 import { createThemedStyles, radii, spacing } from '../../styles';
 import { createRequiredContext } from '../../utils/createRequiredContext';
 import { Button } from '../ui/Button';
+import { CoverableView } from '../ui/Overlay';
 import { Text } from '../ui/Text';
 
 export interface ConfirmOptions {
@@ -43,14 +44,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 
   return (
     <ConfirmContext value={confirm}>
-      {/* TalkBack ignores the dialog's modal flag, which only VoiceOver reads. */}
-      <View
-        importantForAccessibility={request ? 'no-hide-descendants' : 'auto'}
-        collapsable={false}
-        style={styles.app}
-      >
-        {children}
-      </View>
+      <CoverableView isCovered={request !== null}>{children}</CoverableView>
       {request && (
         <Modal
           visible
@@ -89,7 +83,6 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  app: { flex: 1 },
   dialog: {
     width: '86%',
     maxWidth: 400,

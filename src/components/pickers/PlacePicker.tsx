@@ -1,16 +1,15 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Category } from '../../api';
 import { useCapital, useReverseGeocode, type GeocodeResult } from '../../hooks/useGeocode';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { createThemedStyles, SCREEN_MARGIN, spacing, ThemeContext, useTheme } from '../../styles';
+import { createThemedStyles, SCREEN_MARGIN, spacing } from '../../styles';
 import type { Coordinates } from '../../utils/geo/coordinates';
 import { PLACE_ZOOM, PlaceMap, WORLD_CAMERA, type MapPin, type PlaceMapHandle } from '../map';
-import { Button, Header, IconButton, SearchField, Text } from '../ui';
+import { Button, Header, IconButton, Overlay, SearchField, Text } from '../ui';
 import { GeocodeResults } from './GeocodeResults';
 
 /** `name`, `address` and `category` are null for a dropped pin with no suggestion. */
@@ -42,13 +41,10 @@ const NO_PINS: MapPin[] = [];
 
 /** Covers its screen while the user searches the geocoder or drops a pin. */
 export function PlacePicker(props: PlacePickerProps) {
-  const theme = useTheme();
   return (
-    <Portal>
-      <ThemeContext value={theme}>
-        <PlacePickerContent {...props} />
-      </ThemeContext>
-    </Portal>
+    <Overlay>
+      <PlacePickerContent {...props} />
+    </Overlay>
   );
 }
 

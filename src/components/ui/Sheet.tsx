@@ -7,19 +7,12 @@ import BottomSheet, {
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import {
-  createThemedStyles,
-  radii,
-  SCREEN_MARGIN,
-  spacing,
-  ThemeContext,
-  useTheme,
-} from '../../styles';
+import { createThemedStyles, radii, SCREEN_MARGIN, spacing } from '../../styles';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -40,8 +33,6 @@ const LIST_SNAP_POINTS = ['88%'];
 
 /** A modal bottom sheet. It covers its own screen only, so a screen pushed from it lies on top. */
 export function Sheet({ visible, ...contentProps }: SheetProps) {
-  const theme = useTheme();
-
   // An open keyboard would cover the sheet. This runs before the sheet's own fields mount.
   useLayoutEffect(() => {
     if (visible) Keyboard.dismiss();
@@ -49,11 +40,9 @@ export function Sheet({ visible, ...contentProps }: SheetProps) {
 
   if (!visible) return null;
   return (
-    <Portal>
-      <ThemeContext value={theme}>
-        <SheetContent {...contentProps} />
-      </ThemeContext>
-    </Portal>
+    <Overlay>
+      <SheetContent {...contentProps} />
+    </Overlay>
   );
 }
 

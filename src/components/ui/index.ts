@@ -13,6 +13,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './Input';
 export * from './ListRow';
+export * from './Overlay';
 export * from './Photo';
 export * from './ProgressBar';
 export * from './Screen';

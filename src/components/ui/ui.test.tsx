@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { buildMedia } from '../../../test/builders';
 import { renderScreen, renderWithProviders } from '../../../test/render';
 import { createTextSchema } from '../../utils/validation';
-import { ActionMenu, Button, Photo, Screen, Text, TextField } from '.';
+import { ActionMenu, Button, Photo, Screen, Sheet, Text, TextField } from '.';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -113,6 +113,37 @@ test('a menu closes and runs the selected action', async () => {
 
   expect(onClose).toHaveBeenCalledTimes(1);
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+describe('Sheet', () => {
+  function StackedSheets({ sheetCount }) {
+    return (
+      <>
+        <Text>Screen text</Text>
+        <Sheet visible={sheetCount >= 1} title="Comments" onClose={jest.fn()} />
+        <Sheet visible={sheetCount >= 2} title="Report" onClose={jest.fn()} />
+      </>
+    );
+  }
+
+  test('an open sheet hides its screen from screen readers', async () => {
+    renderWithProviders(<StackedSheets sheetCount={1} />);
+    await screen.findByText('Comments');
+    expect(screen.queryByText('Screen text')).toBeNull();
+  });
+
+  test('a second sheet hides the first from screen readers', async () => {
+    renderWithProviders(<StackedSheets sheetCount={1} />);
+    screen.rerender(<StackedSheets sheetCount={2} />);
+    await screen.findByText('Report');
+    expect(screen.queryByText('Comments')).toBeNull();
+  });
+
+  test('closing the sheet returns its screen to screen readers', async () => {
+    renderWithProviders(<StackedSheets sheetCount={1} />);
+    screen.rerender(<StackedSheets sheetCount={0} />);
+    expect(await screen.findByText('Screen text')).toBeOnTheScreen();
+  });
 });
 
 test('a screen shows the offline banner while there is no connection', async () => {
