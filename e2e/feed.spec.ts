@@ -46,6 +46,25 @@ test('swiping shows the nearby places in order across pages, then the end', asyn
   await expect(page.getByText(t('feed.end.near.title'))).toBeInViewport();
 });
 
+test('pressing the tab again reloads the Feed from its first place', async ({
+  openApp,
+  api,
+  t,
+}) => {
+  const { name } = await findFeedPlace(api, { lat: 41.147, lng: -8.611 });
+  const page = await openApp({ path: '/feed' });
+  const firstPlace = getFeedPage(page).getByText(name, { exact: true });
+  await firstPlace.waitFor();
+  await swipeFeed(page);
+  await expect(firstPlace).toBeHidden();
+  const reload = page.waitForRequest(/\/feed\?(?!.*cursor)/);
+
+  await page.getByRole('tab', { name: t('common.tabs.feed') }).click();
+
+  await reload;
+  await expect(firstPlace).toBeInViewport();
+});
+
 test('a video plays muted and stops on another tab', async ({ openApp, t }) => {
   const page = await openApp({ path: '/feed', location: BROOKLYN });
   const video = getFeedPage(page).locator('video');

@@ -74,6 +74,9 @@ export const headerGradients = {
 /** Darkens a photo from transparent to the edge that carries text. */
 export const scrimGradient: Gradient = ['rgba(6, 16, 20, 0)', 'rgba(6, 16, 20, 0.82)'];
 
+/** The lightest scrim on which `onMedia` text keeps a contrast of 4.5:1 over a white photo. */
+export const textScrim = 'rgba(6, 16, 20, 0.6)';
+
 /** Fills that have a contrast of at least 4.5:1 against `onMedia`. */
 export const fills = {
   teal: '#0E7490',

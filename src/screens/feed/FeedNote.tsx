@@ -56,7 +56,7 @@ export function FeedNote({ note }: { note: string }) {
             onPress={() => setIsExpanded(!isExpanded)}
           >
             {text}
-            <Text variant="captionStrong" color="primary">
+            <Text variant="captionStrong" color="onMedia" style={styles.action}>
               {actionLabel}
             </Text>
           </Touchable>
@@ -70,5 +70,6 @@ export function FeedNote({ note }: { note: string }) {
 
 const styles = StyleSheet.create({
   container: { marginTop: spacing.xs },
+  action: { textDecorationLine: 'underline' },
   measurement: { position: 'absolute', start: 0, end: 0, opacity: 0, pointerEvents: 'none' },
 });

@@ -8,7 +8,7 @@ import type { PlaceDetail } from '../../api/social';
 import { PagedScrollView } from '../../components/PagedScrollView';
 import { IconButton } from '../../components/ui';
 import { useLike } from '../../hooks/useRelations';
-import { scrimGradient, SCREEN_MARGIN, spacing } from '../../styles';
+import { scrimGradient, SCREEN_MARGIN, spacing, textScrim } from '../../styles';
 import { FeedActions } from './FeedActions';
 import { FeedCaption } from './FeedCaption';
 import { FeedMedia, type Playback } from './FeedMedia';
@@ -70,7 +70,10 @@ export function FeedPage({ place, offset, playback }: FeedPageProps) {
         />
       )}
       <View style={styles.overlay}>
-        <LinearGradient colors={[CLEAR, DARK]} locations={[0, 0.6]} style={styles.bottomScrim} />
+        <View style={styles.bottomScrim}>
+          <LinearGradient colors={[CLEAR, textScrim]} style={styles.scrimFade} />
+          <LinearGradient colors={[textScrim, DARK]} style={styles.page} />
+        </View>
         <View style={styles.caption}>
           <MediaDots index={mediaIndex} count={place.media.length} />
           <FeedCaption place={place} />
@@ -92,6 +95,7 @@ const styles = StyleSheet.create({
     end: 0,
     pointerEvents: 'none',
   },
+  scrimFade: { height: SCRIM_FADE_HEIGHT + spacing.xxl },
   muteButton: { position: 'absolute', end: spacing.md },
   overlay: {
     pointerEvents: 'box-none',
