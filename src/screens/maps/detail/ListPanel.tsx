@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Touchable } from '../../../components/ui';
-import { createThemedStyles, radii } from '../../../styles';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../../styles';
 
 const STOPS = ['peek', 'half', 'full'] as const;
 const PEEK_HEIGHT = 104;
@@ -76,10 +76,9 @@ export function ListPanel({ heights, stop, onStopChange, children }: ListPanelPr
   return (
     <Animated.View style={[styles.panel, heightStyle]}>
       <GestureDetector gesture={drag}>
-        <View collapsable={false}>
+        <View collapsable={false} style={styles.dragArea}>
           <Touchable
             accessibilityLabel={t(stop === 'full' ? 'mapDetail.showMap' : 'mapDetail.expandList')}
-            hitSlop={8}
             onPress={() => {
               if (!hasDragged.get()) onStopChange(stop === 'half' ? 'full' : 'half');
               hasDragged.set(false);
@@ -106,7 +105,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  handleArea: { height: 28, alignItems: 'center', justifyContent: 'center' },
+  // Overlaps the top of the list, so that a thin handle has a full touch target.
+  dragArea: { zIndex: 1, marginBottom: -spacing.lg },
+  handleArea: { height: MIN_TOUCH_SIZE, alignItems: 'center', paddingTop: spacing.md },
   handle: {
     width: 38,
     height: 5,
