@@ -23,14 +23,19 @@ export function SaveMapButton({ map, shareToken }: { map: MapDetail; shareToken?
   );
 }
 
-/** A bookmark that lies on the place's photo. */
-export function SavePlaceButton({ place, shareToken }: { place: Place; shareToken?: string }) {
+interface SavePlaceButtonProps {
+  place: Place;
+  shareToken?: string;
+  variant: 'media' | 'plain';
+}
+
+export function SavePlaceButton({ place, shareToken, variant }: SavePlaceButtonProps) {
   const { t } = useTranslation();
   const { isActive, toggle } = useSavePlace(place, shareToken);
   const labelKey = isActive ? 'library.unsavePlaceLabel' : 'library.savePlaceLabel';
   return (
     <IconButton
-      variant="media"
+      variant={variant}
       icon={isActive ? 'bookmark' : 'bookmark-outline'}
       accessibilityLabel={t(labelKey, { name: place.name })}
       onPress={toggle}

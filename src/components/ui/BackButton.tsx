@@ -5,7 +5,7 @@ import { IconButton } from './IconButton';
 
 interface BackButtonProps {
   kind?: 'back' | 'close';
-  variant?: 'header' | 'floating' | 'media';
+  variant?: 'plain' | 'header' | 'floating' | 'media';
 }
 
 export function BackButton({ kind = 'back', variant = 'header' }: BackButtonProps) {

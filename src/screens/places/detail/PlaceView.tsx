@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -6,10 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Place } from '../../../api';
 import { OfflineBanner } from '../../../components/feedback';
-import { SavePlaceButton, VisitedTile } from '../../../components/library';
+import { VisitedTile } from '../../../components/library';
 import { ActionTileRow, CategoryLabel, TravelTime } from '../../../components/place';
-import { PlaceSafetyButton, PlaceSocialTiles } from '../../../components/social';
-import { BackButton, Flag, Text } from '../../../components/ui';
+import { PlaceSocialTiles } from '../../../components/social';
+import { Flag, Text } from '../../../components/ui';
 import { getCountryName } from '../../../i18n';
 import { createThemedStyles, radii, SCREEN_MARGIN, spacing } from '../../../styles';
 import { AddToMapTile, EditPlaceTile } from './AddToMapTile';
@@ -19,6 +19,7 @@ import { MediaCarousel } from './MediaCarousel';
 import { NoteCard } from './NoteCard';
 import { PlaceAddress } from './PlaceAddress';
 import { PlaceCredit } from './PlaceCredit';
+import { PLACE_TOOLBAR_HEIGHT, PlaceToolbar } from './PlaceToolbar';
 
 /** The share of the window's height that the media takes, with and without any media. */
 const MEDIA_HEIGHT_RATIO = 0.42;
@@ -32,11 +33,11 @@ interface PlaceViewProps {
 export function PlaceView({ place, shareToken }: PlaceViewProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { height } = useWindowDimensions();
   const mediaHeight =
     height * (place.media.length > 0 ? MEDIA_HEIGHT_RATIO : FALLBACK_HEIGHT_RATIO);
+  const toolbarHeight = insets.top + PLACE_TOOLBAR_HEIGHT;
   const [isMediaVisible, setIsMediaVisible] = useState(true);
 
   return (
@@ -46,7 +47,7 @@ export function PlaceView({ place, shareToken }: PlaceViewProps) {
         bounces={false}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) =>
-          setIsMediaVisible(nativeEvent.contentOffset.y < mediaHeight - radii.sheet - insets.top)
+          setIsMediaVisible(nativeEvent.contentOffset.y < mediaHeight - radii.sheet - toolbarHeight)
         }
       >
         <MediaCarousel place={place} height={mediaHeight} isVisible={isFocused && isMediaVisible} />
@@ -80,19 +81,7 @@ export function PlaceView({ place, shareToken }: PlaceViewProps) {
           <PlaceAddress place={place} />
         </View>
       </ScrollView>
-      {!isMediaVisible && <View style={[styles.statusBarFill, { height: insets.top }]} />}
-      <View style={[styles.toolbar, { top: insets.top + spacing.sm }]}>
-        <BackButton kind="close" variant="media" />
-        <View style={styles.toolbarActions}>
-          <SavePlaceButton place={place} shareToken={shareToken} />
-          <PlaceSafetyButton
-            variant="media"
-            place={place}
-            shareToken={shareToken}
-            onBlocked={navigation.goBack}
-          />
-        </View>
-      </View>
+      <PlaceToolbar place={place} shareToken={shareToken} isOnMedia={isMediaVisible} />
       <OfflineBanner />
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
         <DirectionsButton destination={place} />
@@ -115,22 +104,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   heading: { gap: spacing.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   country: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  statusBarFill: {
-    position: 'absolute',
-    top: 0,
-    start: 0,
-    end: 0,
-    backgroundColor: colors.surface,
-  },
-  toolbar: {
-    position: 'absolute',
-    start: SCREEN_MARGIN,
-    end: SCREEN_MARGIN,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
-  toolbarActions: { flexDirection: 'row', gap: spacing.sm },
   footer: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: spacing.md,
