@@ -24,6 +24,7 @@ const FIELDS: { name: keyof PreviewSettings; label: string; options: Record<stri
     },
   },
   { name: 'lang', label: 'System language', options: { English: 'en', עברית: 'he' } },
+  { name: 'fontScale', label: 'Text size', options: { Default: '1', '135%': '1.35', '200%': '2' } },
   { name: 'offline', label: 'Network', options: { Online: '0', 'Airplane mode': '1' } },
   { name: 'billing', label: 'Store', options: { ...BILLING_OUTCOMES, 'Not on sale': 'none' } },
 ];
@@ -31,8 +32,8 @@ const FIELDS: { name: keyof PreviewSettings; label: string; options: Record<stri
 function changeSetting(name: keyof PreviewSettings, value: string) {
   const togglesBilling = name === 'billing' && [value, getSettings().billing].includes('none');
   updateSettings({ [name]: value });
-  // A phone restarts the app when its language changes, and services are created at the start.
-  if (name === 'lang' || togglesBilling) window.location.reload();
+  // A phone restarts the app when its language or text size changes, and services are created at the start.
+  if (name === 'lang' || name === 'fontScale' || togglesBilling) window.location.reload();
   else simulateReturnToApp();
 }
 

@@ -6,7 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { App } from '../../src/App';
 import { getLanguageDirection, selectLanguage } from '../../src/i18n';
+import { simulateFontScale } from './fontScale';
 import { createPreviewServices } from './services';
+import { getSettings } from './settings';
 import { SettingsPanel } from './SettingsPanel';
 
 const services = createPreviewServices(process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8080');
@@ -24,6 +26,8 @@ Object.defineProperties(window.visualViewport, {
 });
 // A module imported above has already made react-native-web measure the window.
 window.visualViewport?.dispatchEvent(new Event('resize'));
+
+simulateFontScale(Number(getSettings().fontScale));
 
 function Preview() {
   return (

@@ -7,6 +7,8 @@ import type { BillingOutcome } from '../billing/FakeBilling';
 export interface PreviewSettings {
   /** A BCP 47 language tag. */
   lang: string;
+  /** The multiplier of the system's text size. */
+  fontScale: string;
   /** `LAT,LNG`, or `unavailable` for a phone that gets no fix. */
   location: string;
   permission: LocationPermission;
@@ -29,6 +31,7 @@ export const LOCATION_PRESETS = {
 const STORAGE_KEY = 'fondmap.preview.settings';
 const DEFAULT_SETTINGS: PreviewSettings = {
   lang: selectLanguage(navigator.languages),
+  fontScale: '1',
   location: LOCATION_PRESETS.Porto,
   permission: 'granted',
   offline: '0',

@@ -35,6 +35,8 @@ export interface AppOptions {
 
 export interface TestOptions {
   language: Language;
+  /** The multiplier of the system's text size. */
+  fontScale: number;
 }
 
 export interface Fixtures {
@@ -54,6 +56,7 @@ function createAppUrl(options: AppOptions & TestOptions): string {
   const { path = '/', language, permission = 'granted', location, isOffline } = options;
   const url = new URL(path, getStack().previewUrl);
   url.searchParams.set('lang', language);
+  url.searchParams.set('fontScale', String(options.fontScale));
   url.searchParams.set('permission', permission);
   if (location) {
     const value = location === 'unavailable' ? location : `${location.lat},${location.lng}`;
@@ -73,8 +76,9 @@ function createStorageState({ user, isFirstLaunch }: AppOptions) {
 
 export const test = base.extend<Fixtures & TestOptions>({
   language: ['en', { option: true }],
+  fontScale: [1, { option: true }],
 
-  async openApp({ browser, language, colorScheme }, provide) {
+  async openApp({ browser, language, fontScale, colorScheme }, provide) {
     const contexts: BrowserContext[] = [];
     const problems: string[] = [];
     await provide(async (options = {}) => {
@@ -87,7 +91,7 @@ export const test = base.extend<Fixtures & TestOptions>({
       recordPositions(context);
       const page = await context.newPage();
       await options.prepare?.(page);
-      await page.goto(createAppUrl({ language, ...options }));
+      await page.goto(createAppUrl({ language, fontScale, ...options }));
       return page;
     });
     const testProblems = [...problems];
