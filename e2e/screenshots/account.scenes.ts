@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { generateEmail, signInUser } from '../support';
 import type { Fixtures } from '../support/fixtures';
+import { enterMailedCode } from '../support/signIn';
 import { defineScene } from './defineScene';
 
 function pressButton(page: Page, name: string) {
@@ -64,5 +65,37 @@ defineScene('account-delete', async ({ openApp, t }) => {
 defineScene('account-attributions', async ({ openApp, t }) => {
   const page = await openApp({ path: '/legal/attributions' });
   await page.getByText(t('legal.attributions.title')).first().waitFor();
+  return page;
+});
+
+defineScene('account-sign-in-refused', async ({ openApp, t }) => {
+  const page = await openApp({ path: '/profile' });
+  await pressButton(page, t('common.signIn'));
+  await pressButton(page, t('account.signIn.usePassword'));
+  await page.getByLabel(t('account.signIn.email'), { exact: true }).fill(generateEmail());
+  const passwordField = page.getByLabel(t('account.signIn.password'), { exact: true });
+  await passwordField.fill('wrong-password');
+  await passwordField.press('Enter');
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  return page;
+});
+
+defineScene('account-name', async ({ openApp, t }) => {
+  const page = await openApp({ path: '/profile' });
+  await pressButton(page, t('common.signIn'));
+  await enterMailedCode(page, generateEmail());
+  await page.getByText(t('account.signIn.nameTitle')).waitFor();
+  return page;
+});
+
+defineScene('account-password', async ({ openApp, t }) => {
+  const page = await openProfile(openApp);
+  await pressButton(page, t('account.password.set'));
+  return page;
+});
+
+defineScene('account-settings', async ({ openApp, t }) => {
+  const page = await openProfile(openApp);
+  await page.getByText(t('account.settings.appearance'), { exact: true }).scrollIntoViewIfNeeded();
   return page;
 });

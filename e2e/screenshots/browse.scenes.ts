@@ -25,15 +25,15 @@ defineScene('browse-country-empty', async ({ openApp, t }) => {
   return page;
 });
 
-defineScene('browse-offline', async ({ openApp, t }) => {
-  const page = await openApp({ path: '/?mode=browse', isOffline: true });
-  await page.getByText(t('common.offline.message')).waitFor();
-  return page;
-});
-
 defineScene('browse-creator', async ({ openApp, api }) => {
   const { items } = await api.get<Schemas['Page_MapSummary']>('/countries/IS/maps');
   const page = await openApp({ path: `/users/${items[0]?.ownerId}` });
   await page.getByText(`${items[0]?.title}`).waitFor();
+  return page;
+});
+
+defineScene('browse-creator-not-found', async ({ openApp, t }) => {
+  const page = await openApp({ path: `/users/${crypto.randomUUID()}` });
+  await page.getByText(t('browse.creator.notFoundTitle')).waitFor();
   return page;
 });

@@ -17,8 +17,10 @@ const SHEET_STYLE = `
   figure { margin: 0 }
   img { display: block; zoom: 0.5 }`;
 
-function getScreenshotPath(test: TestCase): string | undefined {
-  return test.annotations.find(({ type }) => type === 'screenshot')?.description;
+function listScreenshotPaths(test: TestCase): string[] {
+  return test.annotations
+    .filter(({ type }) => type === 'screenshot')
+    .flatMap(({ description }) => description ?? []);
 }
 
 function renderSheet(filePaths: string[]): string {
@@ -42,7 +44,7 @@ export default class ContactSheetReporter implements Reporter {
   async onEnd(): Promise<void> {
     const filePaths = (this.suite?.allTests() ?? [])
       .sort((a, b) => a.title.localeCompare(b.title))
-      .flatMap((test) => getScreenshotPath(test) ?? []);
+      .flatMap(listScreenshotPaths);
     if (filePaths.length === 0) return;
 
     await rm(SHEET_DIRECTORY, { recursive: true, force: true });

@@ -4,9 +4,9 @@ import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 
 import { type Fixtures, test, type TestOptions } from '../support/fixtures';
-import { SCREENSHOT_DIRECTORY } from './variants';
+import { COLOR_SCHEMES, SCREENSHOT_DIRECTORY } from './variants';
 
-type SceneFixtures = Pick<Fixtures, 'openApp' | 'api' | 't'> & TestOptions;
+export type SceneFixtures = Pick<Fixtures, 'openApp' | 'api' | 't'> & Pick<TestOptions, 'language'>;
 
 const MAX_FRAME_COUNT = 8;
 const FRAME_INTERVAL_MS = 300;
@@ -39,15 +39,19 @@ async function captureStableFrame(page: Page): Promise<Buffer> {
 }
 
 /**
- * Declares a screenshot, saved as `screenshots/NAME/VARIANT.png`. `arrange` opens the app, waits
+ * Declares a screenshot, saved as `screenshots/NAME/SCHEME-VARIANT.png`. `arrange` opens the app, waits
  * for the content that the scene shows, and returns the page.
  */
 export function defineScene(name: string, arrange: (fixtures: SceneFixtures) => Promise<Page>) {
   test(name, async ({ openApp, api, t, language }, testInfo) => {
-    const frame = await captureStableFrame(await arrange({ openApp, api, t, language }));
-    const filePath = path.join(SCREENSHOT_DIRECTORY, name, `${testInfo.project.name}.png`);
-    await mkdir(path.dirname(filePath), { recursive: true });
-    await writeFile(filePath, frame);
-    testInfo.annotations.push({ type: 'screenshot', description: filePath });
+    const page = await arrange({ openApp, api, t, language });
+    const directory = path.join(SCREENSHOT_DIRECTORY, name);
+    await mkdir(directory, { recursive: true });
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      const filePath = path.join(directory, `${colorScheme}-${testInfo.project.name}.png`);
+      await writeFile(filePath, await captureStableFrame(page));
+      testInfo.annotations.push({ type: 'screenshot', description: filePath });
+    }
   });
 }

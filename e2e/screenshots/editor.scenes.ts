@@ -221,3 +221,25 @@ defineScene('sharing-creator', async ({ openApp, t }) => {
   await page.getByText(t('sharing.creator.intro')).waitFor();
   return page;
 });
+
+defineScene('editor-signed-out', async ({ openApp, t }) => {
+  const page = await openApp({ path: '/map-form' });
+  await page.getByText(t('myMaps.signedOut.title')).waitFor();
+  return page;
+});
+
+defineScene('editor-save-failed', async ({ openApp, t }) => {
+  const { page } = await openPlaceForm(openApp);
+  await getField(page, t('editor.place.fields.note')).fill('Ask for the counter seats.');
+  await page.context().setOffline(true);
+  await pressButton(page, t('editor.place.save'));
+  await page.getByRole('alert').last().waitFor();
+  return page;
+});
+
+defineScene('map-detail-empty', async ({ openApp, t }) => {
+  const user = await signInUser();
+  const page = await openApp({ path: `/maps/${(await createOwnMap(user, [])).id}`, user });
+  await page.getByText(t('mapDetail.empty.title')).waitFor();
+  return page;
+});

@@ -1,3 +1,5 @@
+import { getStack } from '../support';
+import { pressButton } from '../support/authoring';
 import { findSeededMap, findSeededPlace, getMarkers, ULAANBAATAR, zoomOut } from '../support/map';
 import { defineScene } from './defineScene';
 
@@ -31,7 +33,7 @@ for (const permission of ['undetermined', 'blocked'] as const) {
   });
 }
 
-defineScene('explore-offline', async ({ openApp }) => {
+defineScene('explore-offline-last-result', async ({ openApp }) => {
   const page = await openApp();
   await page.getByTestId('place-card').first().waitFor();
   await page.goto(new URL('/?offline=1', page.url()).href);
@@ -64,5 +66,26 @@ defineScene('place-photo-viewer', async ({ openApp, api }) => {
   const page = await openApp({ path: `/places/${place.id}` });
   await page.getByTestId('media-carousel').getByRole('button').first().click();
   await page.getByTestId('photo-viewer').waitFor();
+  return page;
+});
+
+defineScene('place-directions', async ({ openApp, api, t }) => {
+  const place = await findSeededPlace(api, 'Café Guarany');
+  const page = await openApp({ path: `/places/${place.id}` });
+  await pressButton(page, t('place.directions'));
+  await page.getByRole('dialog').waitFor();
+  return page;
+});
+
+defineScene('place-not-available', async ({ openApp, t }) => {
+  const page = await openApp({ path: `/places/${crypto.randomUUID()}` });
+  await page.getByText(t('place.unavailable.title')).waitFor();
+  return page;
+});
+
+defineScene('web-public-map', async ({ openApp, api, language }) => {
+  const map = await findSeededMap(api, 'Café Guarany');
+  const page = await openApp();
+  await page.goto(`${getStack().apiUrl}/maps/${map.id}/page?lang=${language}`);
   return page;
 });

@@ -48,15 +48,6 @@ defineScene('feed-location-denied', async ({ openApp }) => {
   return page;
 });
 
-defineScene('feed-loading', async ({ openApp, t }) => {
-  const page = await openApp({
-    path: '/feed',
-    prepare: (newPage) => newPage.route(isFeedRequest, () => {}),
-  });
-  await page.getByRole('tab', { name: t('feed.modes.near') }).waitFor();
-  return page;
-});
-
 defineScene('feed-empty', async ({ openApp, t }) => {
   const page = await openApp({ path: '/feed', location: ULAANBAATAR });
   await page.getByText(t('feed.empty.near.title')).waitFor();
@@ -68,12 +59,6 @@ defineScene('feed-end', async ({ openApp, t }) => {
   await getFeedPage(page).waitFor();
   while ((await getFeedPage(page).count()) > 0) await swipeFeed(page);
   await page.getByText(t('feed.end.near.title')).waitFor();
-  return page;
-});
-
-defineScene('feed-offline', async ({ openApp, t }) => {
-  const page = await openApp({ path: '/feed', isOffline: true });
-  await page.getByText(t('common.offline.title')).waitFor();
   return page;
 });
 

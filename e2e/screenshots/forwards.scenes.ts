@@ -121,3 +121,16 @@ defineScene('forward-history', async ({ openApp }) => {
   await page.getByText('Lisbon weekend').waitFor();
   return page;
 });
+
+defineScene('forward-history-empty', async ({ openApp, t }) => {
+  const page = await openApp({ user: await signInUser(), path: '/forwards' });
+  await page.getByText(t('forwards.history.emptyTitle')).waitFor();
+  return page;
+});
+
+defineScene('forward-removed', async ({ openApp, t }) => {
+  const path = `/forwards/${crypto.randomUUID()}/review`;
+  const page = await openApp({ user: await signInUser(), path });
+  await page.getByText(t('forwards.removed.title')).waitFor();
+  return page;
+});

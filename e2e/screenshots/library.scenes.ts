@@ -114,3 +114,12 @@ defineScene('web-account-deletion', async ({ openApp, language }) => {
   await page.goto(`${getStack().apiUrl}/account/delete?lang=${language}`);
   return page;
 });
+
+defineScene('saved-no-matches', async (fixtures) => {
+  const page = await openSaved(fixtures);
+  const name = fixtures.t('library.search');
+  await page.getByRole('button', { name }).click();
+  await page.getByRole('textbox', { name }).fill('zzxqv');
+  await page.getByText(fixtures.t('library.noMatches.title')).waitFor();
+  return page;
+});

@@ -4,17 +4,19 @@ import { ROOT_DIRECTORY } from '../../dev/launcher/paths';
 
 export const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
+/** A scene is arranged once and captured in each of these. */
+export const COLOR_SCHEMES = ['light', 'dark'] as const;
 
-/** Every combination of size, language and theme, named like `dark-he-390x844`. */
-export const variants = VIEWPORTS.flatMap((viewport) =>
-  (['en', 'he'] as const).flatMap((language) =>
-    (['light', 'dark'] as const).map((colorScheme) => ({
-      name: `${colorScheme}-${language}-${viewport.width}x${viewport.height}`,
-      use: { viewport, language, colorScheme },
-    })),
-  ),
+const DEVICES = {
+  '390x844': { viewport: { width: 390, height: 844 }, fontScale: 1 },
+  '320x568': { viewport: { width: 320, height: 568 }, fontScale: 1 },
+  'large-text': { viewport: { width: 360, height: 740 }, fontScale: 2 },
+};
+
+/** Every combination of language and device, named like `he-390x844`. */
+export const variants = Object.entries(DEVICES).flatMap(([deviceName, device]) =>
+  (['en', 'he'] as const).map((language) => ({
+    name: `${language}-${deviceName}`,
+    use: { ...device, language },
+  })),
 );
