@@ -43,9 +43,6 @@ export const store = {
     title: 'Sign in to buy a pack',
     message: 'Forwards belong to your account, so they follow you to any phone.',
   },
-  unspentWarning_one: 'You have {{count}} paid forward left. It will be lost with your account.',
-  unspentWarning_other:
-    'You have {{count, number}} paid forwards left. They will be lost with your account.',
   errors: {
     invalid_receipt: 'The store didn’t confirm this purchase, so no forwards were added.',
     unknown_product: 'This pack is no longer on sale. Ask the store for a refund.',

@@ -6,7 +6,6 @@ import { useSession } from '../../contexts/SessionContext';
 import { useForwardQuota } from '../../hooks/useForwards';
 import { useDeleteAccount } from '../../hooks/useSignOut';
 import type { RootScreenProps } from '../../navigation/types';
-import { UnspentCreditsNotice } from '../store/UnspentCreditsNotice';
 
 const consequences = [
   { key: 'maps', icon: 'map-outline' },
@@ -58,7 +57,6 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       }
     >
       <Text color="textSecondary">{t('account.deletion.intro')}</Text>
-      <UnspentCreditsNotice />
       {creditCount > 0 && (
         <Notice
           tone="accent"

@@ -5,7 +5,6 @@ import { buildQuota } from '../../../test/forwardBuilders';
 import { mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
 import { StoreRow } from './StoreRow';
-import { UnspentCreditsNotice } from './UnspentCreditsNotice';
 
 beforeEach(() => mockApi({ 'GET /forwards/quota': buildQuota(0, 7) }));
 
@@ -15,10 +14,4 @@ test('the Profile row shows the pack balance and opens the store sheet', async (
   fireEvent.press(await screen.findByText('7'));
 
   expect(navigate).toHaveBeenCalledWith('Store', undefined);
-});
-
-test('the deletion warning counts the unspent credits', async () => {
-  renderScreen(UnspentCreditsNotice, { user: buildAccount() });
-
-  expect(await screen.findByText(/You have 7 paid forwards left/)).toBeOnTheScreen();
 });
