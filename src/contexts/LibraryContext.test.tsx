@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -150,4 +151,12 @@ test('signing out deletes the account’s queue and cache from the phone', async
   await act(() => session.endSession().then(() => destroyLibrary(user.id)));
 
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('library.'))).toEqual([]);
+});
+
+test('signing out empties the image cache, which holds photos of private maps', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+
+  await destroyLibrary(user.id);
+
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
 });

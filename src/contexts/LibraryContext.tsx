@@ -47,11 +47,12 @@ export { useLibraryAccess };
 
 const openLibraries = new Map<string | null, Promise<Library | null>>();
 
-/** Deletes an account's library from this phone. Call it after its session has ended. */
+/** Deletes an account's library and images from this phone. Call it after its session has ended. */
 export async function destroyLibrary(userId: string): Promise<void> {
   // React may not have closed it yet, and a reply in flight would write to it again.
   (await openLibraries.get(userId))?.close();
   await new ScopedStorage(AsyncStorage, userId).destroy();
+  await imageCache.clear();
 }
 
 /** Opens the library of the account that owns this phone's data, or the guest's, and syncs it. */

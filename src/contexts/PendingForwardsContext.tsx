@@ -53,9 +53,11 @@ export function PendingForwardsProvider({ children }: { children: ReactNode }) {
   );
 
   useEffect(() => {
-    // Loads the list, and drops the links of an account that has left this phone. After a failed
-    // read the list stays stored, and the next update loads it.
-    applyUpdate((forwards) => filterByAccount(forwards, accountId)).catch(() => undefined);
+    // Loads the list, drops the links of an account that has left this phone, and gives a guest's
+    // links to the account. After a failed read the list stays stored, and the next update loads it.
+    applyUpdate((forwards) =>
+      filterByAccount(forwards, accountId).map((forward) => ({ ...forward, accountId })),
+    ).catch(() => undefined);
   }, [applyUpdate, accountId]);
 
   const actions = useMemo(

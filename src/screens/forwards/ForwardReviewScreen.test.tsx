@@ -174,3 +174,15 @@ test('sends the links of an earlier run and drops those of another account', asy
     { url: 'geo:3,3' },
   ]);
 });
+
+test('a guest’s link that is still waiting belongs to the first account that signs in', async () => {
+  await updatePendingForwards(() => [
+    { id: 'a', text: POST_LINK, accountId: null, createdAt: '2027-01-10T10:00:00Z' },
+  ]);
+
+  renderScreen(PasteLinkField, { user, isOnline: false });
+
+  await waitFor(async () =>
+    expect(await readPendingForwards()).toMatchObject([{ accountId: user.id }]),
+  );
+});
