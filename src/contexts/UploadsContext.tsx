@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
@@ -5,12 +6,16 @@ import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react
 import { requestApi } from '../api';
 import { uploadPlaceMedia } from '../api/uploads';
 import { useSnackbar } from '../components/feedback/SnackbarProvider';
+import { useIsForeground } from '../hooks/useIsForeground';
 import { refreshMaps } from '../hooks/useMapWrite';
 import { i18n } from '../i18n';
+import { ScopedStorage } from '../offline/scopedStorage';
 import { useServices } from '../services/ServicesContext';
+import { persistUploads } from '../uploads/persistUploads';
 import { prepareUpload } from '../uploads/prepareUpload';
-import { UploadQueue, type Upload } from '../uploads/uploadQueue';
+import { canRetry, isUnfinished, UploadQueue, type Upload } from '../uploads/uploadQueue';
 import { createRequiredContext } from '../utils/createRequiredContext';
+import { useIsOnline } from './ConnectivityContext';
 import { useSession } from './SessionContext';
 
 const [UploadsContext, useUploadQueue] = createRequiredContext<UploadQueue>('UploadsContext');
@@ -21,7 +26,10 @@ export function UploadsProvider({ children }: { children: ReactNode }) {
   const { media } = useServices();
   const queryClient = useQueryClient();
   const showSnackbar = useSnackbar();
-  const accountId = useSession().account?.id;
+  const { account, status } = useSession();
+  const accountId = account?.id;
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
 
   const [queue] = useState(
     () =>
@@ -41,15 +49,33 @@ export function UploadsProvider({ children }: { children: ReactNode }) {
         onError: () => showSnackbar({ message: i18n.t('media.uploadFailed') }),
       }),
   );
-  useEffect(() => () => queue.clear(), [queue, accountId]);
+  useEffect(() => {
+    if (accountId === undefined) return;
+    const stopPersisting = persistUploads(queue, new ScopedStorage(AsyncStorage, accountId));
+    return () => {
+      stopPersisting();
+      queue.clear();
+    };
+  }, [queue, accountId]);
+
+  useEffect(() => {
+    if (isOnline && isForeground && status === 'signedIn') queue.retry(canRetry);
+  }, [queue, isOnline, isForeground, status]);
 
   return <UploadsContext value={queue}>{children}</UploadsContext>;
 }
 
+function useUploads(): readonly Upload[] {
+  const { subscribe, getSnapshot } = useUploadQueue();
+  return useSyncExternalStore(subscribe, getSnapshot);
+}
+
+/** The number of items of saved places that can still reach the server. */
+export function useUnfinishedUploadCount(): number {
+  return useUploads().filter((upload) => !upload.isHeld && isUnfinished(upload)).length;
+}
+
 /** The place's items that have not reached the server yet, in order. */
 export function usePlaceUploads(placeId: string): Upload[] {
-  const { subscribe, getSnapshot } = useUploadQueue();
-  return useSyncExternalStore(subscribe, getSnapshot).filter(
-    (upload) => upload.placeId === placeId,
-  );
+  return useUploads().filter((upload) => upload.placeId === placeId);
 }

@@ -29,7 +29,7 @@ test('deleting the account’s scope deletes its drafts', async () => {
 });
 
 test('a failed read is not taken for an absent draft', async () => {
-  AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('disk error'));
+  AsyncStorage.multiGet.mockRejectedValueOnce(new Error('disk error'));
 
   await expect(createStore().read()).rejects.toThrow('disk error');
 });

@@ -27,9 +27,8 @@ export class DraftStore {
 
   /** Resolves to null when there is no draft, and rejects when storage cannot be read. */
   async read(): Promise<Draft | null> {
-    const keys = await this.storage.listKeys(this.key);
-    const [text] = await this.storage.read(keys.filter((key) => key === this.key));
-    return text === undefined ? null : draftSchema.parse(JSON.parse(text));
+    const text = await this.storage.readOptional(this.key);
+    return text === null ? null : draftSchema.parse(JSON.parse(text));
   }
 
   write(draft: Draft): Promise<void> {

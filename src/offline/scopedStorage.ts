@@ -41,6 +41,12 @@ export class ScopedStorage {
     });
   }
 
+  /** Returns null when `key` has no value. */
+  async readOptional(key: string): Promise<string | null> {
+    const [pair] = await this.storage.multiGet([this.prefix + key]);
+    return pair?.[1] ?? null;
+  }
+
   async write(pairs: [string, string][]): Promise<void> {
     this.assertOpen();
     if (pairs.length === 0) return;

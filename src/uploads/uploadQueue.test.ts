@@ -52,7 +52,7 @@ test('a failure blocks no later item, and its retry keeps its id', async () => {
   const { queue, listSentIds } = createQueue(jest.fn().mockRejectedValueOnce(new Error('reset')));
   queue.add('place-1', [photo, photo], { isHeld: false });
   await flushPromises();
-  queue.retry('media-1');
+  queue.retry(({ mediaId }) => mediaId === 'media-1');
   await flushPromises();
 
   expect(listSentIds()).toEqual(['media-1', 'media-2', 'media-1']);

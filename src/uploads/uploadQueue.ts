@@ -1,3 +1,4 @@
+import { hasErrorStatus, isTransientError } from '../api';
 import type { Transfer } from '../api/uploads';
 import type { PickedMedia, UploadFiles } from '../services/media/types';
 
@@ -15,7 +16,20 @@ export interface Upload {
   error: unknown;
 }
 
-export interface UploadQueueOptions {
+/** The part of an upload that outlasts a restart. Its files are converted again. */
+export type StoredUpload = Pick<Upload, 'mediaId' | 'placeId' | 'picked' | 'isHeld'>;
+
+/** Whether the upload failed for a reason that can pass. */
+export function canRetry({ error }: Upload): boolean {
+  return isTransientError(error) || hasErrorStatus(error, 401);
+}
+
+/** Whether the upload can still reach the server. */
+export function isUnfinished(upload: Upload): boolean {
+  return upload.error === null || canRetry(upload);
+}
+
+interface UploadQueueOptions {
   createId(): string;
   prepare(picked: PickedMedia): Promise<UploadFiles>;
   send(upload: Upload, transfer: Transfer): Promise<unknown>;
@@ -49,6 +63,16 @@ export class UploadQueue {
     this.setUploads([...this.uploads, ...added]);
   }
 
+  /** Puts the uploads of an earlier launch before those added since. */
+  restore(storedUploads: StoredUpload[]): void {
+    const restored = storedUploads.map((upload) => {
+      // An attempt may have started, so cancelling must revoke it.
+      const progress = upload.isHeld ? null : 0;
+      return { ...upload, files: null, progress, error: null };
+    });
+    this.setUploads([...restored, ...this.uploads]);
+  }
+
   /** Starts the uploads of the draft `draftId`, which the server has stored as `placeId`. */
   release(draftId: string, placeId: string): void {
     this.setUploads(
@@ -58,8 +82,12 @@ export class UploadQueue {
     );
   }
 
-  retry(mediaId: string): void {
-    this.update(mediaId, { error: null, progress: 0 });
+  retry(isRetried: (upload: Upload) => boolean): void {
+    this.setUploads(
+      this.uploads.map((upload) =>
+        isRetried(upload) ? { ...upload, error: null, progress: 0 } : upload,
+      ),
+    );
   }
 
   cancel(isCancelled: (upload: Upload) => boolean): void {

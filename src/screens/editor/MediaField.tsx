@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasErrorStatus, isTransientError, type Media } from '../../api';
+import { type Media } from '../../api';
 import { Notice } from '../../components/feedback';
 import { AddMediaTile, StoredMediaTile, UploadTile } from '../../components/media/MediaTiles';
 import { useMediaPicker } from '../../components/media/useMediaPicker';
@@ -12,17 +12,13 @@ import { usePlaceUploads, useUploadQueue } from '../../contexts/UploadsContext';
 import { getErrorMessage } from '../../i18n';
 import type { PickOptions } from '../../services/media/types';
 import { spacing } from '../../styles';
-import type { Upload } from '../../uploads/uploadQueue';
+import { canRetry, isUnfinished, type Upload } from '../../uploads/uploadQueue';
 import { StoredMediaMenu } from './StoredMediaMenu';
 
 interface MediaFieldProps {
   placeId: string;
   /** Undefined for a place that is not saved yet, whose uploads wait for the save. */
   storedMedia: Media[] | undefined;
-}
-
-function canRetry({ error }: Upload): boolean {
-  return isTransientError(error) || hasErrorStatus(error, 401);
 }
 
 /** A grid of the place's photos and videos, followed by its unfinished uploads. */
@@ -37,14 +33,14 @@ export function MediaField({ placeId, storedMedia }: MediaFieldProps) {
   const uploads = usePlaceUploads(placeId).filter(
     ({ mediaId }) => !mediaList.some(({ id }) => id === mediaId),
   );
-  const usedCount =
-    mediaList.length + uploads.filter((upload) => !upload.error || canRetry(upload)).length;
+  const usedCount = mediaList.length + uploads.filter(isUnfinished).length;
   const freeCount = mediaLimits.countPerPlace - usedCount;
 
   const getLabel = (kind: Media['kind'], index: number) =>
     t(`media.itemLabel.${kind}`, { number: index + 1 });
   const getUploadLabel = (upload: Upload) =>
     getLabel(upload.picked.kind, mediaList.length + uploads.indexOf(upload));
+  const retryUpload = ({ mediaId }: Upload) => queue.retry((other) => other.mediaId === mediaId);
   const cancelUpload = ({ mediaId }: Upload) => queue.cancel((other) => other.mediaId === mediaId);
 
   async function addMedia(source: PickOptions['source'], kinds: PickOptions['kinds']) {
@@ -104,7 +100,7 @@ export function MediaField({ placeId, storedMedia }: MediaFieldProps) {
             message={`${getUploadLabel(upload)}: ${getErrorMessage(upload.error)}`}
             action={
               canRetry(upload)
-                ? { label: t('common.retry'), onPress: () => queue.retry(upload.mediaId) }
+                ? { label: t('common.retry'), onPress: () => retryUpload(upload) }
                 : { label: t('media.remove'), onPress: () => cancelUpload(upload) }
             }
           />

@@ -7,6 +7,7 @@ import { useConfirm, useErrorSnackbar, useSnackbar } from '../../components/feed
 import { ListGroup, ListRow } from '../../components/ui';
 import { useLibrarySummary } from '../../contexts/LibraryContext';
 import { useRequireAccount } from '../../contexts/SignInGateContext';
+import { useUnfinishedUploadCount } from '../../contexts/UploadsContext';
 import { useExportAccount } from '../../hooks/useAccount';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useTheme } from '../../styles';
@@ -20,21 +21,21 @@ export function AccountSettings({ account }: { account: Account }) {
   const showSnackbar = useSnackbar();
   const showError = useErrorSnackbar();
   const requireAccount = useRequireAccount();
-  const { pendingOperationCount } = useLibrarySummary();
+  const pendingChangeCount = useLibrarySummary().pendingOperationCount + useUnfinishedUploadCount();
   const exportAccount = useExportAccount();
   const signOut = useSignOut();
 
   async function confirmSignOut() {
-    const hasPendingOperations = pendingOperationCount > 0;
+    const hasPendingChanges = pendingChangeCount > 0;
     const isConfirmed = await confirm({
       title: t('account.signOut.title'),
-      message: hasPendingOperations
-        ? t('account.signOut.pending', { count: pendingOperationCount })
+      message: hasPendingChanges
+        ? t('account.signOut.pending', { count: pendingChangeCount })
         : t('account.signOut.message'),
       confirmLabel: t(
-        hasPendingOperations ? 'account.signOut.confirmPending' : 'account.signOut.action',
+        hasPendingChanges ? 'account.signOut.confirmPending' : 'account.signOut.action',
       ),
-      destructive: hasPendingOperations,
+      destructive: hasPendingChanges,
     });
     if (isConfirmed)
       signOut().then(() => showSnackbar({ message: t('account.signOut.done') }), showError);
