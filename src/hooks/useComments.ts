@@ -60,9 +60,10 @@ export function useChangeComments(placeId: string) {
   }).mutateAsync;
 }
 
-/** Prefers the total of the place's own request, which runs again after each change of comments. */
+/** The newer of `place`'s total and that of its own request, which follows each change of comments. */
 export function useCommentCount(place: PlaceWithTotals): number {
   const { data } = useQuery({ ...getPlaceQueryOptions(place.id), enabled: false });
-  const latestPlace: PlaceWithTotals | undefined = data;
-  return latestPlace?.commentCount ?? place.commentCount ?? 0;
+  const cachedPlace: PlaceWithTotals = data ?? place;
+  const isCacheNewer = (cachedPlace.requestedAt ?? 0) >= (place.requestedAt ?? 0);
+  return (isCacheNewer ? cachedPlace : place).commentCount ?? 0;
 }

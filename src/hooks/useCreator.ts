@@ -1,11 +1,12 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { cursorPagination, flattenPages, requestApi } from '../api';
+import { addRequestTime, cursorPagination, flattenPages, requestApi } from '../api';
 
 export function useCreator(id: string) {
   return useQuery({
     queryKey: ['users', id],
-    queryFn: ({ signal }) => requestApi('get', '/users/{id}', { path: { id }, signal }),
+    queryFn: ({ signal }) =>
+      addRequestTime(requestApi('get', '/users/{id}', { path: { id }, signal })),
   });
 }
 

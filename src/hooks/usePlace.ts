@@ -1,14 +1,16 @@
 import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 
-import { requestApi, type Place } from '../api';
+import { addRequestTime, requestApi, type Place } from '../api';
 import { useOfflineCopy } from './useOfflineCopy';
 
 function fetchPlace(placeId: string, shareToken: string | undefined, signal: AbortSignal) {
-  return requestApi('get', '/places/{id}', {
-    path: { id: placeId },
-    query: { shareToken },
-    signal,
-  });
+  return addRequestTime(
+    requestApi('get', '/places/{id}', {
+      path: { id: placeId },
+      query: { shareToken },
+      signal,
+    }),
+  );
 }
 
 /** Invalidate `['places']` after changing a place. */

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { cursorPagination, flattenPages, requestApi } from '../api';
+import { addItemRequestTimes, cursorPagination, flattenPages, requestApi } from '../api';
 
 // These lists change on other screens, so `staleTime: 0` fetches them on each visit.
 
@@ -8,7 +8,7 @@ export function useFollowedCreators() {
   return useInfiniteQuery({
     queryKey: ['following'],
     queryFn: ({ pageParam: cursor, signal }) =>
-      requestApi('get', '/me/following', { query: { cursor }, signal }),
+      addItemRequestTimes(requestApi('get', '/me/following', { query: { cursor }, signal })),
     select: flattenPages,
     staleTime: 0,
     ...cursorPagination,
@@ -18,7 +18,8 @@ export function useFollowedCreators() {
 export function useBlockedUsers() {
   return useQuery({
     queryKey: ['blocks'],
-    queryFn: async ({ signal }) => (await requestApi('get', '/me/blocks', { signal })).items,
+    queryFn: async ({ signal }) =>
+      (await addItemRequestTimes(requestApi('get', '/me/blocks', { signal }))).items,
     staleTime: 0,
   });
 }

@@ -12,6 +12,8 @@ interface FollowButtonProps {
   user: UserSummary;
   /** The server's value; the button applies the user's later changes itself. */
   isFollowed: boolean;
+  /** When the phone requested `isFollowed`. */
+  requestedAt?: number;
   /** `media` is a small outlined pill on a photo. */
   variant?: 'button' | 'media';
 }
@@ -21,7 +23,7 @@ export function FollowButton({ user, variant = 'button', ...props }: FollowButto
   const { t } = useTranslation();
   const styles = useStyles();
   const { account } = useSession();
-  const { isFollowed, toggle } = useFollow(user.id, props.isFollowed);
+  const { isFollowed, toggle } = useFollow(user.id, props.isFollowed, props.requestedAt);
   if (account?.id === user.id) return null;
 
   const label = t(isFollowed ? 'social.follow.active' : 'social.follow.action');

@@ -78,7 +78,7 @@ export function CreatorScreen({ route, navigation }: RootScreenProps<'Creator'>)
 
 function CreatorHeader({ creator }: { creator: CreatorProfile }) {
   const { t } = useTranslation();
-  const { followerCountDelta } = useFollow(creator.id, creator.isFollowed);
+  const { followerCountDelta } = useFollow(creator.id, creator.isFollowed, creator.requestedAt);
   return (
     <View style={styles.header}>
       <IdentityCard
@@ -99,7 +99,13 @@ function CreatorHeader({ creator }: { creator: CreatorProfile }) {
           },
         ]}
       >
-        {creator.isCreator && <FollowButton user={creator} isFollowed={creator.isFollowed} />}
+        {creator.isCreator && (
+          <FollowButton
+            user={creator}
+            isFollowed={creator.isFollowed}
+            requestedAt={creator.requestedAt}
+          />
+        )}
       </IdentityCard>
       {creator.countryCodes.length > 0 && (
         <View style={styles.section}>

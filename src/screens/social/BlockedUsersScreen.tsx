@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StateView } from '../../components/feedback';
 import { Button } from '../../components/ui';
-import { useBlockChanges, useChangeRelation } from '../../hooks/useRelations';
+import { useBlockChange, useChangeRelation } from '../../hooks/useRelations';
 import { useBlockedUsers } from '../../hooks/useSocialLists';
 import { getDisplayName } from '../../i18n/socialFormat';
 import { AccountScreen } from './AccountScreen';
@@ -21,9 +21,11 @@ export function BlockedUsersScreen() {
 function BlockedUserList() {
   const { t } = useTranslation();
   const { data, error, isFetching, refetch } = useBlockedUsers();
-  const blockChanges = useBlockChanges();
+  const findBlockChange = useBlockChange();
   const changeRelation = useChangeRelation();
-  const users = data?.filter(({ id }) => blockChanges.get(id) !== false);
+  const users = data?.filter(
+    ({ id, requestedAt }) => findBlockChange(id, requestedAt)?.isActive !== false,
+  );
   return (
     <QueryList
       query={{ data: users, error, isFetching, refetch }}

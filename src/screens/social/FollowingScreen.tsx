@@ -18,7 +18,7 @@ export function FollowingScreen() {
   );
 }
 
-/** An unfollowed creator stays listed until the next fetch, so that a slip is easy to undo. */
+/** An unfollowed creator stays listed until the next fetch, so that the user can follow again. */
 function FollowingList() {
   const { t } = useTranslation();
   const navigation = useNavigation<RootScreenProps<'Following'>['navigation']>();
@@ -32,7 +32,7 @@ function FollowingList() {
           subtitle={t('common.mapCount', { count: creator.mapCount })}
           onPress={() => navigation.navigate('Creator', { userId: creator.id })}
         >
-          <FollowButton user={creator} isFollowed />
+          <FollowButton user={creator} isFollowed requestedAt={creator.requestedAt} />
         </PersonCard>
       )}
       empty={
