@@ -53,9 +53,7 @@ test('a search result becomes a place with its booking link', async ({ openApp, 
 test('the first pin of a map is dropped on a view of its country', async ({ openApp, user }) => {
   const map = await createOwnMap(user, []);
   const page = await openApp({ path: `/maps/${map.id}/edit`, user });
-  const capitalReply = page.waitForResponse('**/geocode?query=Lisbon');
   await pressButton(page, 'Add a place');
-  await capitalReply;
 
   await expect(async () => {
     const pinRequest = page.waitForRequest('**/geocode/reverse?*');

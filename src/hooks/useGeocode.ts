@@ -1,5 +1,4 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { countries, type ICountry } from 'countries-list';
 
 import { requestApi, type ApiReply } from '../api';
 import { roundCoordinates, type Coordinates } from '../utils/geo/coordinates';
@@ -28,11 +27,4 @@ export function useGeocode(query: string, near?: Coordinates) {
     enabled: parameters.query !== '',
     placeholderData: keepPreviousData,
   });
-}
-
-/** Returns the capital of `countryCode`, once the geocoder has found it. */
-export function useCapital(countryCode: string | undefined): GeocodeResult | undefined {
-  const countriesByCode: Partial<Record<string, ICountry>> = countries;
-  const { data } = useGeocode(countriesByCode[countryCode ?? '']?.capital ?? '');
-  return data?.find((item) => item.kind === 'locality' && item.countryCode === countryCode);
 }

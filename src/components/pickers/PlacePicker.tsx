@@ -1,12 +1,14 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Category } from '../../api';
-import { useCapital, useReverseGeocode, type GeocodeResult } from '../../hooks/useGeocode';
+import { countryPositions } from '../../constants/countryPositions';
+import { useReverseGeocode, type GeocodeResult } from '../../hooks/useGeocode';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createThemedStyles, SCREEN_MARGIN, spacing } from '../../styles';
+import type { Camera } from '../../utils/geo/camera';
 import type { Coordinates } from '../../utils/geo/coordinates';
 import { PLACE_ZOOM, PlaceMap, WORLD_CAMERA, type MapPin, type PlaceMapHandle } from '../map';
 import { Button, Header, IconButton, Overlay, SearchField, Text } from '../ui';
@@ -35,9 +37,16 @@ interface PlacePickerProps {
   onClose: () => void;
 }
 
-const NEIGHBOURHOOD_ZOOM = 14;
+const NEIGHBORHOOD_ZOOM = 14;
 const COUNTRY_ZOOM = 7;
 const NO_PINS: MapPin[] = [];
+
+function getCountryCamera(countryCode = ''): Camera {
+  const position = countryPositions[countryCode];
+  if (!position) return WORLD_CAMERA;
+  const [lat, lng] = position;
+  return { center: { lat, lng }, zoom: COUNTRY_ZOOM };
+}
 
 /** Covers its screen while the user searches the geocoder or drops a pin. */
 export function PlacePicker(props: PlacePickerProps) {
@@ -79,16 +88,8 @@ function PlacePickerContent({
           category: suggestion.category,
         }
       : pin;
-  const startZoom = initialPlace ? PLACE_ZOOM : NEIGHBOURHOOD_ZOOM;
+  const startZoom = initialPlace ? PLACE_ZOOM : NEIGHBORHOOD_ZOOM;
   useHardwareBack(onClose);
-
-  const capital = useCapital(near ? undefined : countryCode);
-  const showCountry = useEffectEvent(({ lat, lng }: Coordinates) => {
-    if (!pin) mapRef.current?.moveCamera({ center: { lat, lng }, zoom: COUNTRY_ZOOM });
-  });
-  useEffect(() => {
-    if (capital) showCountry(capital);
-  }, [capital]);
 
   function showPlace(nextPlace: PickedPlace) {
     Keyboard.dismiss();
@@ -126,7 +127,7 @@ function PlacePickerContent({
         <PlaceMap
           ref={mapRef}
           points={otherPins}
-          initialCamera={near ? { center: near, zoom: startZoom } : WORLD_CAMERA}
+          initialCamera={near ? { center: near, zoom: startZoom } : getCountryCamera(countryCode)}
           draftPin={pin}
           onDraftPinChange={({ lat, lng }) =>
             showPlace({ name: null, address: null, category: null, lat, lng })
