@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { en } from './en';
 import { he } from './he';
 
@@ -44,4 +47,26 @@ test('each Hebrew text has the placeholders of its English text', () => {
     );
 
   expect(mismatchedKeys).toEqual([]);
+});
+
+/** A pattern for each key in the source. A `${…}` stands for one segment. */
+function listKeyPatterns() {
+  const sourceDirectory = path.join(__dirname, '..');
+  const source = readdirSync(sourceDirectory, { recursive: true })
+    .filter((name) => /(?<!\.test)\.tsx?$/.test(name))
+    .map((name) => readFileSync(path.join(sourceDirectory, name), 'utf8'))
+    .join('\n')
+    .replace(/\$\{[^}(]+\}/g, '*');
+  const keys = source.match(/(?<=['`])[a-z]\w+\.[\w.*]+(?=['`])/g);
+  return [...new Set(keys)].map((key) => new RegExp(`^${key.replaceAll('*', '\\w+')}$`));
+}
+
+test('every text is used', () => {
+  const patterns = listKeyPatterns();
+  const unusedKeys = getBaseKeys(englishTexts)
+    // The server's error codes select these, and a legal document shows all of its sections.
+    .filter((key) => !/\.(errors|sections)\./.test(key))
+    .filter((key) => !patterns.some((pattern) => pattern.test(key)));
+
+  expect(unusedKeys).toEqual([]);
 });

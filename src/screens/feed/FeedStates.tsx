@@ -34,14 +34,14 @@ interface FeedEndProps {
 /** The page after the last place, which is the only page of an empty Feed. */
 export function FeedEnd({ mode, isEmpty, onRestart, onShowWorldwide }: FeedEndProps) {
   const { t } = useTranslation();
-  const texts = isEmpty ? (`feed.empty.${mode}` as const) : (`feed.end.${mode}` as const);
+  const state = isEmpty ? 'empty' : 'end';
   const restart = { label: t(isEmpty ? 'feed.refresh' : 'feed.startAgain'), onPress: onRestart };
   const showWorldwide = { label: t('feed.goWorldwide'), onPress: onShowWorldwide };
   return (
     <StateView
       icon={isEmpty ? 'images-outline' : 'checkmark-done'}
-      title={t(`${texts}.title`)}
-      message={t(`${texts}.message`)}
+      title={t(`feed.${state}.${mode}.title`)}
+      message={t(`feed.${state}.${mode}.message`)}
       action={mode === 'near' ? showWorldwide : restart}
       secondaryAction={mode === 'near' ? restart : undefined}
     />
