@@ -25,7 +25,3 @@ export function formatAge(isoDate: string, nowMs = Date.now()): string {
   if (days < 1) return i18n.t('social.age.hours', { count: hours });
   return days < 7 ? i18n.t('social.age.days', { count: days }) : formatDate(isoDate);
 }
-
-export function getDisplayName(user: { displayName: string }): string {
-  return user.displayName || i18n.t('common.unnamedUser');
-}

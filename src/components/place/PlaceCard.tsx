@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Place } from '../../api';
@@ -33,12 +32,10 @@ export function PlaceCard({
   trailing,
   style,
 }: PlaceCardProps) {
-  const { t } = useTranslation();
-  const creatorName = place.creator.displayName || t('common.unnamedUser');
   return (
     <Card padded={false} style={[styles.card, style]} testID="place-card">
       <Touchable
-        accessibilityLabel={[place.name, subtitle, creatorName, place.note]
+        accessibilityLabel={[place.name, subtitle, place.creator.displayName, place.note]
           .filter(Boolean)
           .join('. ')}
         onPress={onPress}
@@ -66,7 +63,7 @@ export function PlaceCard({
               numberOfLines={1}
               style={styles.creator}
             >
-              {creatorName}
+              {place.creator.displayName}
             </Text>
             <TravelTime place={place} />
           </View>

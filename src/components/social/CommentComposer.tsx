@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { useSession } from '../../contexts/SessionContext';
-import { getDisplayName } from '../../i18n/socialFormat';
 import { createThemedStyles, MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../styles';
 import { Notice } from '../feedback';
 import { Button, IconButton, Input, Text } from '../ui';
@@ -52,7 +51,7 @@ export function CommentComposer({ draft, inputRef, onSubmit }: CommentComposerPr
       {draft.repliedComment && (
         <View style={styles.replyRow}>
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.replyText}>
-            {t('social.comments.replyingTo', { name: getDisplayName(draft.repliedComment.author) })}
+            {t('social.comments.replyingTo', { name: draft.repliedComment.author.displayName })}
           </Text>
           <IconButton
             icon="close"

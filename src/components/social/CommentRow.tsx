@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatAge, getDisplayName } from '../../i18n/socialFormat';
+import { formatAge } from '../../i18n/socialFormat';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../styles';
 import type { ListedComment } from '../../utils/commentThreads';
 import { Avatar, Text, Touchable, type MenuAction } from '../ui';
@@ -20,7 +20,7 @@ export function CommentRow({ comment, isByCreator, onReply, onDelete }: CommentR
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { author, isPending } = comment;
-  const name = getDisplayName(author);
+  const name = author.displayName;
   const isReply = comment.parentId !== null;
   const deleteAction: MenuAction = {
     label: t('social.comments.delete'),

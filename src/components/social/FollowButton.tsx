@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { UserSummary } from '../../api';
 import { useSession } from '../../contexts/SessionContext';
 import { useFollow } from '../../hooks/useRelations';
-import { getDisplayName } from '../../i18n/socialFormat';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../styles';
 import { Button, Text, Touchable } from '../ui';
 
@@ -13,7 +12,7 @@ interface FollowButtonProps {
   /** The server's value; the button applies the user's later changes itself. */
   isFollowed: boolean;
   /** When the phone requested `isFollowed`. */
-  requestedAt?: number;
+  requestedAt: number | undefined;
   /** `media` is a small outlined pill on a photo. */
   variant?: 'button' | 'media';
 }
@@ -29,7 +28,7 @@ export function FollowButton({ user, variant = 'button', ...props }: FollowButto
   const label = t(isFollowed ? 'social.follow.active' : 'social.follow.action');
   const accessibilityLabel = t(
     isFollowed ? 'social.follow.unfollowUser' : 'social.follow.followUser',
-    { name: getDisplayName(user) },
+    { name: user.displayName },
   );
   if (variant === 'button') {
     return (

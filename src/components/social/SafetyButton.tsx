@@ -5,7 +5,6 @@ import type { Place, UserSummary } from '../../api';
 import { useSession } from '../../contexts/SessionContext';
 import { useRequireAccount } from '../../contexts/SignInGateContext';
 import { useChangeRelation } from '../../hooks/useRelations';
-import { getDisplayName } from '../../i18n/socialFormat';
 import { useConfirm, useSnackbar } from '../feedback';
 import { ActionMenu, IconButton, type MenuAction } from '../ui';
 import { ReportSheet, type ReportTarget } from './ReportSheet';
@@ -34,7 +33,7 @@ export function SafetyButton(props: SafetyButtonProps) {
   const showSnackbar = useSnackbar();
   const requireAccount = useRequireAccount();
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
-  const name = getDisplayName(author);
+  const name = author.displayName;
   const changeRelation = useChangeRelation(() => {
     showSnackbar({ message: t('social.safety.blocked', { name }) });
     onBlocked?.();

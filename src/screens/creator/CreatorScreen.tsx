@@ -11,7 +11,6 @@ import { FollowButton, SafetyButton } from '../../components/social';
 import { Avatar, Badge, Screen, Text } from '../../components/ui';
 import { useCreator, useCreatorMaps } from '../../hooks/useCreator';
 import { useFollow } from '../../hooks/useRelations';
-import { getDisplayName } from '../../i18n/socialFormat';
 import type { RootScreenProps } from '../../navigation/types';
 import { SCREEN_MARGIN, spacing } from '../../styles';
 
@@ -50,7 +49,7 @@ export function CreatorScreen({ route, navigation }: RootScreenProps<'Creator'>)
       variant="header"
       target={{ kind: 'user', id: creatorQuery.data.id }}
       author={creatorQuery.data}
-      title={getDisplayName(creatorQuery.data)}
+      title={creatorQuery.data.displayName}
       onBlocked={navigation.goBack}
     />
   );
@@ -83,7 +82,7 @@ function CreatorHeader({ creator }: { creator: CreatorProfile }) {
     <View style={styles.header}>
       <IdentityCard
         avatar={<Avatar user={creator} size={IDENTITY_AVATAR_SIZE} />}
-        name={getDisplayName(creator)}
+        name={creator.displayName}
         subtitle={
           creator.isCreator && (
             <Badge tone="accent" icon="ribbon" label={t('browse.creator.badge')} />

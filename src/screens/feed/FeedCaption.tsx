@@ -7,7 +7,6 @@ import { FollowButton } from '../../components/social';
 import { Avatar, Flag, Icon, Text, Touchable } from '../../components/ui';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { getCountryName, joinDetails } from '../../i18n';
-import { getDisplayName } from '../../i18n/socialFormat';
 import { formatDistance } from '../../i18n/travel';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../styles';
 import { FeedNote } from './FeedNote';
@@ -30,7 +29,7 @@ export function FeedCaption({ place }: { place: PlaceDetail }) {
       <View style={[styles.row, styles.byline]}>
         <Touchable
           accessibilityRole="link"
-          accessibilityLabel={getDisplayName(creator)}
+          accessibilityLabel={creator.displayName}
           onPress={() => navigation.navigate('Creator', { userId: creator.id })}
           style={[styles.row, styles.creator]}
         >
@@ -42,10 +41,15 @@ export function FeedCaption({ place }: { place: PlaceDetail }) {
             numberOfLines={1}
             style={styles.shrink}
           >
-            {getDisplayName(creator)}
+            {creator.displayName}
           </Text>
         </Touchable>
-        <FollowButton variant="media" user={creator} isFollowed={place.isCreatorFollowed} />
+        <FollowButton
+          variant="media"
+          user={creator}
+          isFollowed={place.isCreatorFollowed}
+          requestedAt={place.requestedAt}
+        />
       </View>
       <Touchable
         accessibilityLabel={joinDetails(t('feed.openPlace', { name: place.name }), details)}

@@ -32,7 +32,7 @@ export function FilterChips({ rows, filters, onChange }: FilterChipsProps) {
 
   function getOptionLabel(name: FilterName, { value, creatorName }: FilterOption) {
     if (name === 'continent') return t(`common.continents.${value as Continent}`);
-    return name === 'country' ? getCountryName(value) : creatorName || t('common.unnamedUser');
+    return name === 'country' ? getCountryName(value) : (creatorName ?? '');
   }
 
   function renderChip(name: FilterName) {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Activity } from '../../api/social';
 import { Avatar, Card, Icon, Text } from '../../components/ui';
 import { joinDetails } from '../../i18n';
-import { formatAge, getDisplayName } from '../../i18n/socialFormat';
+import { formatAge } from '../../i18n/socialFormat';
 import { createThemedStyles, fills, radii, spacing, type IconName } from '../../styles';
 
 const kindStyles = {
@@ -23,7 +23,7 @@ export function ActivityRow({ activity, isNew }: { activity: Activity; isNew: bo
   const { kind, actor, mapId, placeId, commentText } = activity;
   const age = formatAge(activity.createdAt);
   const summary = t(`social.activity.kinds.${kind}`, {
-    name: getDisplayName(actor),
+    name: actor.displayName,
     target: activity.targetName ?? '',
   });
 

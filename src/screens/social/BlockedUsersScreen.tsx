@@ -4,7 +4,6 @@ import { StateView } from '../../components/feedback';
 import { Button } from '../../components/ui';
 import { useBlockChange, useChangeRelation } from '../../hooks/useRelations';
 import { useBlockedUsers } from '../../hooks/useSocialLists';
-import { getDisplayName } from '../../i18n/socialFormat';
 import { AccountScreen } from './AccountScreen';
 import { PersonCard } from './PersonCard';
 import { QueryList } from './QueryList';
@@ -36,7 +35,7 @@ function BlockedUserList() {
             compact
             variant="tonal"
             label={t('social.safety.unblock')}
-            accessibilityLabel={t('social.safety.unblockUser', { name: getDisplayName(user) })}
+            accessibilityLabel={t('social.safety.unblockUser', { name: user.displayName })}
             onPress={() => changeRelation({ kind: 'block', targetId: user.id, isActive: false })}
           />
         </PersonCard>

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { UserSummary } from '../../api';
 import { Avatar, Card, Text, Touchable } from '../../components/ui';
-import { getDisplayName } from '../../i18n/socialFormat';
 import { spacing } from '../../styles';
 
 interface PersonCardProps {
@@ -20,7 +19,7 @@ export function PersonCard({ user, subtitle, onPress, children }: PersonCardProp
       <Avatar user={user} size={44} />
       <View style={styles.fill}>
         <Text variant="bodyStrong" userText numberOfLines={2}>
-          {getDisplayName(user)}
+          {user.displayName}
         </Text>
         {subtitle ? (
           <Text variant="caption" color="textSecondary">
@@ -35,7 +34,7 @@ export function PersonCard({ user, subtitle, onPress, children }: PersonCardProp
       {onPress ? (
         <Touchable
           accessibilityRole="link"
-          accessibilityLabel={getDisplayName(user)}
+          accessibilityLabel={user.displayName}
           onPress={onPress}
           style={[styles.row, styles.fill]}
         >

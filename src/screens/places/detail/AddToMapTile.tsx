@@ -9,7 +9,6 @@ import { useSnackbar } from '../../../components/feedback';
 import { CountryPicker } from '../../../components/pickers/CountryPicker';
 import { MapPicker } from '../../../components/pickers/MapPicker';
 import { ActionTile } from '../../../components/place';
-import { useSession } from '../../../contexts/SessionContext';
 import { useRequireAccount } from '../../../contexts/SignInGateContext';
 import { useMapWrite } from '../../../hooks/useMapWrite';
 import { CopyNoteSheet } from './CopyNoteSheet';
@@ -121,21 +120,5 @@ export function AddToMapTile({ place, shareToken }: AddToMapTileProps) {
         onClose={() => showStep(null)}
       />
     </>
-  );
-}
-
-/** Opens the place's form. It renders nothing unless the place is on one of the user's maps. */
-export function EditPlaceTile({ place }: { place: Place }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { account } = useSession();
-  // A forwarded place has no map title: it lies in the hidden map, which has no editor.
-  if (place.creator.id !== account?.id || place.mapTitle === null) return null;
-  return (
-    <ActionTile
-      icon="create-outline"
-      label={t('common.edit')}
-      onPress={() => navigation.navigate('PlaceForm', { mapId: place.mapId, placeId: place.id })}
-    />
   );
 }

@@ -52,7 +52,7 @@ export function BookingCard({ place, shareToken }: BookingCardProps) {
         </View>
       </Touchable>
       <Text variant="caption" color="textSecondary">
-        {t('place.booking.commission', { name: creator.displayName || t('common.unnamedUser') })}
+        {t('place.booking.commission', { name: creator.displayName })}
       </Text>
     </View>
   );

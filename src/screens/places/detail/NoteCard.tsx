@@ -17,7 +17,6 @@ export function NoteCard({ place, shareToken }: NoteCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const creatorName = place.creator.displayName || t('common.unnamedUser');
   // A place that was forwarded to Saved belongs to no visible map.
   if (!place.note && place.mapTitle === null) return null;
   return (
@@ -29,14 +28,18 @@ export function NoteCard({ place, shareToken }: NoteCardProps) {
       ) : null}
       {place.mapTitle !== null && (
         <Touchable
-          accessibilityLabel={joinDetails(t('place.openMap'), place.mapTitle, creatorName)}
+          accessibilityLabel={joinDetails(
+            t('place.openMap'),
+            place.mapTitle,
+            place.creator.displayName,
+          )}
           onPress={() => navigation.navigate('MapDetail', { mapId: place.mapId, shareToken })}
           style={styles.byline}
         >
           <Avatar user={place.creator} size={32} />
           <View style={styles.names}>
             <Text variant="captionStrong" userText numberOfLines={1}>
-              {creatorName}
+              {place.creator.displayName}
             </Text>
             <Text variant="caption" color="textSecondary" userText numberOfLines={1}>
               {place.mapTitle}

@@ -15,7 +15,7 @@ export function PlaceCredit({ place: { credit } }: { place: Place }) {
   if (!credit) return null;
 
   const { creator, placeId } = credit;
-  const label = t('place.credit', { name: creator.displayName || t('common.unnamedUser') });
+  const label = t('place.credit', { name: creator.displayName });
   const content = (
     <>
       <Avatar user={creator} size={24} />
