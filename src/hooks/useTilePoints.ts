@@ -1,7 +1,7 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 
 import { requestApi, type ApiReply, type Category } from '../api';
-import { getViewportTiles, type Viewport } from '../utils/geo/viewport';
+import { ALL_PINS_ZOOM, getViewportTiles, type Viewport } from '../utils/geo/viewport';
 
 type Tile = ApiReply<'get', '/tiles/{z}/{x}/{y}'>;
 
@@ -18,11 +18,12 @@ function combineTiles(results: UseQueryResult<Tile>[]) {
 
 /** Loads the pins and server clusters in `viewport`. The requests name tiles, never a position. */
 export function useTilePoints(viewport: Viewport | null, category: Category | undefined) {
+  const query = { category, allPins: (viewport && viewport.zoom >= ALL_PINS_ZOOM) || undefined };
   return useQueries({
     queries: (viewport ? getViewportTiles(viewport) : []).map((tile) => ({
-      queryKey: ['places', 'tiles', tile, category],
+      queryKey: ['places', 'tiles', tile, query],
       queryFn: ({ signal }: { signal: AbortSignal }) =>
-        requestApi('get', '/tiles/{z}/{x}/{y}', { path: tile, query: { category }, signal }),
+        requestApi('get', '/tiles/{z}/{x}/{y}', { path: tile, query, signal }),
       staleTime: TILE_STALE_TIME_MS,
     })),
     combine: combineTiles,

@@ -1,5 +1,7 @@
 //! Map tiles, read from the `tile_counts` table that triggers keep current.
 
+use std::collections::BTreeMap;
+
 use sqlx::PgPool;
 
 use crate::models::place::Category;
@@ -10,8 +12,8 @@ use crate::models::viewer::Viewer;
 const PLACE_KEY_LEVEL: i32 = 16;
 /// A tile is divided into 8 by 8 cells, which are the tiles three levels deeper.
 const CELL_DEPTH: i32 = 3;
-/// A tile with more places than this has clusters, except at [`MAX_ZOOM`].
-const MAX_PIN_COUNT: i64 = 40;
+/// A tile with more places than this has clusters.
+const MAX_PIN_COUNT: usize = 40;
 
 struct Cell {
     key: i64,
@@ -42,18 +44,20 @@ pub async fn load_tile(
     address: TileAddress,
     category: Option<Category>,
 ) -> sqlx::Result<Tile> {
-    let zoom = address.zoom as i32;
-    let tile_key = compute_tile_key(address);
     if address.zoom == MAX_ZOOM {
-        let pins = find_pins(pool, viewer, zoom, &[tile_key], category).await?;
-        return Ok(Tile {
-            pins,
-            clusters: Vec::new(),
+        // `tile_counts` has no level for the cells of this zoom.
+        let tile = load_all_pins(pool, viewer, address, category).await?;
+        let is_sparse = tile.pins.len() <= MAX_PIN_COUNT;
+        return Ok(if is_sparse {
+            tile
+        } else {
+            cluster_pins(tile.pins)
         });
     }
 
-    let cells = count_cells(pool, viewer, zoom, tile_key, category).await?;
-    let is_sparse = cells.iter().map(|cell| cell.count).sum::<i64>() <= MAX_PIN_COUNT;
+    let zoom = address.zoom as i32;
+    let cells = count_cells(pool, viewer, zoom, compute_tile_key(address), category).await?;
+    let is_sparse = cells.iter().map(|cell| cell.count as usize).sum::<usize>() <= MAX_PIN_COUNT;
     let (pin_cells, cluster_cells): (Vec<_>, Vec<_>) = cells
         .into_iter()
         .partition(|cell| is_sparse || cell.count == 1);
@@ -62,6 +66,51 @@ pub async fn load_tile(
         pins: find_pins(pool, viewer, zoom + CELL_DEPTH, &pin_cell_keys, category).await?,
         clusters: cluster_cells.into_iter().map(TileCluster::from).collect(),
     })
+}
+
+/// Returns a tile without clusters, however many places it has.
+pub async fn load_all_pins(
+    pool: &PgPool,
+    viewer: &Viewer,
+    address: TileAddress,
+    category: Option<Category>,
+) -> sqlx::Result<Tile> {
+    let keys = [compute_tile_key(address)];
+    Ok(Tile {
+        pins: find_pins(pool, viewer, address.zoom as i32, &keys, category).await?,
+        clusters: Vec::new(),
+    })
+}
+
+/// Merges the `pins` that share a cell of a tile at [`MAX_ZOOM`].
+fn cluster_pins(pins: Vec<TilePin>) -> Tile {
+    let mut pins_by_cell: BTreeMap<i64, Vec<TilePin>> = BTreeMap::new();
+    for pin in pins {
+        let cell = TileAddress::from_position(MAX_ZOOM + CELL_DEPTH as u32, pin.lat, pin.lng);
+        pins_by_cell
+            .entry(compute_tile_key(cell))
+            .or_default()
+            .push(pin);
+    }
+    let mut tile = Tile::default();
+    for (key, pins) in pins_by_cell {
+        if pins.len() == 1 {
+            tile.pins.extend(pins);
+            continue;
+        }
+        let cell = Cell {
+            key,
+            count: pins.len() as i64,
+            lat_sum: pins.iter().map(|pin| pin.lat).sum(),
+            lng_sum: pins.iter().map(|pin| pin.lng).sum(),
+            square_sum: pins
+                .iter()
+                .map(|pin| pin.lat.powi(2) + pin.lng.powi(2))
+                .sum(),
+        };
+        tile.clusters.push(cell.into());
+    }
+    tile
 }
 
 /// Interleaves the bits of x and y, as the SQL function `tile_key` does for stored places.

@@ -1,5 +1,7 @@
 //! Web Mercator tiles of 256 pixels, as map views address them.
 
+use std::f64::consts::PI;
+
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -33,10 +35,21 @@ impl TileAddress {
         }
         Ok(Self { zoom, x, y })
     }
+
+    /// The tile that contains a position, at any `zoom`. Polar positions fall in the edge tiles.
+    pub fn from_position(zoom: u32, lat: f64, lng: f64) -> Self {
+        let tile_count = f64::from(1 << zoom);
+        let to_index = |fraction: f64| (fraction * tile_count).clamp(0.0, tile_count - 1.0) as u32;
+        Self {
+            zoom,
+            x: to_index(lng / 360.0 + 0.5),
+            y: to_index(0.5 - lat.to_radians().tan().asinh() / (2.0 * PI)),
+        }
+    }
 }
 
 /// Every public place in the tile is either a pin or counted in exactly one cluster.
-#[derive(Serialize, ToSchema)]
+#[derive(Default, Serialize, ToSchema)]
 pub struct Tile {
     pub pins: Vec<TilePin>,
     pub clusters: Vec<TileCluster>,
@@ -51,7 +64,7 @@ pub struct TilePin {
     pub category: Category,
 }
 
-/// Two or more places in one 32-pixel cell, at their centroid.
+/// Two or more places in one of a tile's 8 by 8 cells, at their centroid.
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct TileCluster {

@@ -4,10 +4,10 @@ use utoipa::IntoParams;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::db;
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult};
 use crate::http::input::ValidQuery;
 use crate::models::place::Category;
-use crate::models::tile::{Tile, TileAddress};
+use crate::models::tile::{MAX_ZOOM, Tile, TileAddress};
 use crate::models::viewer::Viewer;
 use crate::state::AppState;
 
@@ -17,11 +17,14 @@ pub fn configure(config: &mut ServiceConfig) {
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
+#[serde(rename_all = "camelCase")]
 struct TileQuery {
     category: Option<Category>,
+    /// Lists every place as a pin. Allowed only when `z` is 14.
+    all_pins: Option<bool>,
 }
 
-/// Returns the public places in a Web Mercator tile. `z` is at most 14, where there are only pins.
+/// Returns the public places in a Web Mercator tile. `z` is at most 14.
 #[utoipa::path(params(TileQuery), responses((status = 200, description = "The tile", body = Tile)))]
 #[get("/tiles/{z}/{x}/{y}")]
 async fn get_tile(
@@ -32,7 +35,13 @@ async fn get_tile(
 ) -> ApiResult<web::Json<Tile>> {
     let (zoom, x, y) = path.into_inner();
     let address = TileAddress::new(zoom, x, y)?;
-    Ok(web::Json(
-        db::tiles::load_tile(&state.pool, &viewer, address, query.category).await?,
-    ))
+    let tile = if query.all_pins != Some(true) {
+        db::tiles::load_tile(&state.pool, &viewer, address, query.category).await?
+    } else if zoom == MAX_ZOOM {
+        db::tiles::load_all_pins(&state.pool, &viewer, address, query.category).await?
+    } else {
+        let requirement = format!("requires z to be {MAX_ZOOM}, got {zoom}");
+        return Err(ApiError::invalid_field("allPins", requirement));
+    };
+    Ok(web::Json(tile))
 }

@@ -1,7 +1,7 @@
 use fondmap_server::models::map::Visibility;
 use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
-use serde_json::Value;
+use serde_json::{Value, json};
 
 use crate::support::*;
 
@@ -68,23 +68,44 @@ async fn merges_a_city_into_one_cluster_at_its_centroid() {
     assert!((0.02..0.03).contains(&cluster["spreadDegrees"].as_f64().unwrap()));
 }
 
-#[tokio::test]
-async fn returns_only_pins_at_the_maximum_zoom() {
+/// A server with 60 places at one position and one place two cells east of them, and their tile.
+async fn start_with_dense_tile() -> (TestServer, String) {
     let server = TestServer::start().await;
     let map = server
         .create_map(&server.create_creator("Ana").await, Visibility::Public)
         .await;
-    server
-        .add_places(&map, vec![build_place("Stall", PORTO); 60])
-        .await;
+    let mut places = vec![build_place("Stall", (0.001, 0.001)); 60];
+    places.push(build_place("Kiosk", (0.001, 0.007)));
+    server.add_places(&map, places).await;
+    (server, build_tile_path(14, (0.001, 0.001)))
+}
+
+#[tokio::test]
+async fn clusters_a_dense_tile_at_the_maximum_zoom() {
+    let (server, path) = start_with_dense_tile().await;
+
+    let tile = server.guest().get(&path).await.expect_ok();
+
+    assert_eq!(
+        tile["clusters"],
+        json!([{ "lat": 0.001, "lng": 0.001, "count": 60, "spreadDegrees": 0.0 }])
+    );
+    assert_eq!(tile["pins"][0]["name"], "Kiosk");
+    assert_eq!(count_places(&tile), 61);
+}
+
+#[tokio::test]
+async fn lists_every_place_of_a_dense_tile_on_request() {
+    let (server, path) = start_with_dense_tile().await;
 
     let tile = server
         .guest()
-        .get(&build_tile_path(14, PORTO))
+        .get(&format!("{path}?allPins=true"))
         .await
         .expect_ok();
 
-    assert_eq!(tile["pins"].as_array().unwrap().len(), 60);
+    assert_eq!(tile["pins"].as_array().unwrap().len(), 61);
+    assert_eq!(tile["clusters"], json!([]));
 }
 
 #[tokio::test]
@@ -155,12 +176,13 @@ async fn does_not_count_the_places_of_a_blocked_user() {
 }
 
 #[tokio::test]
-async fn names_the_coordinate_that_is_out_of_range() {
+async fn names_the_parameter_that_is_out_of_range() {
     let server = TestServer::start().await;
     for (path, expected_field) in [
         ("/tiles/15/0/0", "z"),
         ("/tiles/1/2/0", "x"),
         ("/tiles/0/0/1", "y"),
+        ("/tiles/13/0/0?allPins=true", "allPins"),
     ] {
         let error = server
             .guest()

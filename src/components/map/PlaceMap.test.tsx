@@ -43,7 +43,7 @@ test('a server cluster of identical coordinates zooms to the tiles that list its
   const onViewportChange = jest.fn();
   await renderMap({ points: [{ ...CENTER, count: 90, spreadDegrees: 0 }], onViewportChange });
   fireEvent.press(screen.getByLabelText('90 places'));
-  expect(onViewportChange).toHaveBeenLastCalledWith(expect.objectContaining({ zoom: 14 }));
+  expect(onViewportChange).toHaveBeenLastCalledWith(expect.objectContaining({ zoom: 15.5 }));
 });
 
 test('a bubble counts pins and server clusters together', async () => {
@@ -71,6 +71,15 @@ test('revealPin takes a pin out of its bubble', async () => {
   await renderMap({ ref, points });
   act(() => ref.current.revealPin(points[1]));
   expect(screen.getByLabelText('Place 1')).toBeOnTheScreen();
+});
+
+test('revealPin zooms to the tiles that list a pin of a server cluster', async () => {
+  const ref = createRef();
+  const onViewportChange = jest.fn();
+  const points = [{ ...CENTER, count: 90, spreadDegrees: 0.01 }];
+  await renderMap({ ref, points, onViewportChange });
+  act(() => ref.current.revealPin(buildPins(2, 0.01)[1]));
+  expect(onViewportChange).toHaveBeenLastCalledWith(expect.objectContaining({ zoom: 15.5 }));
 });
 
 test.each(['press', 'markerDragEnd'])('a %s event moves the draft pin', async (eventName) => {

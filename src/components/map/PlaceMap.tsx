@@ -13,10 +13,10 @@ import {
 } from '../../utils/geo/cluster';
 import type { Coordinates } from '../../utils/geo/coordinates';
 import {
+  ALL_PINS_ZOOM,
   expandViewport,
   filterByViewport,
   isInViewport,
-  MAX_TILE_ZOOM,
   type MapPadding,
   type Viewport,
 } from '../../utils/geo/viewport';
@@ -106,7 +106,9 @@ function MeasuredPlaceMap({ ref, points, size, ...props }: PlaceMapProps & { siz
     fitPoints: (targets) => moveCamera(getFittedCamera(targets)),
     revealPin(pin) {
       const otherPoints = points.filter((point) => !isPin(point) || point.id !== pin.id);
-      const zoom = findIsolationZoom(pin, otherPoints, camera.zoom);
+      const isInServerCluster = otherPoints.length === points.length && !points.every(isPin);
+      const minZoom = isInServerCluster ? Math.max(ALL_PINS_ZOOM, camera.zoom) : camera.zoom;
+      const zoom = findIsolationZoom(pin, otherPoints, minZoom);
       const isInView = isInViewport(pin, { ...camera, ...clearSize });
       if (zoom !== camera.zoom || !isInView) moveCamera({ center: pin, zoom });
     },
@@ -121,8 +123,7 @@ function MeasuredPlaceMap({ ref, points, size, ...props }: PlaceMapProps & { siz
     if (splitCamera) {
       moveCamera(splitCamera);
     } else if (pins.length < cluster.members.length) {
-      // Only the finest tiles list every place of a server cluster.
-      moveCamera({ center: cluster, zoom: Math.max(MAX_TILE_ZOOM, camera.zoom + 1) });
+      moveCamera({ center: cluster, zoom: Math.max(ALL_PINS_ZOOM, camera.zoom + 1) });
     } else {
       setListedPins(pins);
     }

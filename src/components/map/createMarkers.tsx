@@ -23,9 +23,10 @@ export function createClusterMarker(
   libraryItems: LibrarySnapshot['items'],
 ): ClusterMarker {
   const { lat, lng, count, members } = cluster;
-  const pins = members.filter(isPin);
-  const [pin] = pins;
-  const selectedPin = pins.find(({ id }) => id === selectedId);
+  const pin = members.find(isPin);
+  const selectedPin = members
+    .flatMap((member) => (isPin(member) ? member : (member.knownPin ?? [])))
+    .find(({ id }) => id === selectedId);
   const marker = { lat, lng, cluster, size: MARKER_SIZE, zIndex: selectedPin ? 1 : 0 };
 
   if (pin && count === 1) {

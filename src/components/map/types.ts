@@ -14,6 +14,8 @@ export interface ServerCluster extends Coordinates {
   count: number;
   /** The root mean square distance of the places from this centroid. */
   spreadDegrees: number;
+  /** A place that this marker stands for, so that selecting the place highlights the marker. */
+  knownPin?: MapPin;
 }
 
 export type MapPoint = MapPin | ServerCluster;

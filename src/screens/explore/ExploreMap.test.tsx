@@ -91,6 +91,50 @@ describe('with location', () => {
   });
 });
 
+describe('in a dense district', () => {
+  const NEIGHBOR = { id: 'next', name: 'Next door', lat: PLACE.lat, lng: PLACE.lng + 0.001 };
+
+  /** Answers the tile at `center` with one cluster, or with `pins` on request. */
+  function mockDenseTile(center, pins) {
+    const [{ z, x, y }] = getViewportTiles({ center, zoom: 14, width: 0, height: 0 });
+    const route = `GET /tiles/${z}/${x}/${y}`;
+    const clusters = [{ ...center, count: pins.length, spreadDegrees: 0.0004 }];
+    mockApi({
+      [route]: ({ query }) => (query.allPins ? { pins, clusters: [] } : { pins: [], clusters }),
+    });
+    return route;
+  }
+
+  test('the first load requests no pins of a bubble', async () => {
+    mockNearby([PLACE]);
+    const route = mockDenseTile(TEST_POSITION, [PLACE, NEIGHBOR]);
+    await renderExplore();
+    await screen.findByLabelText('2 places');
+    expect(getRequests(route).map(({ query }) => query.allPins)).toEqual([undefined]);
+  });
+
+  test('a tap on a bubble loads its pins', async () => {
+    mockNearby([PLACE]);
+    mockDenseTile(TEST_POSITION, [PLACE, NEIGHBOR]);
+    await renderExplore();
+    fireEvent.press(await screen.findByLabelText('2 places'));
+    expect(await screen.findByLabelText('Next door')).toBeOnTheScreen();
+  });
+
+  test('the cards show places that a bubble hides', async () => {
+    const center = { lat: 35.03, lng: 135.72 };
+    const pins = ['shrine', 'garden'].map((id) => ({ id, name: id, ...center }));
+    mockNearby([PLACE]);
+    mockTiles({ center, zoom: 14 });
+    mockDenseTile(center, pins);
+    mockApi({ 'GET /places/shrine': buildPlace({ ...pins[0], note: 'Go early.' }) });
+    await renderExplore();
+    await screen.findByText(PLACE.note);
+    fireEvent(screen.getByTestId('map'), 'cameraChange', { center, zoom: 14 });
+    expect(await screen.findByText('Go early.')).toBeOnTheScreen();
+  });
+});
+
 describe('without location', () => {
   test('explains the permission before asking for it', async () => {
     mockNearby([PLACE]);

@@ -10,6 +10,8 @@ import {
 
 /** The server has no finer tiles, so a tile request never reveals an exact position. */
 export const MAX_TILE_ZOOM = 14;
+/** From this zoom on, the clusters of the finest tiles would be over 90 pixels apart. */
+export const ALL_PINS_ZOOM = 15.5;
 
 /** A rectangle of `width` × `height` pixels around `center`. */
 export interface Viewport extends Camera, Size {}

@@ -5,8 +5,14 @@ import { isPin, type MapPin, type MapPoint } from '../../../components/map';
 import { useLocation } from '../../../contexts/LocationContext';
 import { useNearbyPlaces } from '../../../hooks/useNearbyPlaces';
 import { useTilePoints } from '../../../hooks/useTilePoints';
-import { getDistanceMeters } from '../../../utils/geo/coordinates';
-import { filterByViewport, isInViewport, type Viewport } from '../../../utils/geo/viewport';
+import { getDistanceMeters, type Coordinates } from '../../../utils/geo/coordinates';
+import {
+  ALL_PINS_ZOOM,
+  filterByViewport,
+  isInViewport,
+  MAX_TILE_ZOOM,
+  type Viewport,
+} from '../../../utils/geo/viewport';
 
 const AREA_CARD_COUNT = 12;
 /** Farther out than this, single places are too arbitrary a choice to show as cards. */
@@ -23,19 +29,44 @@ function useMapPoints(viewport: Viewport | null, category: Category | undefined)
   return { points: loaded && loaded.category === category ? loaded.points : undefined, error };
 }
 
+function sortByDistance<Point extends Coordinates>(points: Point[], origin: Coordinates): Point[] {
+  return points
+    .map((point) => ({ point, distance: getDistanceMeters(origin, point) }))
+    .sort((a, b) => a.distance - b.distance)
+    .map(({ point }) => point);
+}
+
 /** Returns the pins closest to the centre of `area`, or undefined while its tiles load. */
 function useAreaPins(area: Viewport | null, category: Category | undefined) {
-  const { points, isComplete } = useTilePoints(area, category);
-  return useMemo(() => {
+  const tiles = useTilePoints(area, category);
+  // Clusters hide the places of a dense district, so its central tile is loaded with every pin.
+  const isDense = area !== null && area.zoom >= MAX_TILE_ZOOM && !tiles.points.every(isPin);
+  const centralTile = useTilePoints(
+    isDense ? { center: area.center, zoom: ALL_PINS_ZOOM, width: 0, height: 0 } : null,
+    category,
+  );
+  const isComplete = tiles.isComplete && (!isDense || centralTile.isComplete);
+  const result = useMemo(() => {
     if (!area || !isComplete) return { pins: undefined, hasPlaces: false };
-    const visiblePoints = filterByViewport<MapPoint>(points, area);
-    const pins = (area.zoom < MIN_AREA_CARD_ZOOM ? [] : visiblePoints.filter(isPin))
-      .map((pin) => ({ pin, distance: getDistanceMeters(area.center, pin) }))
-      .sort((a, b) => a.distance - b.distance)
-      .slice(0, AREA_CARD_COUNT)
-      .map(({ pin }) => pin);
-    return { pins, hasPlaces: visiblePoints.length > 0 };
-  }, [area, points, isComplete]);
+    const points = filterByViewport<MapPoint>([...tiles.points, ...centralTile.points], area);
+    const pinsById = new Map(points.filter(isPin).map((pin) => [pin.id, pin]));
+    const pins = area.zoom < MIN_AREA_CARD_ZOOM ? [] : [...pinsById.values()];
+    return {
+      pins: sortByDistance(pins, area.center).slice(0, AREA_CARD_COUNT),
+      hasPlaces: points.length > 0,
+    };
+  }, [area, tiles.points, centralTile.points, isComplete]);
+  return { ...result, error: centralTile.error };
+}
+
+/** Lets the nearest server cluster stand for `pin`, if `points` does not list it. */
+function attachPin(points: MapPoint[], pin: MapPin): MapPoint[] {
+  if (points.some((point) => isPin(point) && point.id === pin.id)) return points;
+  const [cluster] = sortByDistance(
+    points.filter((point) => !isPin(point)),
+    pin,
+  );
+  return points.map((point) => (point === cluster ? { ...point, knownPin: pin } : point));
 }
 
 /**
@@ -60,6 +91,13 @@ export function useExplorePlaces(category: Category | undefined) {
       ? cards?.find((pin) => pin.id === selection.pinId)
       : cards?.[0];
 
+  const mapPoints = tiles.points?.length ? tiles.points : (nearby.places ?? NO_POINTS);
+  const visiblePin = selectedPin && viewport && isInViewport(selectedPin, viewport) && selectedPin;
+  const points = useMemo(
+    () => (visiblePin ? attachPin(mapPoints, visiblePin) : mapPoints),
+    [mapPoints, visiblePin],
+  );
+
   function updateViewport(nextViewport: Viewport) {
     setViewport(nextViewport);
     const isUserVisible = position !== null && isInViewport(position, nextViewport);
@@ -69,8 +107,8 @@ export function useExplorePlaces(category: Category | undefined) {
   }
 
   return {
-    points: tiles.points?.length ? tiles.points : (nearby.places ?? NO_POINTS),
-    error: nearby.error ?? tiles.error,
+    points,
+    error: nearby.error ?? tiles.error ?? area.error,
     nearbyPlaces: nearby.places,
     nearestPlace: nearby.places?.[0],
     viewport,
