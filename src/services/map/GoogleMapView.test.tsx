@@ -17,6 +17,7 @@ jest.mock('react-native-maps', () => {
       useImperativeHandle(ref, () => mockNativeMap);
       return createElement('View', { ...props, testID: 'native-map' });
     },
+    Callout: (props) => createElement('View', { ...props, testID: 'native-callout' }),
     Marker(props) {
       mockRenderMarker();
       return createElement('View', { ...props, testID: 'native-marker' });
@@ -120,10 +121,16 @@ test('does not render an unchanged marker again', () => {
 
 test('gives a marker a fixed, non-collapsible view', () => {
   renderMap();
-  expect(screen.getByTestId('native-marker').props.children.props).toMatchObject({
+  expect(screen.getByTestId('native-marker').props.children[0].props).toMatchObject({
     collapsable: false,
     style: { width: 58, height: 58 },
   });
+});
+
+test('names a marker for screen readers, and shows no title window', () => {
+  renderMap();
+  expect(screen.getByTestId('native-marker').props.title).toBe('Café');
+  expect(screen.getByTestId('native-callout').props.tooltip).toBe(true);
 });
 
 test('reports a marker press by key, and not as a map press', () => {

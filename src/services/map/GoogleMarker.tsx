@@ -1,10 +1,11 @@
 import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Marker, type LatLng } from 'react-native-maps';
+import { Callout, Marker, type LatLng } from 'react-native-maps';
 
 import type { MapMarker } from './types';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const BLANK_CALLOUT_SIZE = { width: 1, height: 1 };
 /** Long enough for the native view to lay out and draw its glyph. */
 const DRAW_DURATION_MS = 500;
 
@@ -31,24 +32,29 @@ function GoogleMarkerView({ marker, onDragEnd }: GoogleMarkerProps) {
       draggable={marker.isDraggable}
       onDragEnd={({ nativeEvent }) => onDragEnd?.(nativeEvent.coordinate)}
       tracksViewChanges={tracksViewChanges}
-      accessibilityRole="button"
-      accessibilityLabel={marker.accessibilityLabel}
+      // Google draws the marker itself and gives screen readers its title, not its view's label.
+      title={marker.accessibilityLabel}
       stopPropagation
     >
       {/* Android clips a marker whose view is flattened or has no fixed size. */}
       <View collapsable={false} style={{ width: marker.size, height: marker.size }}>
         {marker.content}
       </View>
+      {/* Replaces the window that shows a title on a tap. Android ignores an empty callout. */}
+      <Callout tooltip>
+        <View collapsable={false} style={BLANK_CALLOUT_SIZE} />
+      </Callout>
     </Marker>
   );
 }
 
-/** The key covers everything about a marker except its position and its drag handler. */
+/** The key covers everything about a marker except its label, its position and its drag handler. */
 export const GoogleMarker = memo(
   GoogleMarkerView,
   ({ marker: previous }, { marker: next }) =>
     !next.isDraggable &&
     previous.key === next.key &&
+    previous.accessibilityLabel === next.accessibilityLabel &&
     previous.lat === next.lat &&
     previous.lng === next.lng,
 );
