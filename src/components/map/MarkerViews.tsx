@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { fontFamilies, getCategoryStyle, radii, type Theme } from '../../styles';
@@ -18,7 +19,12 @@ interface PinViewProps {
   theme: Theme;
 }
 
-export function PinView({ pin, mark, isSelected, theme: { colors } }: PinViewProps) {
+export const PinView = memo(function PinView({
+  pin,
+  mark,
+  isSelected,
+  theme: { colors },
+}: PinViewProps) {
   const { icon, color } = getCategoryStyle(pin.category);
   const size = isSelected ? 48 : 34;
   const markOffset = (MARKER_SIZE - size) / 2 - 4;
@@ -49,7 +55,7 @@ export function PinView({ pin, mark, isSelected, theme: { colors } }: PinViewPro
       )}
     </View>
   );
-}
+});
 
 interface BubbleViewProps {
   count: number;
@@ -66,7 +72,12 @@ function formatCount(count: number): string {
   return count < 1_000_000 ? `${Math.floor(count / 1e3)}K` : `${Math.floor(count / 1e6)}M`;
 }
 
-export function BubbleView({ count, highlightColor, isOutlined, theme }: BubbleViewProps) {
+export const BubbleView = memo(function BubbleView({
+  count,
+  highlightColor,
+  isOutlined,
+  theme,
+}: BubbleViewProps) {
   const { colors } = theme;
   const size = count < 10 ? 40 : count < 100 ? 44 : 48;
   const haloSize = size + 10;
@@ -89,7 +100,7 @@ export function BubbleView({ count, highlightColor, isOutlined, theme }: BubbleV
       </View>
     </View>
   );
-}
+});
 
 function MarkerLabel(props: { text: string; circleSize: number; color: string }) {
   const fontSize = props.circleSize * (props.text.length > 2 ? 0.3 : 0.4);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,11 +31,15 @@ export function ExploreMap({ modeSwitch, onBrowse }: ExploreMapProps) {
   const places = useExplorePlaces(category);
   const { initialCamera, centerOnUser } = useUserCamera(mapRef, places);
 
-  function openPin({ id }: MapPin) {
-    const place = places.nearbyPlaces?.find((candidate) => candidate.id === id);
-    if (place) openPlace(place);
-    else navigation.navigate('Place', { placeId: id });
-  }
+  const { nearbyPlaces } = places;
+  const openPin = useCallback(
+    ({ id }: MapPin) => {
+      const place = nearbyPlaces?.find((candidate) => candidate.id === id);
+      if (place) openPlace(place);
+      else navigation.navigate('Place', { placeId: id });
+    },
+    [nearbyPlaces, openPlace, navigation],
+  );
 
   return (
     <View style={styles.screen}>

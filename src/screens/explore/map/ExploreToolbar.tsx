@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +20,7 @@ interface ExploreToolbarProps {
 }
 
 /** The controls at the top of the map: search, the mode switch and the category filters. */
-export function ExploreToolbar({
+export const ExploreToolbar = memo(function ExploreToolbar({
   modeSwitch,
   category,
   onCategoryChange,
@@ -58,7 +58,7 @@ export function ExploreToolbar({
       <ConnectionNotice {...noticeProps} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: { gap: spacing.xs, pointerEvents: 'box-none' },

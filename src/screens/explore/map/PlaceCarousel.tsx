@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Place } from '../../../api';
@@ -37,7 +38,7 @@ export function PlaceCarousel({ pins, selectedPin, onSelect, onOpen }: PlaceCaro
     >
       {pins.map((pin, index) => (
         <View key={pin.id} style={styles.page}>
-          <PinCard pin={pin} isReached={index <= selectedIndex + 1} onPress={() => onOpen(pin)} />
+          <PinCard pin={pin} isReached={index <= selectedIndex + 1} onOpen={onOpen} />
         </View>
       ))}
     </PagedScrollView>
@@ -48,21 +49,20 @@ function isPlace(pin: MapPin): pin is Place {
   return 'note' in pin;
 }
 
-/** A tile's pin has no note or photo, so its card loads the place once the user gets near it. */
-function PinCard({
-  pin,
-  isReached,
-  onPress,
-}: {
+interface PinCardProps {
   pin: MapPin;
   isReached: boolean;
-  onPress(): void;
-}) {
+  onOpen(pin: MapPin): void;
+}
+
+/** A tile's pin has no note or photo, so its card loads the place once the user gets near it. */
+const PinCard = memo(function PinCard({ pin, isReached, onOpen }: PinCardProps) {
   const styles = useStyles();
   const { data, isError } = useQuery({
     ...getPlaceQueryOptions(pin.id),
     enabled: isReached && !isPlace(pin),
   });
+  const onPress = () => onOpen(pin);
   const place = isPlace(pin) ? pin : data;
   if (place) return <PlaceCard place={place} onPress={onPress} style={styles.card} />;
   if (!isError) return <PlaceCardSkeleton style={styles.card} />;
@@ -71,7 +71,7 @@ function PinCard({
       <ListRow title={pin.name} icon={getCategoryStyle(pin.category).icon} onPress={onPress} />
     </Card>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ shadows }) => ({
   page: {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -72,11 +72,11 @@ export function MapDetailView({ map, shareToken }: MapDetailViewProps) {
     mapRef.current?.revealPin(place);
   }
 
-  function showOnMap(place: NumberedPlace) {
+  const showOnMap = useCallback((place: NumberedPlace) => {
     setSelectedId(place.id);
     setChosenStop('half');
     mapRef.current?.revealPin(place);
-  }
+  }, []);
 
   return (
     <View style={styles.screen}>

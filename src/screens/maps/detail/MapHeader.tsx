@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -13,8 +14,13 @@ import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../../styles';
 /** A title that would not fit on one line at this width a character takes the smaller style. */
 const TITLE_CHARACTER_WIDTH = 14;
 
+interface MapHeaderProps {
+  map: MapDetail;
+  shareToken: string | undefined;
+}
+
 /** The top of Map Detail's list: country, title, owner and description. */
-export function MapHeader({ map, shareToken }: { map: MapDetail; shareToken: string | undefined }) {
+export const MapHeader = memo(function MapHeader({ map, shareToken }: MapHeaderProps) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   return (
@@ -53,7 +59,7 @@ export function MapHeader({ map, shareToken }: { map: MapDetail; shareToken: str
       <OfflineBanner />
     </View>
   );
-}
+});
 
 function OwnerLink({ map }: { map: MapDetail }) {
   const { t } = useTranslation();

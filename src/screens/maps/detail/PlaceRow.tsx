@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +21,13 @@ interface PlaceRowProps {
   onShowOnMap(place: NumberedPlace): void;
 }
 
-export function PlaceRow({ place, shareToken, isSelected, onOpen, onShowOnMap }: PlaceRowProps) {
+export const PlaceRow = memo(function PlaceRow({
+  place,
+  shareToken,
+  isSelected,
+  onOpen,
+  onShowOnMap,
+}: PlaceRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -59,7 +66,7 @@ export function PlaceRow({ place, shareToken, isSelected, onOpen, onShowOnMap }:
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { paddingHorizontal: SCREEN_MARGIN },
