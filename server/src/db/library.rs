@@ -25,9 +25,13 @@ pub async fn apply_operations(
     operations: &[LibraryOperation],
 ) -> sqlx::Result<Vec<LibraryOperationResult>> {
     let revision = sqlx::query_scalar!(
-        "INSERT INTO libraries VALUES ($1, 1)
-         ON CONFLICT (user_id) DO UPDATE SET revision = libraries.revision + 1
-         RETURNING revision",
+        "WITH library AS (
+             INSERT INTO libraries VALUES ($1, extract(epoch FROM clock_timestamp()) * 1000000)
+             ON CONFLICT (user_id) DO UPDATE
+                 SET revision = greatest(libraries.revision + 1, excluded.revision)
+             RETURNING user_id, revision
+         )
+         INSERT INTO library_revisions SELECT * FROM library RETURNING revision",
         user_id,
     )
     .fetch_one(&mut *connection)

@@ -17,6 +17,8 @@ pub async fn load_changes(
 ) -> sqlx::Result<LibraryChanges> {
     let library = sqlx::query!(
         r#"SELECT coalesce((SELECT revision FROM libraries WHERE user_id = $1), 0) AS "revision!",
+               EXISTS (SELECT FROM library_revisions WHERE user_id = $1 AND revision = $3)
+                   AS "is_cursor_known!",
                (SELECT md5(coalesce(string_agg(id || revision, '' ORDER BY id), ''))
                 FROM map_revisions($1, $2, sources.map_ids, sources.tokens)) AS "content_tag!"
            FROM (
@@ -28,11 +30,12 @@ pub async fn load_changes(
            ) sources"#,
         user.id,
         user.session_id,
+        cursor,
     )
     .fetch_one(pool)
     .await?;
-    // A cursor from the future means that the database was restored from a backup.
-    let cursor = cursor.filter(|revision| *revision <= library.revision);
+    // An unknown cursor means that the database was restored from a backup. 0 precedes every write.
+    let cursor = cursor.filter(|revision| *revision == 0 || library.is_cursor_known);
 
     let rows = sqlx::query!(
         r#"SELECT collection AS "collection: LibraryCollection", target_id, is_present, version,

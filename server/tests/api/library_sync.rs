@@ -336,7 +336,7 @@ async fn a_removal_reaches_a_device_with_an_old_cursor() {
 }
 
 #[tokio::test]
-async fn a_cursor_ahead_of_the_server_gets_a_snapshot() {
+async fn an_unknown_cursor_gets_a_snapshot() {
     let Fixture {
         server: _server,
         user,
@@ -346,6 +346,24 @@ async fn a_cursor_ahead_of_the_server_gets_a_snapshot() {
     send_operation(&user, build_operation("save_map", map.id)).await;
 
     let changes = user.get("/library?cursor=99").await.expect_ok();
+
+    assert_eq!(changes["isSnapshot"], true);
+    assert_eq!(changes["savedMaps"][0]["mapId"], json!(map.id));
+}
+
+#[tokio::test]
+async fn a_cursor_lost_in_a_restore_gets_a_snapshot_after_later_writes() {
+    let Fixture {
+        server, user, map, ..
+    } = create_fixture(Visibility::Public).await;
+    send_operation(&user, build_operation("save_map", map.id)).await;
+    let lost_library = user.get("/library").await.expect_ok();
+    // The state of a backup that was made before the first write.
+    server.execute_sql("DELETE FROM libraries").await;
+    send_operation(&user, build_operation("save_map", map.id)).await;
+    send_operation(&user, build_operation("save_map", map.id)).await;
+
+    let changes = get_changes(&user, &lost_library).await.expect_ok();
 
     assert_eq!(changes["isSnapshot"], true);
     assert_eq!(changes["savedMaps"][0]["mapId"], json!(map.id));
