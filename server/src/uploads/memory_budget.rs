@@ -1,35 +1,35 @@
-//! Bounds the pixels that are decoded at one time to those of one photo at the pixel limit.
+//! Bounds the pixels that are decoded at one time to those of one large photo.
 
-use fondmap_media::{MAX_DECODED_BYTES, measure_decoded_bytes};
+use fondmap_media::{MAX_DECODED_PIXELS, count_pixels};
 use tempfile::NamedTempFile;
 use tokio::sync::Semaphore;
 
 use crate::error::{ApiError, ApiResult};
 
-/// One permit is one byte.
-static MEMORY_PERMITS: Semaphore = Semaphore::const_new(MAX_DECODED_BYTES as usize);
+/// One permit is one pixel.
+static MEMORY_PERMITS: Semaphore = Semaphore::const_new(MAX_DECODED_PIXELS as usize);
 /// At most two tasks run at once, so that uploads leave processor time for other requests.
-const MIN_TASK_BYTES: u64 = MAX_DECODED_BYTES / 2;
+const MIN_TASK_PIXELS: u64 = MAX_DECODED_PIXELS / 2;
 
-/// The decoded size of the largest photo in `files`. Any other file counts as 0.
+/// The pixel count of the largest photo in `files`. Any other file counts as 0.
 pub async fn measure_photos(files: impl IntoIterator<Item = &NamedTempFile>) -> ApiResult<u64> {
     let handles: Result<Vec<_>, _> = files.into_iter().map(NamedTempFile::reopen).collect();
     let handles = handles.map_err(|error| ApiError::unavailable("storage_unavailable", error))?;
     // This needs permits too, because the JPEG decoder loads the whole file to read its header.
     run_processing(0, move || {
-        let sizes = handles.iter().flat_map(measure_decoded_bytes);
-        Ok(sizes.max().unwrap_or(0))
+        let pixel_counts = handles.iter().flat_map(count_pixels);
+        Ok(pixel_counts.max().unwrap_or(0))
     })
     .await
 }
 
-/// Runs `process` on a blocking thread once `decoded_bytes` fit in the budget.
+/// Runs `process` on a blocking thread once `pixel_count` fits in the budget.
 pub async fn run_processing<T: Send + 'static>(
-    decoded_bytes: u64,
+    pixel_count: u64,
     process: impl FnOnce() -> ApiResult<T> + Send + 'static,
 ) -> ApiResult<T> {
     let permits = MEMORY_PERMITS
-        .acquire_many(decoded_bytes.clamp(MIN_TASK_BYTES, MAX_DECODED_BYTES) as u32)
+        .acquire_many(pixel_count.clamp(MIN_TASK_PIXELS, MAX_DECODED_PIXELS) as u32)
         .await
         .map_err(ApiError::internal)?;
     // The thread holds the permits, because it keeps running when the request is cancelled.
@@ -46,9 +46,10 @@ mod tests {
 
     #[tokio::test]
     async fn no_other_task_fits_beside_a_64_megapixel_photo() {
-        let free_bytes = run_processing(9248 * 6936 * 3, || Ok(MEMORY_PERMITS.available_permits()));
+        let free_pixel_count =
+            run_processing(9248 * 6936, || Ok(MEMORY_PERMITS.available_permits()));
 
-        assert!((free_bytes.await.unwrap() as u64) < MIN_TASK_BYTES);
+        assert!((free_pixel_count.await.unwrap() as u64) < MIN_TASK_PIXELS);
     }
 
     #[tokio::test]
@@ -57,8 +58,8 @@ mod tests {
         image::RgbImage::new(300, 200).save(photo.path()).unwrap();
         let empty_file = NamedTempFile::new().unwrap();
 
-        let decoded_bytes = measure_photos([&empty_file, &photo]).await.unwrap();
+        let pixel_count = measure_photos([&empty_file, &photo]).await.unwrap();
 
-        assert_eq!(decoded_bytes, 300 * 200 * 3);
+        assert_eq!(pixel_count, 300 * 200);
     }
 }

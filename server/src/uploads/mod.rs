@@ -45,9 +45,9 @@ pub async fn store_media_objects(
     file: NamedTempFile,
     poster: Option<NamedTempFile>,
 ) -> ApiResult<MediaRow> {
-    let decoded_bytes = measure_photos([&file].into_iter().chain(&poster)).await?;
+    let pixel_count = measure_photos([&file].into_iter().chain(&poster)).await?;
     let ProcessedMedia { image, video } =
-        run_processing(decoded_bytes, || process_media(file, poster)).await?;
+        run_processing(pixel_count, || process_media(file, poster)).await?;
     let details = video.as_ref().map(|(details, _)| details);
     let row = MediaRow {
         id: target.media_id,
@@ -157,7 +157,11 @@ pub fn describe_media_error(field: &str, error: MediaError) -> ApiError {
         }
         MediaError::PhotoTooLarge => (StatusCode::PAYLOAD_TOO_LARGE, "photo_too_large"),
         MediaError::VideoTooLarge => (StatusCode::PAYLOAD_TOO_LARGE, "video_too_large"),
-        MediaError::TooManyPixels { .. } => (StatusCode::UNPROCESSABLE_ENTITY, "too_many_pixels"),
+        MediaError::TooManyPixels { .. }
+        | MediaError::EdgeTooLong { .. }
+        | MediaError::TooManyPixelsForEncoding => {
+            (StatusCode::UNPROCESSABLE_ENTITY, "too_many_pixels")
+        }
         MediaError::VideoTooLong { .. } => (StatusCode::UNPROCESSABLE_ENTITY, "video_too_long"),
         MediaError::Corrupt(_) => (StatusCode::UNPROCESSABLE_ENTITY, "corrupt_media"),
         MediaError::Io(cause) => return ApiError::unavailable("storage_unavailable", cause),

@@ -9,7 +9,11 @@ use image::{DynamicImage, ImageDecoder, ImageReader, Rgb, RgbImage};
 use jpeg_encoder::{ColorType, Encoder, SamplingFactor};
 use moxcms::{ColorProfile, DataColorSpace, Layout, TransformOptions};
 
-use crate::{FileKind, MAX_PHOTO_BYTES, MAX_PHOTO_MEGAPIXELS, MediaError, detect_file_kind};
+use crate::half_size::decode_half_size;
+use crate::{
+    FileKind, MAX_FULL_SIZE_MEGAPIXELS, MAX_PHOTO_BYTES, MAX_PHOTO_MEGAPIXELS, MediaError,
+    detect_file_kind,
+};
 
 const DISPLAY_EDGE_PIXELS: u32 = 1920;
 const THUMBNAIL_EDGE_PIXELS: u32 = 560;
@@ -18,8 +22,8 @@ const PLACEHOLDER_EDGE_PIXELS: u32 = 32;
 
 /// A "64 MP" sensor writes 9248x6936 pixels, so a megapixel is counted as 2^20 pixels.
 const MAX_PIXEL_COUNT: u64 = MAX_PHOTO_MEGAPIXELS << 20;
-/// 8-bit RGBA at the pixel limit. A 16-bit PNG reaches it with fewer pixels.
-pub const MAX_DECODED_BYTES: u64 = MAX_PIXEL_COUNT * 4;
+/// The most pixels that one photo has in memory.
+pub const MAX_DECODED_PIXELS: u64 = MAX_FULL_SIZE_MEGAPIXELS << 20;
 
 /// WhatsApp ignores a larger link preview image.
 const TARGET_JPEG_BYTES: usize = 600_000;
@@ -62,9 +66,14 @@ pub fn process_avatar(file: &File) -> Result<Jpeg, MediaError> {
     encode_jpeg(source.normalize(resize_image(&source.image, edge, edge, &options)?))
 }
 
-/// The size of a photo's pixels in memory, read from its header.
-pub fn measure_decoded_bytes(file: &File) -> Result<u64, MediaError> {
-    Ok(open_decoder(file)?.total_bytes())
+/// Reads the number of pixels from a photo's header.
+pub fn count_pixels(file: &File) -> Result<u64, MediaError> {
+    Ok(get_pixel_count(&open_decoder(file)?))
+}
+
+fn get_pixel_count(decoder: &impl ImageDecoder) -> u64 {
+    let (width, height) = decoder.dimensions();
+    u64::from(width) * u64::from(height)
 }
 
 struct Source {
@@ -98,10 +107,12 @@ fn open_decoder(mut file: &File) -> Result<impl ImageDecoder, MediaError> {
     let reader = ImageReader::new(BufReader::new(file)).with_guessed_format()?;
     let decoder = reader.into_decoder().map_err(MediaError::corrupt)?;
     let (width, height) = decoder.dimensions();
-    if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT
-        || decoder.total_bytes() > MAX_DECODED_BYTES
-    {
+    if get_pixel_count(&decoder) > MAX_PIXEL_COUNT {
         return Err(MediaError::TooManyPixels { width, height });
+    }
+    // The resizer's filter weights take memory in proportion to the long edge.
+    if width.max(height) > u32::from(u16::MAX) {
+        return Err(MediaError::EdgeTooLong { width, height });
     }
     Ok(decoder)
 }
@@ -110,7 +121,13 @@ fn decode_source(file: &File) -> Result<Source, MediaError> {
     let mut decoder = open_decoder(file)?;
     let orientation = decoder.orientation().map_err(MediaError::corrupt)?;
     let icc_profile = decoder.icc_profile().map_err(MediaError::corrupt)?;
-    let mut image = DynamicImage::from_decoder(decoder).map_err(MediaError::corrupt)?;
+    let mut image = if get_pixel_count(&decoder) <= MAX_DECODED_PIXELS {
+        DynamicImage::from_decoder(decoder).map_err(MediaError::corrupt)?
+    } else {
+        // The JPEG decoder holds a copy of the file.
+        drop(decoder);
+        decode_half_size(file)?
+    };
     // The resizer would do this on a second copy of the pixels.
     if image.has_alpha() {
         MulDiv::new()

@@ -3,7 +3,7 @@ use std::io::{Cursor, Write};
 
 use fondmap_media::{MAX_PHOTO_BYTES, MediaError, process_avatar, process_photo};
 use image::codecs::png::PngEncoder;
-use image::{DynamicImage, ImageEncoder, ImageFormat, Rgb, RgbImage, RgbaImage};
+use image::{DynamicImage, GrayAlphaImage, ImageEncoder, ImageFormat, Rgb, RgbImage, RgbaImage};
 
 const GPS_FIXTURES: [&str; 3] = ["gps.jpg", "gps.png", "gps.webp"];
 
@@ -131,6 +131,68 @@ fn photo_over_the_pixel_limit_is_rejected() {
     assert_eq!(
         error.to_string(),
         "photo must be at most 64 megapixels, got 9000x8000"
+    );
+}
+
+/// Just over 16 megapixels, with odd edges. The left half is red and the right half is blue.
+fn create_large_image() -> RgbImage {
+    RgbImage::from_fn(8193, 2049, |x, _| {
+        Rgb(if x < 4096 { [255, 0, 0] } else { [0, 0, 255] })
+    })
+}
+
+fn create_large_jpeg_file(is_progressive: bool) -> File {
+    let mut bytes = Vec::new();
+    let mut encoder = jpeg_encoder::Encoder::new(&mut bytes, 90);
+    encoder.set_progressive(is_progressive);
+    encoder
+        .encode(
+            &create_large_image(),
+            8193,
+            2049,
+            jpeg_encoder::ColorType::Rgb,
+        )
+        .unwrap();
+    create_file(&bytes)
+}
+
+#[test]
+fn photo_over_16_megapixels_keeps_its_shape_and_colours() {
+    for file in [
+        create_png_file(create_large_image()),
+        create_large_jpeg_file(false),
+    ] {
+        let display = process_photo(&file).unwrap().display;
+        assert_eq!((display.width, display.height), (1920, 480));
+        let [left_red, _, left_blue] = get_pixel(&display.bytes, 940, 479);
+        let [right_red, _, right_blue] = get_pixel(&display.bytes, 980, 0);
+        assert!(left_red > 240 && left_blue < 15 && right_red < 15 && right_blue > 240);
+    }
+}
+
+#[test]
+fn transparent_pixels_of_a_large_png_add_no_colour() {
+    // Opaque white columns alternate with transparent black ones.
+    let image = GrayAlphaImage::from_fn(8193, 2049, |x, _| [255 * (x % 2) as u8; 2].into());
+    let photo = process_photo(&create_png_file(image)).unwrap();
+    assert_eq!(get_pixel(&photo.display.bytes, 4, 4), [255, 255, 255]);
+}
+
+#[test]
+fn progressive_jpeg_over_16_megapixels_is_rejected() {
+    let error = process_photo(&create_large_jpeg_file(true)).unwrap_err();
+    assert_eq!(
+        error.to_string(),
+        "photo over 16 megapixels must be a baseline JPEG or a non-interlaced PNG"
+    );
+}
+
+#[test]
+fn photo_over_the_edge_limit_is_rejected() {
+    let error = process_photo(&create_png_file(RgbImage::new(1, 70_000))).unwrap_err();
+    assert_eq!(
+        error.to_string(),
+        "photo must be at most 65535 pixels wide and high, got 1x70000"
     );
 }
 
