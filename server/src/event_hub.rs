@@ -1,12 +1,13 @@
 //! Passes live events from PostgreSQL's LISTEN to the sockets that this process holds.
 
 use std::collections::HashMap;
+use std::io::ErrorKind;
 use std::sync::{Mutex, MutexGuard};
 use std::time::Duration;
 
 use sqlx::PgPool;
 use sqlx::postgres::{PgListener, PgNotification};
-use tokio::sync::{broadcast, watch};
+use tokio::sync::{Notify, broadcast, watch};
 use tokio::time::timeout;
 use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
@@ -16,7 +17,7 @@ use crate::events::{EVENT_CHANNEL, LiveEvent, Notification};
 const EVENT_BUFFER_LENGTH: usize = 32;
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 /// After a failover the old connection can stay open and silent, so an idle one is probed.
-const PROBE_INTERVAL: Duration = Duration::from_secs(10);
+const PROBE_INTERVAL: Duration = Duration::from_secs(3);
 const PROBE_TIMEOUT: Duration = Duration::from_secs(5);
 
 type Senders = HashMap<Uuid, broadcast::Sender<LiveEvent>>;
@@ -27,6 +28,7 @@ type Senders = HashMap<Uuid, broadcast::Sender<LiveEvent>>;
 pub struct EventHub {
     senders: Mutex<Senders>,
     is_listening: watch::Sender<bool>,
+    probe_timeouts: Notify,
 }
 
 impl EventHub {
@@ -55,6 +57,11 @@ impl EventHub {
         }
     }
 
+    /// Completes when the database next leaves a probe unanswered, as after a silent failover.
+    pub async fn wait_for_probe_timeout(&self) {
+        self.probe_timeouts.notified().await;
+    }
+
     /// Holds one connection of `pool` until `shutdown` is cancelled.
     pub async fn run(&self, pool: &PgPool, shutdown: CancellationToken) {
         while !shutdown.is_cancelled() {
@@ -63,6 +70,9 @@ impl EventHub {
                 .await
             {
                 tracing::warn!(%error, "event listener stopped");
+                if matches!(error, sqlx::Error::Io(cause) if cause.kind() == ErrorKind::TimedOut) {
+                    self.probe_timeouts.notify_waiters();
+                }
             }
             self.is_listening.send_replace(false);
             self.lock_senders().clear();

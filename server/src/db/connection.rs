@@ -4,14 +4,15 @@ use std::time::Duration;
 
 use anyhow::{Context, ensure};
 use apalis_postgres::PostgresStorage;
-use sqlx::PgPool;
 use sqlx::migrate::Migrator;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::{Connection, PgConnection, PgPool};
 
 pub static MIGRATOR: Migrator = sqlx::migrate!();
 
 /// A request fails with 503 after waiting this long for a connection.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+const PING_TIMEOUT: Duration = Duration::from_secs(5);
 /// Compiling a query, or planning it again for each set of parameters, takes longer than running
 /// it. Every query must therefore have one plan that suits all of its parameters.
 const SESSION_SETTINGS: [(&str, &str); 2] =
@@ -27,6 +28,7 @@ pub async fn connect(options: PgConnectOptions, pool_size: u32) -> anyhow::Resul
     let pool = PgPoolOptions::new()
         .max_connections(pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .after_release(|connection, _| Box::pin(check_released_connection(connection)))
         .connect_with(options.options(SESSION_SETTINGS))
         .await
         .context("cannot connect to the database at DATABASE_URL")?;
@@ -38,6 +40,15 @@ pub async fn connect(options: PgConnectOptions, pool_size: u32) -> anyhow::Resul
         "the database at DATABASE_URL must have a UTF-8 locale, not C"
     );
     Ok(pool)
+}
+
+/// An error closes the connection. Without the timeout, one whose query was cancelled during a
+/// silent failover would occupy the pool until the kernel closes its socket.
+async fn check_released_connection(connection: &mut PgConnection) -> sqlx::Result<bool> {
+    tokio::time::timeout(PING_TIMEOUT, connection.ping())
+        .await
+        .map_err(std::io::Error::from)??;
+    Ok(true)
 }
 
 pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {

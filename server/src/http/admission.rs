@@ -8,9 +8,9 @@ use std::time::Duration;
 
 use actix_web::body::MessageBody;
 use actix_web::dev::{ServiceRequest, ServiceResponse};
-use actix_web::http::StatusCode;
+use actix_web::http::{Method, StatusCode};
 use actix_web::middleware::Next;
-use actix_web::{HttpMessage, mime, web};
+use actix_web::web;
 use governor::clock::Clock;
 use governor::{DefaultKeyedRateLimiter, Quota, RateLimiter};
 use ipnet::IpNet;
@@ -31,6 +31,7 @@ const SIGN_IN_POINTS: NonZeroU32 = NonZeroU32::new(100).unwrap();
 const SIGN_IN_PATH_PREFIXES: [&str; 2] = ["/auth/", "/account/"];
 /// Idle clients are removed from the limiter once in this many requests.
 const CLEANUP_INTERVAL: u64 = 10_000;
+const UPLOAD_ROUTES: [&str; 3] = ["/imports", "/me/avatar", "/places/{id}/media/{mediaId}"];
 const UPLOAD_TIMEOUT: Duration = Duration::from_secs(30 * 60);
 
 #[derive(Clone)]
@@ -86,10 +87,7 @@ impl AdmissionControl {
     /// Returns a permit to hold while the request runs, and the request's timeout.
     fn admit(&self, request: &ServiceRequest) -> ApiResult<(SemaphorePermit<'_>, Duration)> {
         self.check_rate_limit(request)?;
-        let is_upload = request
-            .mime_type()
-            .is_ok_and(|kind| kind.is_some_and(|kind| kind.type_() == mime::MULTIPART));
-        let (permits, timeout) = match is_upload {
+        let (permits, timeout) = match is_upload(request) {
             true => (&self.upload_permits, UPLOAD_TIMEOUT),
             false => (&self.request_permits, self.config.request_timeout),
         };
@@ -125,6 +123,13 @@ impl AdmissionControl {
     }
 }
 
+/// Depends on the route, because a client can send any `Content-Type`.
+fn is_upload(request: &ServiceRequest) -> bool {
+    let route = request.match_pattern().unwrap_or_default();
+    matches!(*request.method(), Method::POST | Method::PUT)
+        && UPLOAD_ROUTES.contains(&route.as_str())
+}
+
 fn get_points(request: &ServiceRequest) -> NonZeroU32 {
     let route = request.match_pattern().unwrap_or_default();
     if request.method().is_safe() {
@@ -148,8 +153,15 @@ pub async fn admit_request(
         Ok(admission) => admission,
         Err(error) => return Ok(request.error_response(error)),
     };
-    let response = tokio::time::timeout(timeout, next.call(request))
-        .await
-        .map_err(|elapsed| ApiError::unavailable("request_timeout", elapsed))??;
+    let result = tokio::select! {
+        result = tokio::time::timeout(timeout, next.call(request)) => {
+            result.map_err(|elapsed| ApiError::unavailable("request_timeout", elapsed))
+        }
+        // A query on a silent connection would wait for the whole `timeout`.
+        () = state.event_hub.wait_for_probe_timeout() => {
+            Err(ApiError::unavailable("database_unavailable", "the database does not answer"))
+        }
+    };
+    let response = result??;
     Ok(response.map_into_boxed_body())
 }

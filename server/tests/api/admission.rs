@@ -94,3 +94,14 @@ async fn a_request_that_the_database_never_answers_times_out() {
         .await
         .expect_error(503, "request_timeout");
 }
+
+#[tokio::test]
+async fn a_multipart_content_type_does_not_extend_the_timeout() {
+    let server = start_with_variables(&[("REQUEST_TIMEOUT_SECONDS", "1")]).await;
+    let _lock = lock_countries(&server).await;
+    let request = server.guest().build_request(Method::GET, "/countries");
+
+    let reply = send_request(request.header("Content-Type", "multipart/form-data")).await;
+
+    reply.expect_error(503, "request_timeout");
+}
