@@ -1,11 +1,12 @@
 //! Accepts the receipts of the app's `FakeBilling`, which have the form
 //! `fake:PRODUCT_ID:USER_ID:PAID_AT:NONCE`. A payment is pending until `PAID_AT`, in Unix
-//! milliseconds.
+//! milliseconds. A notification is a receipt as a JSON object, `{"receipt": "..."}`.
 
 use async_trait::async_trait;
 use chrono::Utc;
 use fondmap_server::clients::stores::{GrantedTransaction, StoreClient, StoreClients, StoreError};
 use fondmap_server::models::purchase::{PaymentState, Store, StoreEvent, StoreTransaction};
+use serde_json::Value;
 
 pub fn create_fake_stores() -> StoreClients {
     let mut stores = StoreClients::default();
@@ -46,8 +47,10 @@ impl StoreClient for FakeStore {
     async fn verify_notification(
         &self,
         _: Option<&str>,
-        _: &[u8],
+        body: &[u8],
     ) -> Result<StoreEvent, StoreError> {
-        Err(StoreError::reject("the fake store sends no notifications"))
+        let notification: Value = serde_json::from_slice(body).map_err(StoreError::reject)?;
+        let receipt = notification["receipt"].as_str().unwrap_or_default();
+        self.verify_receipt(receipt).await.map(StoreEvent::Purchase)
     }
 }
