@@ -11,6 +11,8 @@ import { BackButton, Screen } from './ui';
 interface DetailScreenProps<Data> {
   query: UseQueryResult<Data>;
   leading: 'back' | 'close';
+  /** Shown below the title's skeleton. */
+  skeleton?: ReactNode;
   /** Shown on a 404, even over cached data. */
   notFound: ReactNode;
   children(data: Data): ReactNode;
@@ -20,6 +22,7 @@ interface DetailScreenProps<Data> {
 export function DetailScreen<Data>({
   query,
   leading,
+  skeleton = <RowsSkeleton count={5} />,
   notFound,
   children,
 }: DetailScreenProps<Data>) {
@@ -41,7 +44,7 @@ export function DetailScreen<Data>({
       </View>
       <View style={styles.panel}>
         <Skeleton width="60%" height={28} style={styles.title} />
-        <RowsSkeleton count={5} />
+        {skeleton}
       </View>
     </View>
   );

@@ -75,11 +75,19 @@ export function RowsSkeleton({ count = 6 }: { count?: number }) {
   );
 }
 
+/** Cards of a picture above two lines. */
 export function CardsSkeleton({ count = 4, height = 200 }: { count?: number; height?: number }) {
+  const { colors } = useTheme();
   return (
     <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
-        <Skeleton key={index} height={height} radius={radii.card} />
+        <View key={index} style={[styles.card, { height, backgroundColor: colors.surface }]}>
+          <Skeleton radius={0} style={styles.picture} />
+          <View style={styles.caption}>
+            <Skeleton width="55%" height={16} />
+            <Skeleton width="35%" height={12} />
+          </View>
+        </View>
       ))}
     </SkeletonGroup>
   );
@@ -88,5 +96,8 @@ export function CardsSkeleton({ count = 4, height = 200 }: { count?: number; hei
 const styles = StyleSheet.create({
   group: { flexShrink: 1, gap: spacing.md, overflow: 'hidden', padding: SCREEN_MARGIN },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: { overflow: 'hidden', borderRadius: radii.card },
+  picture: { flex: 1 },
+  caption: { gap: spacing.sm, padding: 14 },
   lines: { flex: 1, gap: spacing.sm },
 });

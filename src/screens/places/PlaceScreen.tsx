@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { DetailScreen } from '../../components/DetailScreen';
-import { StateView } from '../../components/feedback';
+import { Skeleton, SkeletonGroup, StateView } from '../../components/feedback';
 import { usePlace } from '../../hooks/usePlace';
 import type { RootScreenProps } from '../../navigation/types';
+import { radii } from '../../styles';
 import { PlaceView } from './detail/PlaceView';
 
 export function PlaceScreen({ navigation, route: { params } }: RootScreenProps<'Place'>) {
@@ -13,6 +14,14 @@ export function PlaceScreen({ navigation, route: { params } }: RootScreenProps<'
     <DetailScreen
       query={query}
       leading="close"
+      skeleton={
+        <SkeletonGroup>
+          <Skeleton height={140} radius={radii.card} />
+          <Skeleton height={60} radius={radii.button} />
+          <Skeleton width="70%" />
+          <Skeleton width="45%" />
+        </SkeletonGroup>
+      }
       notFound={
         <StateView
           icon="location-outline"
