@@ -52,7 +52,7 @@ defineScene('my-maps-public', async ({ openApp }) => {
   return page;
 });
 
-defineScene('my-maps-offline', async ({ openApp, t }) => {
+defineScene('my-maps-offline-cached', async ({ openApp, t }) => {
   const user = await signInUser();
   const sharedMap = await createOwnMap(user);
   await user.api.put(`/maps/${sharedMap.id}/share`);

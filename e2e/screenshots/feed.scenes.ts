@@ -32,7 +32,7 @@ defineScene('feed-video', async ({ openApp, t }) => {
   const page = await openApp({ path: '/feed', location: BROOKLYN });
   await page
     .getByRole('button', { name: t('place.media.pause') })
-    .click({ position: { x: 100, y: 150 } });
+    .click({ position: { x: 100, y: 120 } });
   return page;
 });
 

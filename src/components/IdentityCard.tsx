@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatNumber } from '../i18n';
 import { createThemedStyles, spacing } from '../styles';
-import { Card, Text } from './ui';
+import { Card, Text, useIsLargeText } from './ui';
 
 interface Statistic {
   label: string;
@@ -32,11 +32,12 @@ export function IdentityCard({
   children,
 }: IdentityCardProps) {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   return (
     <Card style={styles.card}>
-      <View style={styles.identity}>
+      <View style={[styles.identity, !isStacked && styles.row]}>
         {avatar}
-        <View style={styles.names}>
+        <View style={[styles.names, !isStacked && styles.fill]}>
           <Text accessibilityRole="header" variant="heading" userText>
             {name}
           </Text>
@@ -48,18 +49,27 @@ export function IdentityCard({
           {bio}
         </Text>
       ) : null}
-      <View style={styles.statistics}>
+      <View style={[styles.statistics, !isStacked && styles.columns]}>
         {statistics.map(({ label, value }, index) => (
           <View
             key={label}
             accessible
             accessibilityLabel={`${label}: ${value}`}
-            style={[styles.statistic, index > 0 && styles.separated]}
+            style={
+              isStacked
+                ? styles.stackedStatistic
+                : [styles.statistic, index > 0 && styles.separated]
+            }
           >
             <Text variant="heading" color="primary" align="center">
               {formatNumber(value)}
             </Text>
-            <Text variant="caption" color="textSecondary" align="center">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align={isStacked ? 'start' : 'center'}
+              style={styles.label}
+            >
               {label}
             </Text>
           </View>
@@ -72,14 +82,23 @@ export function IdentityCard({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.lg },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  names: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  identity: { gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  columns: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  names: { alignItems: 'flex-start', gap: spacing.xs },
   statistics: {
-    flexDirection: 'row',
     paddingVertical: spacing.md,
     borderRadius: spacing.lg,
     backgroundColor: colors.surfaceMuted,
   },
   statistic: { flex: 1, paddingHorizontal: spacing.xs },
+  stackedStatistic: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  label: { flexShrink: 1 },
   separated: { borderStartWidth: 1, borderStartColor: colors.border },
 }));

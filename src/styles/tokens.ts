@@ -9,6 +9,10 @@ export const MIN_TOUCH_SIZE = 44;
 /** Excludes the bottom safe area. */
 export const TAB_BAR_HEIGHT = 56;
 
+export const MAX_FONT_SCALE = 2;
+/** The limit for text in a region that cannot scroll. */
+export const COMPACT_FONT_SCALE = 1.4;
+
 export const fontFamilies = {
   regular: 'Rubik_400Regular',
   medium: 'Rubik_500Medium',

@@ -19,6 +19,11 @@ html,
   display: none;
 }
 
+/* Like a phone, break a word that is wider than its container. This selects each Text. */
+:where([dir='auto']) {
+  overflow-wrap: anywhere !important;
+}
+
 /* Safe-area insets are measured on an element that is padded with env(safe-area-inset-*). */
 [style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;

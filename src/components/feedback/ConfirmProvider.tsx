@@ -52,17 +52,18 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
           overlayAccessibilityLabel={t('common.close')}
           contentContainerStyle={styles.dialog}
         >
-          <ScrollView
+          <View
             role="alertdialog"
             aria-label={request.title}
             testID="confirm-dialog"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+            style={styles.body}
           >
-            <Text accessibilityRole="header" variant="heading">
-              {request.title}
-            </Text>
-            {request.message ? <Text color="textSecondary">{request.message}</Text> : null}
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              <Text accessibilityRole="header" variant="heading">
+                {request.title}
+              </Text>
+              {request.message ? <Text color="textSecondary">{request.message}</Text> : null}
+            </ScrollView>
             <View style={styles.actions}>
               <Button
                 label={request.confirmLabel}
@@ -75,7 +76,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
                 onPress={() => resolveRequest(false)}
               />
             </View>
-          </ScrollView>
+          </View>
         </Modal>
       )}
     </ConfirmContext>
@@ -91,6 +92,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
-  actions: { gap: spacing.xs, marginTop: spacing.md },
+  body: { flexShrink: 1, gap: 20, paddingTop: spacing.xl, paddingBottom: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  actions: { gap: spacing.xs, paddingHorizontal: spacing.xl },
 }));

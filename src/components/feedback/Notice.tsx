@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, spacing, useTheme, type IconName } from '../../styles';
 import { Button, type ButtonProps } from '../ui/Button';
+import { useIsLargeText } from '../ui/fontScale';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -22,18 +23,28 @@ export function Notice({
   style,
 }: NoticeProps) {
   const { colors } = useTheme();
+  const isStacked = useIsLargeText();
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Container`] }, style]}>
       <Icon name={icon} size={20} color={tone} />
-      <Text
-        variant="caption"
-        accessibilityRole={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
-        style={styles.message}
-      >
-        {message}
-      </Text>
-      {action && <Button compact variant="text" style={styles.action} {...action} />}
+      <View style={[styles.content, !isStacked && styles.row]}>
+        <Text
+          variant="caption"
+          accessibilityRole={tone === 'error' ? 'alert' : undefined}
+          aria-live="polite"
+          style={[styles.message, !isStacked && styles.fill]}
+        >
+          {message}
+        </Text>
+        {action && (
+          <Button
+            compact
+            variant="text"
+            style={isStacked ? styles.stackedAction : styles.action}
+            {...action}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -46,6 +57,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.thumbnail,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  content: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  message: { paddingVertical: spacing.md },
   action: { maxWidth: '45%', paddingHorizontal: spacing.xs },
+  stackedAction: { alignSelf: 'flex-start', marginTop: -spacing.md, paddingHorizontal: 0 },
 });

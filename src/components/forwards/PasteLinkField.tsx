@@ -8,7 +8,7 @@ import { useForwardText } from '../../hooks/useForwardText';
 import { getErrorMessage } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../styles';
 import { Notice } from '../feedback';
-import { Button, Icon, IconButton, Input } from '../ui';
+import { Button, CompactText, Icon, IconButton, Input } from '../ui';
 
 /** Starts a forward from a typed or pasted link, or an import from a file. */
 export function PasteLinkField() {
@@ -41,29 +41,31 @@ export function PasteLinkField() {
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <View style={styles.field}>
-          <Icon name="link" size={20} color="textSecondary" />
-          <Input
-            accessibilityLabel={t('forwards.paste.label')}
-            placeholder={t('forwards.paste.placeholder')}
-            value={text}
-            onChangeText={(nextText) => {
-              setText(nextText);
-              clearProblems();
-            }}
-            onSubmitEditing={() => void submitText(text)}
-            keyboardType="url"
-            returnKeyType="go"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-          <Button
-            compact
-            label={t(text === '' ? 'forwards.paste.paste' : 'forwards.paste.submit')}
-            onPress={() => void (text === '' ? pasteClipboard() : submitText(text))}
-            style={styles.button}
-          />
-        </View>
+        <CompactText>
+          <View style={styles.field}>
+            <Icon name="link" size={20} color="textSecondary" />
+            <Input
+              accessibilityLabel={t('forwards.paste.label')}
+              placeholder={t('forwards.paste.placeholder')}
+              value={text}
+              onChangeText={(nextText) => {
+                setText(nextText);
+                clearProblems();
+              }}
+              onSubmitEditing={() => void submitText(text)}
+              keyboardType="url"
+              returnKeyType="go"
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+            <Button
+              compact
+              label={t(text === '' ? 'forwards.paste.paste' : 'forwards.paste.submit')}
+              onPress={() => void (text === '' ? pasteClipboard() : submitText(text))}
+              style={styles.button}
+            />
+          </View>
+        </CompactText>
         <IconButton
           icon="document-attach-outline"
           color="primary"

@@ -14,7 +14,7 @@ export function VisitedProgress({ visited, total }: { visited: number; total: nu
   return (
     <View style={styles.progress}>
       <ProgressBar progress={visited / total} accessibilityLabel={label} style={styles.bar} />
-      <Text aria-hidden variant="caption" color="textSecondary">
+      <Text aria-hidden variant="caption" color="textSecondary" style={styles.label}>
         {label}
       </Text>
     </View>
@@ -38,6 +38,13 @@ export function MapProgress({ map }: { map: MapDetail }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  progress: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  bar: { flex: 1 },
+  progress: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  bar: { flex: 1, minWidth: 48 },
+  label: { flexShrink: 1 },
 });

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { Media } from '../../api';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../styles';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  useTheme,
+} from '../../styles';
 import type { Upload } from '../../uploads/uploadQueue';
 import { Badge, Icon, Photo, ProgressBar, Text, Touchable } from '../ui';
 
@@ -20,7 +27,12 @@ export function AddMediaTile({ onPress }: { onPress: () => void }) {
       style={[styles.tile, styles.addTile]}
     >
       <Icon name="camera" size={26} color="primary" />
-      <Text variant="captionStrong" color="primary" align="center" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="captionStrong"
+        color="primary"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {t('media.add')}
       </Text>
     </Touchable>

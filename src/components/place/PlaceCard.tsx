@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Place } from '../../api';
 import { radii, spacing } from '../../styles';
 import { Skeleton, SkeletonGroup } from '../feedback';
-import { Avatar, Card, Photo, Text, Touchable } from '../ui';
+import { Avatar, Card, Photo, Text, Touchable, useIsLargeText } from '../ui';
 import { TravelTime } from './TravelTime';
 
 const THUMBNAIL_SIZE = 96;
@@ -32,6 +32,7 @@ export function PlaceCard({
   trailing,
   style,
 }: PlaceCardProps) {
+  const isStacked = useIsLargeText();
   return (
     <Card padded={false} style={[styles.card, style]} testID="place-card">
       <Touchable
@@ -39,9 +40,13 @@ export function PlaceCard({
           .filter(Boolean)
           .join('. ')}
         onPress={onPress}
-        style={styles.content}
+        style={[styles.content, isStacked && styles.stacked]}
       >
-        <Photo media={place.media[0]} category={place.category} style={styles.thumbnail} />
+        <Photo
+          media={place.media[0]}
+          category={place.category}
+          style={isStacked ? styles.banner : styles.thumbnail}
+        />
         <View style={styles.text}>
           <Text variant="bodyStrong" userText numberOfLines={1}>
             {place.name}
@@ -98,7 +103,9 @@ const styles = StyleSheet.create({
     height: THUMBNAIL_SIZE,
     borderRadius: radii.thumbnail,
   },
-  text: { flex: 1, gap: 3 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  banner: { height: THUMBNAIL_SIZE, borderRadius: radii.thumbnail },
+  text: { flexGrow: 1, flexShrink: 1, gap: 3 },
   byline: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
   creator: { flexShrink: 1 },
   skeletonLines: { gap: spacing.md },

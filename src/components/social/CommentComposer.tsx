@@ -6,7 +6,7 @@ import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { useSession } from '../../contexts/SessionContext';
 import { createThemedStyles, MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../styles';
 import { Notice } from '../feedback';
-import { Button, IconButton, Input, Text } from '../ui';
+import { Button, IconButton, Input, Text, useMaxFontScale } from '../ui';
 import type { CommentDraft } from './useCommentDraft';
 
 interface CommentComposerProps {
@@ -21,7 +21,7 @@ export function CommentComposer({ draft, inputRef, onSubmit }: CommentComposerPr
   const styles = useStyles();
   const navigation = useNavigation();
   const { user } = useSession();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, useMaxFontScale());
   const oneLineStyle = { height: MIN_TOUCH_SIZE * fontScale };
 
   if (!user) {

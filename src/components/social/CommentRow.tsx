@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatAge } from '../../i18n/socialFormat';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../styles';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../styles';
 import type { ListedComment } from '../../utils/commentThreads';
 import { Avatar, Text, Touchable, type MenuAction } from '../ui';
 import { SafetyButton } from './SafetyButton';
@@ -53,8 +53,13 @@ export function CommentRow({ comment, isByCreator, onReply, onDelete }: CommentR
         <Text userText selectable color={isPending ? 'textSecondary' : 'text'}>
           {comment.text}
         </Text>
-        <View style={[styles.line, styles.footer]}>
-          <Text variant="caption" color="textSecondary" style={styles.name}>
+        <View style={styles.footer}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.name}
+          >
             {isPending ? t('social.comments.sending') : formatAge(comment.createdAt)}
           </Text>
           {!isPending && (
@@ -64,7 +69,11 @@ export function CommentRow({ comment, isByCreator, onReply, onDelete }: CommentR
                 onPress={onReply}
                 style={styles.replyButton}
               >
-                <Text variant="captionStrong" color="primary">
+                <Text
+                  variant="captionStrong"
+                  color="primary"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
                   {t('social.comments.reply')}
                 </Text>
               </Touchable>
@@ -98,10 +107,17 @@ const styles = StyleSheet.create({
   reply: { gap: 2, paddingStart: spacing.md + MIN_TOUCH_SIZE, paddingTop: spacing.xs },
   avatar: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center' },
   body: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexShrink: 1 },
-  footer: { minHeight: MIN_TOUCH_SIZE, marginTop: -spacing.sm },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: -spacing.sm,
+  },
   replyButton: {
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

@@ -18,7 +18,7 @@ import {
   useConfirm,
   useSnackbar,
 } from '../feedback';
-import { Sheet } from '../ui';
+import { CompactText, Sheet } from '../ui';
 import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 import { PeopleSkeleton } from './PeopleSkeleton';
@@ -110,7 +110,9 @@ function CommentsPanel({ place }: { place: Place }) {
           </QueryState>
         )}
       </View>
-      <CommentComposer draft={draft} inputRef={inputRef} onSubmit={submitDraft} />
+      <CompactText>
+        <CommentComposer draft={draft} inputRef={inputRef} onSubmit={submitDraft} />
+      </CompactText>
     </>
   );
 }

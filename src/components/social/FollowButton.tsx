@@ -44,7 +44,7 @@ export function FollowButton({ user, variant = 'button', ...props }: FollowButto
   return (
     <Touchable accessibilityLabel={accessibilityLabel} onPress={toggle} style={styles.target}>
       <View style={[styles.pill, isFollowed && styles.followedPill]}>
-        <Text variant="captionStrong" color="onMedia" maxFontSizeMultiplier={1.3}>
+        <Text variant="captionStrong" color="onMedia">
           {label}
         </Text>
       </View>

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  reasonLabel: { flex: 1 },
+  reasonLabel: { flex: 1, paddingVertical: spacing.sm },
 });

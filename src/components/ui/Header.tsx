@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../styles';
 import { BackButton } from './BackButton';
 import { BrandGradient } from './BrandGradient';
+import { CompactText, useIsLargeText } from './fontScale';
 import { Text } from './Text';
 
 export interface HeaderProps {
@@ -22,26 +23,28 @@ const LONG_TITLE_LENGTH = 20;
 
 export function Header({ title = '', leading = 'back', actions, headerContent }: HeaderProps) {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   return (
-    <BrandGradient style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-      {leading !== 'none' && <BackButton kind={leading} />}
-      <View style={styles.content}>
-        {headerContent ??
-          (title !== '' && (
-            <Text
-              accessibilityRole="header"
-              variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
-              color="onHeader"
-              userText
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
-            >
-              {title}
-            </Text>
-          ))}
-      </View>
-      {actions && <View style={styles.actions}>{actions}</View>}
-    </BrandGradient>
+    <CompactText>
+      <BrandGradient style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+        {leading !== 'none' && <BackButton kind={leading} />}
+        <View style={styles.content}>
+          {headerContent ??
+            (title !== '' && (
+              <Text
+                accessibilityRole="header"
+                variant={isLargeText || title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+                color="onHeader"
+                userText
+                numberOfLines={2}
+              >
+                {title}
+              </Text>
+            ))}
+        </View>
+        {actions && <View style={styles.actions}>{actions}</View>}
+      </BrandGradient>
+    </CompactText>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useLocale } from '../../i18n';
 import { MIN_TOUCH_SIZE, typography, useTheme } from '../../styles';
 import { detectDirection } from '../../utils/text';
+import { useMaxFontScale } from './fontScale';
 import { getInputTextStyle } from './textAlignment';
 
 export interface InputProps extends TextInputProps {
@@ -15,12 +16,13 @@ export interface InputProps extends TextInputProps {
 export function Input({ style, ...inputProps }: InputProps) {
   const { colors, scheme } = useTheme();
   const { direction } = useLocale();
+  const maxFontScale = useMaxFontScale();
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       {...inputProps}
       style={[
         styles.input,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, spacing, type IconName } from '../../styles';
 import { Card } from './Card';
+import { useIsLargeText } from './fontScale';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,6 +35,7 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   const content = (
     <>
       {leading}
@@ -51,8 +53,13 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && isStacked ? (
+          <Text variant="caption" color="textSecondary">
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isStacked ? (
         <Text variant="caption" color="textSecondary" align="end" style={styles.value}>
           {value}
         </Text>

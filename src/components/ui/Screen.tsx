@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, SCREEN_MARGIN, spacing } from '../../styles';
 import { OfflineBanner } from '../feedback/OfflineBanner';
+import { CompactText } from './fontScale';
 import { Header, type HeaderProps } from './Header';
 
 interface ScreenProps extends HeaderProps {
@@ -47,7 +48,7 @@ export function Screen({ children, scroll = false, footer, ...headerProps }: Scr
       )}
       {footer && (
         <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
-          {footer}
+          <CompactText>{footer}</CompactText>
         </View>
       )}
     </KeyboardAvoidingView>

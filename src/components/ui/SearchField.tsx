@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, radii, spacing } from '../../styles';
+import { COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../../styles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
@@ -59,7 +59,12 @@ export function SearchButton({ onPress, floating = false, style }: SearchButtonP
       style={[styles.field, floating && styles.floating, style]}
     >
       <Icon name="search" size={20} color="textSecondary" />
-      <Text color="textSecondary" numberOfLines={1} style={styles.placeholder}>
+      <Text
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.placeholder}
+      >
         {t('common.searchPlaceholder')}
       </Text>
     </Touchable>

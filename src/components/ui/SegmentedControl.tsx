@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radii, useTheme, type ColorName } from '../../styles';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radii, useTheme, type ColorName } from '../../styles';
 import { playHaptic } from '../../utils/haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -62,11 +62,16 @@ export function SegmentedControl<Value extends string>({
             style={[styles.target, fillsWidth && styles.stretched]}
           >
             <View
-              style={[styles.segment, isSelected && { backgroundColor: colors[colorNames.thumb] }]}
+              style={[
+                styles.segment,
+                !fillsWidth && styles.fitted,
+                isSelected && { backgroundColor: colors[colorNames.thumb] },
+              ]}
             >
               <Text
                 variant="label"
                 align="center"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 color={isSelected ? colorNames.thumbLabel : colorNames.label}
               >
                 {option.label}
@@ -88,7 +93,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 14,
     borderRadius: radii.pill,
   },
+  fitted: { paddingHorizontal: 14 },
 });

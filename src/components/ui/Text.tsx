@@ -1,9 +1,16 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useLocale } from '../../i18n';
-import { typography, useTheme, type ColorName, type TextVariant } from '../../styles';
+import {
+  MAX_FONT_SCALE,
+  typography,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from '../../styles';
 import { detectDirection } from '../../utils/text';
+import { useIsLargeText, useMaxFontScale } from './fontScale';
 import { getTextAlign } from './textAlignment';
 
 export interface TextProps extends NativeTextProps {
@@ -19,9 +26,12 @@ export interface TextProps extends NativeTextProps {
 }
 
 const PARAGRAPH_VARIANTS: TextVariant[] = ['note', 'noteSmall', 'body'];
-const MAX_FONT_SCALE = 2;
-/** From this scale, one line holds too little of a name, so single-line text gets a second. */
-const LARGE_FONT_SCALE = 1.5;
+/** As on iOS and Android, headings grow less than body text. */
+const HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.4,
+  heading: 1.6,
+};
 
 function getPlainText(children: ReactNode): string {
   return Children.toArray(children)
@@ -35,7 +45,7 @@ export function Text({
   userText = false,
   align = userText && PARAGRAPH_VARIANTS.includes(variant) ? 'content' : 'start',
   numberOfLines,
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier = HEADING_FONT_SCALES[variant],
   style,
   ...textProps
 }: TextProps) {
@@ -49,13 +59,14 @@ export function Text({
     content: writingDirection,
   } as const;
   const textAlign = align === 'center' ? align : getTextAlign(edges[align]);
-  const isLarge =
-    Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier ?? Infinity) >= LARGE_FONT_SCALE;
+  const maxFontScale = Math.min(useMaxFontScale(), maxFontSizeMultiplier ?? MAX_FONT_SCALE);
+  // Large text gets twice the lines, so that about as many words fit.
+  const lineMultiplier = useIsLargeText(maxFontScale) ? 2 : 1;
 
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
-      numberOfLines={numberOfLines === 1 && isLarge ? 2 : numberOfLines}
+      maxFontSizeMultiplier={maxFontScale}
+      numberOfLines={numberOfLines && numberOfLines * lineMultiplier}
       {...textProps}
       style={[typography[variant], { color: colors[color], writingDirection, textAlign }, style]}
     />

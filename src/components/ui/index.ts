@@ -8,6 +8,7 @@ export * from './Card';
 export * from './Checkbox';
 export * from './Chip';
 export * from './Flag';
+export * from './fontScale';
 export * from './Header';
 export * from './Icon';
 export * from './IconButton';

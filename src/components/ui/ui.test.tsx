@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { buildMedia } from '../../../test/builders';
 import { renderScreen, renderWithProviders } from '../../../test/render';
 import { createTextSchema } from '../../utils/validation';
-import { ActionMenu, Button, Photo, Screen, Sheet, Text, TextField } from '.';
+import { ActionMenu, Button, CompactText, Photo, Screen, Sheet, Text, TextField } from '.';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -23,6 +23,15 @@ describe('Text', () => {
       expect(await screen.findByText('Café Guarany')).toHaveProp('numberOfLines', lineCount);
     },
   );
+
+  test('text in a compact region grows to 140% at most', async () => {
+    renderWithProviders(
+      <CompactText>
+        <Text>Café Guarany</Text>
+      </CompactText>,
+    );
+    expect(await screen.findByText('Café Guarany')).toHaveProp('maxFontSizeMultiplier', 1.4);
+  });
 
   test('a Hebrew note runs right to left in the English app', async () => {
     renderWithProviders(

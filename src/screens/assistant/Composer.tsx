@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton, Input, Text } from '../../components/ui';
 import { textLimits } from '../../constants/limits';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../styles';
+import { COMPACT_FONT_SCALE, createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../styles';
 import { countCharacters, isolateLeftToRight } from '../../utils/text';
 
 const LIMIT = textLimits.assistantText;
@@ -39,6 +39,7 @@ export function Composer({ onSend }: { onSend(text: string): void }) {
             value={draft}
             onChangeText={setDraft}
             multiline
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             numberOfLines={draft === '' ? 1 : undefined}
             returnKeyType="send"
             blurOnSubmit

@@ -4,7 +4,15 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import type { Place } from '../../api';
 import { UploadStatus } from '../../components/media/UploadStatus';
-import { Icon, IconButton, Photo, Text, Touchable, type MenuAction } from '../../components/ui';
+import {
+  Icon,
+  IconButton,
+  Photo,
+  Text,
+  Touchable,
+  useIsLargeText,
+  type MenuAction,
+} from '../../components/ui';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, SCREEN_MARGIN, spacing } from '../../styles';
 import { playHaptic } from '../../utils/haptics';
 
@@ -23,6 +31,7 @@ export function EditorPlaceRow({ place, index, actions, onEdit, onOpenMenu }: Ed
   const { t } = useTranslation();
   const styles = useStyles();
   const drag = useReorderableDrag();
+  const isStacked = useIsLargeText();
 
   function startDrag() {
     playHaptic('impact');
@@ -51,7 +60,7 @@ export function EditorPlaceRow({ place, index, actions, onEdit, onOpenMenu }: Ed
           }
           onPress={onEdit}
           onLongPress={startDrag}
-          style={styles.body}
+          style={[styles.body, isStacked && styles.stacked]}
         >
           <Photo
             media={place.media[0]}
@@ -115,6 +124,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   thumbnail: { width: 60, height: 60, borderRadius: radii.thumbnail },
   numberBadge: {
     position: 'absolute',
@@ -125,5 +135,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 }));

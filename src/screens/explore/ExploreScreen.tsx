@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl } from '../../components/ui';
+import { CompactText, SegmentedControl } from '../../components/ui';
 import type { TabParamList } from '../../navigation/types';
 import { ExploreBrowse } from './browse/ExploreBrowse';
 import { ExploreMap } from './ExploreMap';
@@ -32,10 +32,12 @@ export function ExploreScreen({
     <View style={styles.fill}>
       {/* The map stays mounted under Browse, so that it keeps its camera and its tiles. */}
       <View aria-hidden={isBrowsing} style={styles.fill}>
-        <ExploreMap
-          modeSwitch={renderModeSwitch('floating')}
-          onBrowse={() => navigation.setParams({ mode: 'browse' })}
-        />
+        <CompactText>
+          <ExploreMap
+            modeSwitch={renderModeSwitch('floating')}
+            onBrowse={() => navigation.setParams({ mode: 'browse' })}
+          />
+        </CompactText>
       </View>
       {isBrowsing && (
         <View style={StyleSheet.absoluteFill}>

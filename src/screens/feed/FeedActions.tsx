@@ -29,7 +29,7 @@ function FeedAction(props: FeedActionProps) {
   return (
     <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.action}>
       <Icon name={icon} size={29} color={color} />
-      <Text variant="tab" color="onMedia" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="tab" color="onMedia" numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {label}
       </Text>
     </Touchable>

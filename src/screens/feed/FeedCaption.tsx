@@ -61,7 +61,7 @@ export function FeedCaption({ place }: { place: PlaceDetail }) {
           color="onMedia"
           userText
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.15}
         >
           {place.name}
         </Text>

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CompactText } from '../../components/ui';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import type { TabParamList } from '../../navigation/types';
 import { ThemeContext, themes } from '../../styles';
@@ -27,22 +28,24 @@ export function FeedScreen({ navigation }: BottomTabScreenProps<TabParamList, 'F
 
   return (
     <ThemeContext value={themes.dark}>
-      <View style={styles.screen}>
-        {isFocused && <StatusBar style="light" />}
-        {mode === 'near' && center === null ? (
-          <FeedSkeleton />
-        ) : (
-          <FeedList
-            key={`${mode}:${passIndex}`}
-            center={center}
-            passIndex={passIndex}
-            playback={{ isAllowed: isFocused && isForeground, isMuted, setIsMuted }}
-            onRestart={feedMode.restart}
-            onShowWorldwide={() => selectMode('worldwide')}
-          />
-        )}
-        <FeedToolbar {...feedMode} />
-      </View>
+      <CompactText>
+        <View style={styles.screen}>
+          {isFocused && <StatusBar style="light" />}
+          {mode === 'near' && center === null ? (
+            <FeedSkeleton />
+          ) : (
+            <FeedList
+              key={`${mode}:${passIndex}`}
+              center={center}
+              passIndex={passIndex}
+              playback={{ isAllowed: isFocused && isForeground, isMuted, setIsMuted }}
+              onRestart={feedMode.restart}
+              onShowWorldwide={() => selectMode('worldwide')}
+            />
+          )}
+          <FeedToolbar {...feedMode} />
+        </View>
+      </CompactText>
     </ThemeContext>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { UnresolvedPlace } from '../../api/forwards';
-import { Badge, Button, Checkbox, Text } from '../../components/ui';
+import { Badge, Button, Checkbox, Text, useIsLargeText } from '../../components/ui';
 import { joinDetails } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../styles';
 import { MIN_CHECKED_CONFIDENCE, type ReviewPlace } from './reviewState';
@@ -23,13 +23,14 @@ export function SectionTitleRow({
   const styles = useStyles();
   return (
     <View style={[styles.segment, styles.titleRow]}>
-      <View style={[styles.text, styles.titleText]}>
-        <Text accessibilityRole="header" variant="bodyStrong">
-          {title}
-        </Text>
-        {hint && <Caption text={hint} />}
-      </View>
-      {action}
+      <RowContent trailing={action}>
+        <View style={styles.titleText}>
+          <Text accessibilityRole="header" variant="bodyStrong">
+            {title}
+          </Text>
+          {hint && <Caption text={hint} />}
+        </View>
+      </RowContent>
     </View>
   );
 }
@@ -39,6 +40,18 @@ function CardRow({ isLast, children }: { isLast: boolean; children: ReactNode })
   return (
     <View style={[styles.segment, isLast && styles.lastSegment]}>
       <View style={styles.row}>{children}</View>
+    </View>
+  );
+}
+
+/** Text with a badge or button at its end, or below it when the text is large. */
+function RowContent({ children, trailing }: { children: ReactNode; trailing: ReactNode }) {
+  const styles = useStyles();
+  const isStacked = useIsLargeText();
+  return (
+    <View style={isStacked ? styles.stackedContent : styles.content}>
+      <View style={[styles.text, !isStacked && styles.fill]}>{children}</View>
+      <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
     </View>
   );
 }
@@ -60,9 +73,8 @@ function PlaceText({
   details: string | null;
   note: string;
 }) {
-  const styles = useStyles();
   return (
-    <View style={styles.text}>
+    <>
       <Text variant="bodyStrong" userText>
         {name}
       </Text>
@@ -72,7 +84,7 @@ function PlaceText({
           {note}
         </Text>
       )}
-    </View>
+    </>
   );
 }
 
@@ -106,14 +118,13 @@ export function CandidateRow({ place, isLast, onChange }: CandidateRowProps) {
         onChange={onChange}
         style={styles.checkbox}
       >
-        <View style={styles.checkboxContent}>
+        <RowContent trailing={<Badge {...badge} />}>
           <PlaceText
             name={place.name}
             details={place.layer ? joinDetails(place.layer, place.address) : place.address}
             note={place.note}
           />
-          <Badge {...badge} style={styles.trailing} />
-        </View>
+        </RowContent>
       </Checkbox>
     </CardRow>
   );
@@ -129,23 +140,27 @@ export function UnresolvedRow({ place, isLast, onFind }: UnresolvedRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const address = place.address === place.name ? null : place.address;
+  const findButton = (
+    <Button
+      compact
+      variant="tonal"
+      icon="locate-outline"
+      label={t('forwards.review.findOnMap')}
+      accessibilityLabel={t('forwards.review.findNameOnMap', { name: place.name })}
+      onPress={onFind}
+      style={styles.findButton}
+    />
+  );
   return (
     <CardRow isLast={isLast}>
-      <View style={[styles.checkbox, styles.checkboxContent]}>
-        <PlaceText
-          name={place.name}
-          details={joinDetails(place.isSaved && t('forwards.review.saved'), address)}
-          note={place.note}
-        />
-        <Button
-          compact
-          variant="tonal"
-          icon="locate-outline"
-          label={t('forwards.review.findOnMap')}
-          accessibilityLabel={t('forwards.review.findNameOnMap', { name: place.name })}
-          onPress={onFind}
-          style={styles.findButton}
-        />
+      <View style={styles.checkbox}>
+        <RowContent trailing={findButton}>
+          <PlaceText
+            name={place.name}
+            details={joinDetails(place.isSaved && t('forwards.review.saved'), address)}
+            note={place.note}
+          />
+        </RowContent>
       </View>
     </CardRow>
   );
@@ -154,9 +169,6 @@ export function UnresolvedRow({ place, isLast, onFind }: UnresolvedRowProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   segment: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
   titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     marginTop: spacing.md,
     borderTopStartRadius: radii.card,
     borderTopEndRadius: radii.card,
@@ -165,8 +177,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   lastSegment: { borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
   row: { borderTopWidth: 1, borderTopColor: colors.border },
   checkbox: { paddingVertical: spacing.md },
-  checkboxContent: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1, gap: 1 },
-  trailing: { maxWidth: '42%' },
-  findButton: { maxWidth: '50%', paddingHorizontal: spacing.md },
+  stackedContent: { gap: spacing.xs },
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  text: { gap: 1 },
+  trailing: { maxWidth: '50%' },
+  stackedTrailing: { alignItems: 'flex-start' },
+  findButton: { paddingHorizontal: spacing.md },
 }));

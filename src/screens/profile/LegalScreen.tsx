@@ -38,7 +38,7 @@ export function LegalScreen({ route }: RootScreenProps<'Legal'>) {
                   variant="text"
                   icon="open-outline"
                   accessibilityRole="link"
-                  label={new URL(url).hostname}
+                  label={new URL(url).hostname.replace(/^www\./, '')}
                   onPress={() => openUrl(url)}
                   style={styles.link}
                 />
@@ -54,5 +54,10 @@ export function LegalScreen({ route }: RootScreenProps<'Legal'>) {
 const styles = StyleSheet.create({
   card: { gap: spacing.xl, padding: 20 },
   section: { gap: spacing.xs },
-  link: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -spacing.md },
+  link: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: 0,
+    marginBottom: -spacing.md,
+  },
 });

@@ -5,7 +5,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { SyncBadge } from '../../components/library';
 import { DirectionsMenu } from '../../components/place/DirectionsMenu';
-import { Card, Flag, IconButton, Photo, Text, Touchable } from '../../components/ui';
+import {
+  Card,
+  Flag,
+  IconButton,
+  Photo,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '../../components/ui';
 import { useLibrarySelector } from '../../contexts/LibraryContext';
 import { useLocation } from '../../contexts/LocationContext';
 import { useRemoveFromLibrary } from '../../hooks/useLibraryActions';
@@ -23,6 +31,7 @@ export function SavedPlaceRow({ row, collection }: { row: PlaceRow; collection: 
   const { position } = useLocation();
   const removeItem = useRemoveFromLibrary();
   const [isDirectionsOpen, setIsDirectionsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const { item, card } = row;
   // The saved map's token is the newer one if the map was shared again.
   const mapToken = useLibrarySelector(({ items }) => items.savedMaps.get(card.mapId)?.shareToken);
@@ -38,11 +47,13 @@ export function SavedPlaceRow({ row, collection }: { row: PlaceRow; collection: 
   );
   const content = (
     <>
-      <Photo
-        media={card.thumbnail && toMedia(card.thumbnail)}
-        category={card.category}
-        style={styles.thumbnail}
-      />
+      {!isLargeText && (
+        <Photo
+          media={card.thumbnail && toMedia(card.thumbnail)}
+          category={card.category}
+          style={styles.thumbnail}
+        />
+      )}
       <View style={styles.text}>
         <Text variant="bodyStrong" userText numberOfLines={2}>
           {card.name}

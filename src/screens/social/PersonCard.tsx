@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { UserSummary } from '../../api';
-import { Avatar, Card, Text, Touchable } from '../../components/ui';
+import { Avatar, Card, Text, Touchable, useIsLargeText } from '../../components/ui';
 import { spacing } from '../../styles';
 
 interface PersonCardProps {
@@ -14,6 +14,8 @@ interface PersonCardProps {
 }
 
 export function PersonCard({ user, subtitle, onPress, children }: PersonCardProps) {
+  const isStacked = useIsLargeText();
+  const identityStyle = [styles.row, !isStacked && styles.fill];
   const identity = (
     <>
       <Avatar user={user} size={44} />
@@ -30,18 +32,18 @@ export function PersonCard({ user, subtitle, onPress, children }: PersonCardProp
     </>
   );
   return (
-    <Card style={[styles.row, styles.card]}>
+    <Card style={[styles.card, !isStacked && styles.row]}>
       {onPress ? (
         <Touchable
           accessibilityRole="link"
           accessibilityLabel={user.displayName}
           onPress={onPress}
-          style={[styles.row, styles.fill]}
+          style={identityStyle}
         >
           {identity}
         </Touchable>
       ) : (
-        identity
+        <View style={identityStyle}>{identity}</View>
       )}
       {children}
     </Card>
@@ -50,6 +52,6 @@ export function PersonCard({ user, subtitle, onPress, children }: PersonCardProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  card: { padding: spacing.md },
+  card: { gap: spacing.md, padding: spacing.md },
   fill: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MapStatistics } from '../../api/social';
 import { CardsSkeleton, StateView } from '../../components/feedback';
-import { Card, Flag, Icon, Text, Touchable } from '../../components/ui';
+import { Card, Flag, Icon, Text, Touchable, useIsLargeText } from '../../components/ui';
 import { useMapStatistics } from '../../hooks/useSocialLists';
 import { formatNumber } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
@@ -92,6 +92,7 @@ function StatisticsList() {
 /** Each total, summed over `maps`. */
 function TotalsGrid({ maps }: { maps: MapStatistics[] }) {
   const { t } = useTranslation();
+  const isTwoColumns = useIsLargeText();
   return (
     <View style={styles.grid}>
       {totals.map(({ name, icon }) => {
@@ -102,7 +103,7 @@ function TotalsGrid({ maps }: { maps: MapStatistics[] }) {
             key={name}
             accessible
             accessibilityLabel={`${label}: ${value}`}
-            style={styles.total}
+            style={[styles.total, isTwoColumns && styles.wideTotal]}
           >
             <View style={styles.valueRow}>
               <Icon name={icon} size={17} color="primary" />
@@ -132,5 +133,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   total: { minWidth: '33.3%', paddingEnd: spacing.xs },
+  wideTotal: { width: '50%' },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '../../components/feedback';
-import { Badge, Icon, Text, Touchable } from '../../components/ui';
+import { Badge, CompactText, Icon, Text, Touchable } from '../../components/ui';
 import { createThemedStyles, radii, spacing } from '../../styles';
 import type { Pack } from './packs';
 
@@ -71,7 +71,9 @@ function PackCard({ pack, isSelected, disabled, onPress }: PackCardProps) {
     >
       {bestValue && (
         <View style={styles.ribbon}>
-          <Badge tone="accent" label={bestValue} />
+          <CompactText>
+            <Badge tone="accent" label={bestValue} />
+          </CompactText>
         </View>
       )}
       <Icon

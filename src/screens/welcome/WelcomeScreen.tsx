@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Text } from '../../components/ui';
 import { useLocale } from '../../i18n';
-import { createThemedStyles, radii, spacing } from '../../styles';
+import { COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../../styles';
 import { playHaptic } from '../../utils/haptics';
 import { StepPicture } from './StepPicture';
 import { welcomeSteps } from './steps';
@@ -45,7 +45,7 @@ export function WelcomeScreen({ onFinish }: { onFinish: () => void }) {
             <View style={styles.town}>
               <TownDrawing />
               <View style={[styles.toolbar, { marginTop: insets.top + spacing.md }]}>
-                <Text variant="heading" color="primary" maxFontSizeMultiplier={1.4}>
+                <Text variant="heading" color="primary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                   {t('common.appName')}
                 </Text>
                 <Button

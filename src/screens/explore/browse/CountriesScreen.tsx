@@ -4,7 +4,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Country } from '../../../api';
 import { QueryState, Skeleton, SkeletonGroup, StateView } from '../../../components/feedback';
-import { Screen, SearchField, Text, useListPadding } from '../../../components/ui';
+import { Screen, SearchField, Text, useIsLargeText, useListPadding } from '../../../components/ui';
 import { useCountries } from '../../../hooks/useCatalog';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -19,12 +19,13 @@ export function CountriesScreen({ route, navigation }: RootScreenProps<'Countrie
   const countriesQuery = useCountries();
   const refreshProps = usePullToRefresh(countriesQuery.refetch);
   const listPadding = useListPadding();
+  const isOneColumn = useIsLargeText();
 
   function renderGrid(countries: Country[]) {
     return (
       <View style={styles.grid}>
         {countries.map((country) => (
-          <View key={country.code} style={styles.cell}>
+          <View key={country.code} style={[styles.cell, isOneColumn && styles.wideCell]}>
             <CountryTile
               country={country}
               onPress={() => navigation.navigate('CountryMaps', { countryCode: country.code })}
@@ -111,5 +112,6 @@ const styles = StyleSheet.create({
   list: { paddingTop: 2 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
   cell: { width: '50%', padding: CELL_PADDING },
+  wideCell: { width: '100%' },
   heading: { marginTop: spacing.lg, marginBottom: spacing.xs, paddingHorizontal: spacing.xs },
 });

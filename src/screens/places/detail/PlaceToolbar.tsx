@@ -6,7 +6,13 @@ import type { Place } from '../../../api';
 import { SavePlaceButton } from '../../../components/library';
 import { PlaceSafetyButton } from '../../../components/social';
 import { BackButton, Text } from '../../../components/ui';
-import { createThemedStyles, MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../../styles';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  SCREEN_MARGIN,
+  spacing,
+} from '../../../styles';
 
 /** Excludes the top safe area. */
 export const PLACE_TOOLBAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.sm;
@@ -34,7 +40,12 @@ export function PlaceToolbar({ place, shareToken, isOnMedia }: PlaceToolbarProps
       <BackButton kind="close" variant={variant} />
       <View aria-hidden style={styles.title}>
         {!isOnMedia && (
-          <Text variant="bodyStrong" userText numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="bodyStrong"
+            userText
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {place.name}
           </Text>
         )}
