@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Category, Media } from '../../api';
+import { useReconnection } from '../../hooks/useReconnection';
 import { getCategoryStyle, useTheme, type Gradient, type IconName } from '../../styles';
 import { Icon } from './Icon';
 
@@ -37,6 +38,7 @@ export function Photo({
 }: PhotoProps) {
   const { colors } = useTheme();
   const [failedUris, setFailedUris] = useState<string[]>([]);
+  useReconnection(() => failedUris.length > 0 && setFailedUris([]));
   const fullUri = media?.kind === 'video' ? media.posterUrl : media?.url;
   // Saved maps store thumbnails only, so a full image that fails offline falls back to one.
   const uris = size === 'full' ? [fullUri, media?.thumbnailUrl] : [media?.thumbnailUrl];

@@ -106,6 +106,16 @@ test('a photo that fails to load shows the category gradient', async () => {
   expect(await screen.findByTestId('photo-fallback')).toBeOnTheScreen();
 });
 
+test('a photo that failed offline loads again on reconnecting', async () => {
+  const { setOnline } = renderWithProviders(<Photo media={buildMedia()} />, { isOnline: false });
+  fireEvent(screen.UNSAFE_getByProps({ recyclingKey: 'media-1' }), 'error');
+  await screen.findByTestId('photo-fallback');
+
+  setOnline(true);
+
+  expect(screen.queryByTestId('photo-fallback')).toBeNull();
+});
+
 test('a menu closes and runs the selected action', async () => {
   const onClose = jest.fn();
   const onPress = jest.fn();

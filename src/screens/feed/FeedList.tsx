@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PlaceDetail } from '../../api/social';
 import { ErrorState, loadNextPage } from '../../components/feedback';
-import { useIsOnline } from '../../contexts/ConnectivityContext';
 import { useFeed } from '../../hooks/useFeed';
+import { useReconnection } from '../../hooks/useReconnection';
 import { useServices } from '../../services/ServicesContext';
 import type { Coordinates } from '../../utils/geo/coordinates';
 import type { Playback } from './FeedMedia';
@@ -41,7 +41,6 @@ function usePagerPosition(places: PlaceDetail[]) {
 export function FeedList({ center, passIndex, playback, ...endActions }: FeedListProps) {
   const { Pager } = useServices();
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
   const { query, places } = useFeed(center, passIndex);
   const { index, pagerKey, setIndex } = usePagerPosition(places);
   const { fetchNextPage, isFetchNextPageError } = query;
@@ -51,12 +50,7 @@ export function FeedList({ center, passIndex, playback, ...endActions }: FeedLis
     if (isNearEnd) loadNextPage(query);
   });
 
-  const retryAfterReconnect = useEffectEvent(() => {
-    if (isFetchNextPageError) void fetchNextPage();
-  });
-  useEffect(() => {
-    if (isOnline) retryAfterReconnect();
-  }, [isOnline]);
+  useReconnection(() => isFetchNextPageError && void fetchNextPage());
 
   function renderStatus() {
     const isComplete = query.data !== undefined && !query.hasNextPage;

@@ -7,6 +7,7 @@ import type { Category, Media } from '../../api';
 import { Notice } from '../../components/feedback';
 import { LoopingVideo } from '../../components/LoopingVideo';
 import { Icon, Photo } from '../../components/ui';
+import { useReconnection } from '../../hooks/useReconnection';
 import { createThemedStyles, getCategoryStyle, radii, spacing } from '../../styles';
 
 const DOUBLE_PRESS_INTERVAL_MS = 300;
@@ -63,6 +64,7 @@ export function FeedMedia({ media, category, hasPlayer, playback, onDoublePress 
     setHasFailed(false);
     setRetryCount(retryCount + 1);
   }
+  useReconnection(() => hasFailed && reloadMedia());
 
   return (
     <Photo

@@ -125,6 +125,13 @@ describe('states', () => {
     await waitFor(() => expect(getVisiblePage().getByText('Place 1')).toBeOnTheScreen());
   });
 
+  test('a video that failed offline plays again on reconnecting', async () => {
+    const { setOnline } = await renderPlaces(buildVideoPlaces(0, 1), { isOnline: false });
+    act(() => getPlayingPlayers()[0].emitStatus('error'));
+    setOnline(true);
+    expect(getPlayingPlayers()).toHaveLength(1);
+  });
+
   test('a video that fails says so', async () => {
     await renderPlaces(buildVideoPlaces(0, 1));
     act(() => getPlayingPlayers()[0].emitStatus('error'));
