@@ -17,7 +17,6 @@ export const common = {
   share: 'Share',
   signIn: 'Sign in',
   undo: 'Undo',
-  unnamedUser: 'Traveller',
   tabs: { explore: 'Explore', feed: 'Feed', saved: 'Saved', myMaps: 'My Maps', profile: 'Profile' },
   placeCount_one: '{{count}} place',
   placeCount_other: '{{count, number}} places',

@@ -17,7 +17,6 @@ export const common = {
   share: 'שיתוף',
   signIn: 'כניסה',
   undo: 'ביטול',
-  unnamedUser: 'מטייל/ת',
   tabs: { explore: 'גילוי', feed: 'פיד', saved: 'שמורים', myMaps: 'המפות שלי', profile: 'פרופיל' },
   placeCount_one: 'מקום אחד',
   placeCount_two: 'שני מקומות',

@@ -64,7 +64,7 @@ export const MapHeader = memo(function MapHeader({ map, shareToken }: MapHeaderP
 function OwnerLink({ map }: { map: MapDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const name = map.owner.displayName || t('common.unnamedUser');
+  const name = map.owner.displayName;
   const content = (
     <>
       <Avatar user={map.owner} />
