@@ -54,7 +54,16 @@ beforeEach(() => {
   });
 });
 
-test('marking a visit gives a haptic tick, and Undo clears the mark', async () => {
+test('marking a visit gives a haptic tick', async () => {
+  renderWithProviders(<Controls />, { isOnline: false });
+
+  fireEvent.press(screen.getByRole('checkbox'));
+  await screen.findByRole('checkbox', { checked: true });
+
+  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('Undo clears the mark of a visit', async () => {
   renderWithProviders(<Controls />, { isOnline: false });
 
   fireEvent.press(screen.getByRole('checkbox'));
@@ -62,7 +71,6 @@ test('marking a visit gives a haptic tick, and Undo clears the mark', async () =
   fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
 
   expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
-  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a save that cannot be stored is reported', async () => {

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAccount, buildCreator, buildUserSummary } from '../../test/builders';
+import { pressButton } from '../../test/interactions';
 import { mockApi } from '../../test/mockApi';
 import { renderScreen } from '../../test/render';
 import { buildPage, buildPlaceDetail } from '../../test/socialBuilders';
@@ -11,10 +12,6 @@ import { BlockedUsersScreen } from '../screens/social/BlockedUsersScreen';
 jest.mock('expo-video', () => ({}));
 
 const user = buildAccount();
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function waitUntilSaved(queryClient) {
   await waitFor(() => expect(queryClient.isMutating()).toBe(0));

@@ -1,8 +1,8 @@
 import { MAX_DELAY_MS } from './backoff';
 import { RetryingTask } from './retryingTask';
 
-function createEnabledTask(work) {
-  const task = new RetryingTask(work);
+function createEnabledTask(attempt) {
+  const task = new RetryingTask(attempt);
   task.setEnabled(true);
   return task;
 }
@@ -11,32 +11,32 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('retries until the task succeeds, then stops', async () => {
-  const work = jest.fn(async () => {
-    if (work.mock.calls.length < 30) throw new Error('unreachable');
+  const attempt = jest.fn(async () => {
+    if (attempt.mock.calls.length < 30) throw new Error('unreachable');
   });
 
-  await createEnabledTask(work).run();
+  await createEnabledTask(attempt).run();
   await jest.advanceTimersByTimeAsync(100 * MAX_DELAY_MS);
 
-  expect(work).toHaveBeenCalledTimes(30);
+  expect(attempt).toHaveBeenCalledTimes(30);
 });
 
 test('merges the calls made during a run into one further run', async () => {
-  const work = jest.fn(async () => undefined);
-  const task = createEnabledTask(work);
+  const attempt = jest.fn(async () => undefined);
+  const task = createEnabledTask(attempt);
 
   await Promise.all([task.run(), task.run(), task.run()]);
 
-  expect(work).toHaveBeenCalledTimes(2);
+  expect(attempt).toHaveBeenCalledTimes(2);
 });
 
 test('does not retry once disabled', async () => {
-  const work = jest.fn().mockRejectedValue(new Error('unreachable'));
-  const task = createEnabledTask(work);
+  const attempt = jest.fn().mockRejectedValue(new Error('unreachable'));
+  const task = createEnabledTask(attempt);
   await task.run();
 
   task.setEnabled(false);
   await jest.advanceTimersByTimeAsync(MAX_DELAY_MS);
 
-  expect(work).toHaveBeenCalledTimes(1);
+  expect(attempt).toHaveBeenCalledTimes(1);
 });

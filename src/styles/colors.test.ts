@@ -16,8 +16,8 @@ function getContrast(...colors) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-const textOnGround = ['text', 'textSecondary', 'primary', 'accent', 'success', 'error'].flatMap(
-  (text) => ['background', 'surface', 'surfaceMuted'].map((ground) => [text, ground]),
+const textOnBackground = ['text', 'textSecondary', 'primary', 'accent', 'success', 'error'].flatMap(
+  (text) => ['background', 'surface', 'surfaceMuted'].map((background) => [text, background]),
 );
 const textOnContainer = ['primary', 'accent', 'success', 'error'].map((text) => [
   text,
@@ -26,17 +26,17 @@ const textOnContainer = ['primary', 'accent', 'success', 'error'].map((text) => 
 
 describe.each(Object.values(themes))('the $scheme scheme', ({ colors, headerGradient }) => {
   test.each([
-    ...textOnGround,
+    ...textOnBackground,
     ...textOnContainer,
     ['onPrimary', 'primary'],
     ['onInverseSurface', 'inverseSurface'],
     ['inversePrimary', 'inverseSurface'],
-  ])('%s is readable on %s', (text, ground) => {
-    expect(getContrast(colors[text], colors[ground])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  ])('%s is readable on %s', (text, background) => {
+    expect(getContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
-  test.each(headerGradient)('header text is readable on %s', (ground) => {
-    expect(getContrast(colors.onHeader, ground)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  test.each(headerGradient)('header text is readable on %s', (background) => {
+    expect(getContrast(colors.onHeader, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildAccount, buildMapDetail, buildPlace } from '../../../test/builders';
+import { pressButton } from '../../../test/interactions';
 import { createErrorReply, getRequests, mockApi, networkFailure } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/render';
 import { MapEditorScreen } from './MapEditorScreen';
@@ -16,10 +17,6 @@ const map = buildMapDetail({ id: 'map-1', ownerId: user.id, visibility: 'private
 function renderEditor(overrides = {}, account = user) {
   mockApi({ 'GET /maps/map-1': { ...map, ...overrides } });
   return renderScreen(MapEditorScreen, { params: { mapId: 'map-1' }, user: account });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function performAction(placeName, actionName) {

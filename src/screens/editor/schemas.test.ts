@@ -33,6 +33,11 @@ test('an emoji counts as one of a note’s 1,000 characters', () => {
   expect(parsePlace({ note: '🍰'.repeat(1001) }).success).toBe(false);
 });
 
+test('a discount holds up to 60 characters', () => {
+  expect(parsePlace({ discountText: 'a'.repeat(60) }).success).toBe(true);
+  expect(parsePlace({ discountText: 'a'.repeat(61) }).success).toBe(false);
+});
+
 test('only a public map requires a note', () => {
   expect(parsePlace({ note: ' ' }).success).toBe(true);
   expect(parsePlace({ note: ' ' }, true).success).toBe(false);

@@ -8,6 +8,7 @@ import {
   buildQuota,
   POST_LINK,
 } from '../../../test/forwardBuilders';
+import { pressButton } from '../../../test/interactions';
 import { createErrorReply, getRequests, mockApi, networkFailure } from '../../../test/mockApi';
 import { renderScreen, type RenderOptions } from '../../../test/render';
 import type { ForwardJob } from '../../api/forwards';
@@ -46,8 +47,6 @@ function submitLink(text: string, options: RenderOptions = { user }) {
 }
 
 const readPendingForwards = () => updatePendingForwards((forwards) => forwards);
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('a ready job', () => {
   test('leaves only the candidates below 0.4 unchecked', async () => {

@@ -46,11 +46,18 @@ function listTitles() {
   return screen.queryAllByText(/Cafés of Porto|Kyoto at dawn/).map(({ props }) => props.children);
 }
 
-test('lists saved maps newest first, with their state and visited progress', async () => {
+test('lists saved maps newest first', async () => {
   await renderSavedMaps();
-
   expect(listTitles()).toEqual([kyoto.title, porto.title]);
+});
+
+test('marks a guest’s maps as stored on this phone', async () => {
+  await renderSavedMaps();
   expect(screen.getAllByLabelText('On this phone')).toHaveLength(2);
+});
+
+test('shows the visited progress of a map', async () => {
+  await renderSavedMaps();
   expect(screen.getByRole('progressbar', { name: /1.* of .*1.* visited/ })).toBeOnTheScreen();
 });
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAccount } from '../../../test/builders';
 import { buildQuota } from '../../../test/forwardBuilders';
+import { pressButton } from '../../../test/interactions';
 import { createErrorReply, getRequests, mockApi, networkFailure } from '../../../test/mockApi';
 import { renderScreen, type RenderOptions } from '../../../test/render';
 import { RECEIPT_RETRY_INTERVAL_MS } from '../../contexts/PurchasesContext';
@@ -40,10 +41,6 @@ function renderStore(overrides: Partial<Billing> = {}, options: RenderOptions = 
   return { billing, ...renderScreen(StoreScreen, { user: buildAccount(), services, ...options }) };
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 beforeEach(() => mockQuota(2));
 afterEach(() => jest.useRealTimers());
 
@@ -66,12 +63,20 @@ test('buys the selected pack', async () => {
   expect(getRequests('POST /purchases').map((request) => request.body)).toEqual([RECEIPT]);
 });
 
-test('confirms a purchase with the new balance, and returns to the previous screen', async () => {
+test('confirms a purchase with the new balance', async () => {
   mockGrant();
-  const { goBack } = renderStore();
+  renderStore();
 
   await pressButton(BUY_LABEL);
+
   expect(await screen.findByText(/You have 12 forwards from packs/)).toBeOnTheScreen();
+});
+
+test('Continue after a purchase returns to the previous screen', async () => {
+  mockGrant();
+  const { goBack } = renderStore();
+  await pressButton(BUY_LABEL);
+
   await pressButton('Continue');
 
   expect(goBack).toHaveBeenCalled();

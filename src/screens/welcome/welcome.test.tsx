@@ -1,8 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildAccount, buildMapDetail } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakeServices';
+import { pressButton } from '../../../test/interactions';
 import { mockApi } from '../../../test/mockApi';
 import { App } from '../../App';
 import { saveSession } from '../../offline/sessionStorage';
@@ -20,10 +21,6 @@ afterEach(() => jest.useRealTimers());
 function launchApp(services = createFakeServices()) {
   mockApi({ 'GET /shared/AbC123': buildMapDetail() });
   render(<App services={services} />);
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 const findSelectedTab = (name) => screen.findByRole('tab', { name, selected: true });
@@ -61,11 +58,11 @@ test('a link to a tab opens that tab at the first launch', async () => {
 });
 
 test('a share opens its screen at the first launch', async () => {
-  function subscribe(listener) {
+  function deliverShare(listener) {
     listener(SHARE_URL);
     return () => {};
   }
-  launchApp(createFakeServices({ incomingShares: { subscribe } }));
+  launchApp(createFakeServices({ incomingShares: { subscribe: deliverShare } }));
   expect(await screen.findByText(MAP_TITLE)).toBeOnTheScreen();
 });
 
