@@ -8,7 +8,7 @@ use crate::error::ApiResult;
 use crate::events::{LiveEvent, publish_event};
 use crate::jobs::Job;
 use crate::jobs::queue::enqueue_job;
-use crate::models::account::{Account, AccountStatistics, EmailAddress};
+use crate::models::account::{Account, EmailAddress};
 use crate::models::text::{Bio, DisplayName};
 use crate::models::user::{Language, UserSummary};
 use crate::models::viewer::CurrentUser;
@@ -53,26 +53,6 @@ pub async fn get_account(state: &AppState, user_id: Uuid) -> sqlx::Result<Accoun
         terms_accepted_at: row.terms_accepted_at,
         created_at: row.created_at,
     })
-}
-
-pub async fn get_statistics(
-    executor: impl PgExecutor<'_>,
-    user_id: Uuid,
-) -> sqlx::Result<AccountStatistics> {
-    sqlx::query_as!(
-        AccountStatistics,
-        r#"SELECT count(*) FILTER (WHERE collection = 'visits') AS "visited_place_count!",
-               count(DISTINCT country_code) FILTER (WHERE collection = 'visits')
-                   AS "visited_country_count!",
-               count(*) FILTER (WHERE collection = 'saved_maps') AS "saved_map_count!",
-               count(*) FILTER (WHERE collection = 'saved_places') AS "saved_place_count!",
-               (SELECT count(*) FROM maps
-                WHERE owner_id = $1 AND deleted_at IS NULL AND NOT is_hidden) AS "map_count!"
-           FROM library_entries WHERE user_id = $1 AND is_present"#,
-        user_id,
-    )
-    .fetch_one(executor)
-    .await
 }
 
 /// Leaves a field that is `None` unchanged. An empty `bio` removes it.

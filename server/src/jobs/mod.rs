@@ -25,12 +25,12 @@ const DAY: Duration = Duration::from_secs(24 * 3600);
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Job {
-    NotifyFollowers { map_id: uuid::Uuid },
+    NotifyFollowers { map_id: Uuid },
     DeleteExpiredRows,
     FailOverdueForwards,
-    RunForward { id: uuid::Uuid },
+    RunForward { id: Uuid },
     PurgeDeletedAccounts,
-    SendCode { request_id: uuid::Uuid },
+    SendCode { request_id: Uuid },
     DeleteOrphanedObjects,
     FinishPurchase { purchase_id: Uuid },
     ReconcileRefunds,

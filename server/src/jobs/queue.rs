@@ -93,16 +93,6 @@ pub async fn enqueue_job(connection: &mut PgConnection, job: Job) -> ApiResult<(
         .await
 }
 
-pub async fn enqueue_delayed_job(
-    connection: &mut PgConnection,
-    job: Job,
-    delay: Duration,
-) -> ApiResult<()> {
-    QueuedJob::from(job)
-        .push_task(connection, |task| task.run_after(delay))
-        .await
-}
-
 /// Enqueues `job` unless some process has already done so in the current `interval`.
 pub async fn enqueue_recurring_job(
     pool: &sqlx::PgPool,

@@ -115,17 +115,6 @@ pub struct Account {
     pub created_at: DateTime<Utc>,
 }
 
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct AccountStatistics {
-    pub visited_place_count: i64,
-    pub visited_country_count: i64,
-    pub saved_map_count: i64,
-    pub saved_place_count: i64,
-    /// The user's own maps, of any visibility.
-    pub map_count: i64,
-}
-
 #[cfg(test)]
 mod tests {
     use super::*;

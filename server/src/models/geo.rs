@@ -4,6 +4,8 @@ use fondmap_search::Point;
 use serde::Deserialize;
 use utoipa::ToSchema;
 
+use crate::error::{ApiError, ApiResult};
+
 pub const NEARBY_RADIUS_METERS: f64 = 25_000.0;
 
 /// Degrees from -90 to 90.
@@ -59,8 +61,7 @@ impl Coordinates {
     pub fn from_optional_fields(
         lat: Option<Latitude>,
         lng: Option<Longitude>,
-    ) -> crate::error::ApiResult<Option<Self>> {
-        use crate::error::ApiError;
+    ) -> ApiResult<Option<Self>> {
         match (lat, lng) {
             (Some(lat), Some(lng)) => Ok(Some(Self { lat, lng })),
             (None, None) => Ok(None),

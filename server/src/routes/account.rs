@@ -7,7 +7,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use crate::db::{account_export, accounts};
 use crate::error::ApiResult;
 use crate::http::input::ValidJson;
-use crate::models::account::{Account, AccountStatistics, NewPassword};
+use crate::models::account::{Account, NewPassword};
 use crate::models::text::{Bio, DisplayName};
 use crate::models::viewer::CurrentUser;
 use crate::passwords::hash_password;
@@ -18,7 +18,6 @@ pub fn configure(config: &mut ServiceConfig) {
         .service(get_account)
         .service(update_profile)
         .service(delete_account)
-        .service(get_statistics)
         .service(accept_terms)
         .service(set_password)
         .service(export_account);
@@ -79,18 +78,6 @@ async fn delete_account(state: web::Data<AppState>, user: CurrentUser) -> ApiRes
     accounts::delete_account(&mut transaction, user.id).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
-}
-
-/// Returns the counts on the caller's profile card.
-#[utoipa::path(responses((status = 200, description = "The counts", body = AccountStatistics)))]
-#[get("/me/statistics")]
-async fn get_statistics(
-    state: web::Data<AppState>,
-    user: CurrentUser,
-) -> ApiResult<web::Json<AccountStatistics>> {
-    Ok(web::Json(
-        accounts::get_statistics(&state.pool, user.id).await?,
-    ))
 }
 
 /// Records that the caller accepts the terms of use.

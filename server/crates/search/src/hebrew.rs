@@ -15,11 +15,6 @@ pub fn contains_letter(text: &str) -> bool {
     text.contains(is_letter)
 }
 
-/// Returns whether the normalised `word` is only a prefix, as `ב` is in `ב-Majestic`.
-pub fn is_prefix(word: &str) -> bool {
-    PREFIXES.contains(&word)
-}
-
 /// Returns the normalised `word` without each prefix that it could start with, longest stem first.
 ///
 /// The result is ambiguous (`שבר` yields `בר`), so callers rank the unstripped word higher.

@@ -16,7 +16,6 @@ pub fn list_rows() -> Vec<Row> {
         Row::new("GET /me", allow_signed_in(200)),
         Row::new("PATCH /me", allow_signed_in(200)).with_json(json!({ "displayName": "Name" })),
         Row::new("DELETE /me", allow_signed_in(204)),
-        Row::new("GET /me/statistics", allow_signed_in(200)),
         Row::new("PUT /me/terms", allow_signed_in(200)),
         Row::new("PUT /me/password", allow_signed_in(200))
             .with_json(json!({ "password": "$new_id" })),
