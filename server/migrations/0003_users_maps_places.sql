@@ -91,6 +91,8 @@ CREATE TABLE places (
     sort_order integer NOT NULL,
     booking_url text,
     discount_text text,
+    -- The place that "Add to my map" copied this one from.
+    source_place_id uuid REFERENCES places ON DELETE SET NULL,
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL DEFAULT now(),
     deleted_at timestamptz,
@@ -98,13 +100,19 @@ CREATE TABLE places (
     tile_key bigint NOT NULL GENERATED ALWAYS AS (position_tile_key(lat, lng)) STORED,
     -- Copied from the map by triggers, so that partial indexes can cover public reads.
     owner_id uuid NOT NULL,
-    is_public boolean NOT NULL
+    is_public boolean NOT NULL,
+    -- When the place was added or its map was published, whichever is later. Triggers keep it NULL
+    -- for a place that is not in the Feed.
+    feed_time timestamptz,
+    -- A constraint, so that it holds for publishing and for every way of adding or editing a place.
+    CONSTRAINT places_public_note_check CHECK (NOT is_public OR note <> '')
 );
 CREATE INDEX places_map_index ON places (map_id, sort_order);
 CREATE INDEX places_public_location_index ON places USING spgist (location)
-    INCLUDE (id, owner_id, category) WHERE is_public;
+    INCLUDE (id, owner_id, category, feed_time) WHERE is_public;
 CREATE INDEX places_public_tile_index ON places (tile_key) WHERE is_public;
 CREATE INDEX places_owner_index ON places (owner_id);
+CREATE INDEX places_source_index ON places (source_place_id) WHERE source_place_id IS NOT NULL;
 
 CREATE TABLE media (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -1,16 +1,9 @@
 -- The Feed shows public places that have media, ordered by feed_time.
 
--- When the place was added or its map was published, whichever is later. NULL outside the Feed.
-ALTER TABLE places ADD COLUMN feed_time timestamptz;
 CREATE INDEX places_feed_index ON places (feed_time, id) INCLUDE (owner_id)
     WHERE is_public AND feed_time IS NOT NULL;
 CREATE INDEX places_feed_by_owner_index ON places (owner_id, feed_time, id)
     WHERE is_public AND feed_time IS NOT NULL;
-
--- Near-me Feed pages come from the same index as nearby places.
-DROP INDEX places_public_location_index;
-CREATE INDEX places_public_location_index ON places USING spgist (location)
-    INCLUDE (id, owner_id, category, feed_time) WHERE is_public;
 
 CREATE FUNCTION compute_feed_time(place places) RETURNS timestamptz LANGUAGE sql STABLE AS $$
     SELECT greatest(published_at, place.created_at) FROM maps

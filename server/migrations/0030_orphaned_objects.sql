@@ -1,10 +1,4 @@
--- The place that "Add to my map" copied this one from.
-ALTER TABLE places ADD COLUMN source_place_id uuid REFERENCES places ON DELETE SET NULL;
-CREATE INDEX places_source_index ON places (source_place_id) WHERE source_place_id IS NOT NULL;
-
--- A constraint, so that it holds for publishing and for every way of adding or editing a place.
-ALTER TABLE places ADD CONSTRAINT places_public_note_check CHECK (NOT is_public OR note <> '');
-
+-- The job that removes the media of deleted places and maps reads these.
 CREATE INDEX places_deleted_index ON places (deleted_at) WHERE deleted_at IS NOT NULL;
 CREATE INDEX maps_deleted_index ON maps (deleted_at) WHERE deleted_at IS NOT NULL;
 
