@@ -14,3 +14,17 @@ CREATE TABLE orphan_candidates (
     PRIMARY KEY (owner_id, kind, object_id)
 );
 CREATE INDEX orphan_candidates_due_index ON orphan_candidates (check_after);
+
+-- The cascade from a place to its media would otherwise leave the objects in the bucket. A purged
+-- owner is already gone here, and the purge deletes all of their objects by prefix.
+CREATE FUNCTION record_orphaned_media() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO orphan_candidates (owner_id, kind, object_id)
+    SELECT users.id, 'media', media.id FROM users, media
+    WHERE users.id = OLD.owner_id AND media.place_id = OLD.id
+    ON CONFLICT DO NOTHING;
+    RETURN OLD;
+END
+$$;
+CREATE TRIGGER record_orphaned_media BEFORE DELETE ON places
+    FOR EACH ROW EXECUTE FUNCTION record_orphaned_media();

@@ -76,6 +76,26 @@ pub async fn update_profile(
     publish_event(connection, user_id, LiveEvent::AccountChanged).await
 }
 
+pub async fn become_creator(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    display_name: &DisplayName,
+    bio: &Bio,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE users SET is_creator = true, display_name = $2, bio = $3,
+             terms_accepted_at = coalesce(terms_accepted_at, now())
+         WHERE id = $1",
+        user_id,
+        display_name.as_str(),
+        bio.as_str(),
+    )
+    .execute(&mut *connection)
+    .await?;
+    index_users(connection, &[user_id]).await?;
+    publish_event(connection, user_id, LiveEvent::AccountChanged).await
+}
+
 pub async fn set_language(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,

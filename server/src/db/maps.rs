@@ -97,19 +97,25 @@ pub async fn load_map_summaries(
 }
 
 /// 404 when the map does not exist or the viewer may not see it.
+pub async fn load_map_summary(
+    state: &AppState,
+    viewer: &Viewer,
+    map_id: Uuid,
+) -> ApiResult<MapSummary> {
+    load_map_summaries(state, viewer, &[map_id])
+        .await?
+        .pop()
+        .ok_or_else(|| ApiError::not_found("map"))
+}
+
+/// Like [`load_map_summary`], with the map's places.
 pub async fn load_map_detail(
     state: &AppState,
     viewer: &Viewer,
     map_id: Uuid,
 ) -> ApiResult<MapDetail> {
-    let not_found = || ApiError::not_found("map");
-    let summary = load_map_summaries(state, viewer, &[map_id])
-        .await?
-        .pop()
-        .ok_or_else(not_found)?;
-    let owner = users::load_creator(state, viewer, summary.owner_id)
-        .await?
-        .ok_or_else(not_found)?;
+    let summary = load_map_summary(state, viewer, map_id).await?;
+    let owner = users::load_creator(state, viewer, summary.owner_id).await?;
     Ok(MapDetail {
         summary,
         places: places::load_map_places(state, viewer, map_id).await?,

@@ -2,6 +2,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use crate::db::search_index;
+use crate::error::{ApiError, ApiResult};
 use crate::models::text::DisplayName;
 use crate::models::user::{Creator, Language, UserSummary};
 use crate::models::viewer::Viewer;
@@ -62,10 +63,10 @@ pub async fn load_creators(
     Ok(creators.collect())
 }
 
-pub async fn load_creator(
-    state: &AppState,
-    viewer: &Viewer,
-    user_id: Uuid,
-) -> sqlx::Result<Option<Creator>> {
-    Ok(load_creators(state, viewer, &[user_id]).await?.pop())
+/// 404 when the user does not exist or the viewer may not see them.
+pub async fn load_creator(state: &AppState, viewer: &Viewer, user_id: Uuid) -> ApiResult<Creator> {
+    load_creators(state, viewer, &[user_id])
+        .await?
+        .pop()
+        .ok_or_else(|| ApiError::not_found("user"))
 }

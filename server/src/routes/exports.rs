@@ -53,11 +53,10 @@ async fn export_map(
     ValidQuery(query): ValidQuery<ExportQuery>,
 ) -> ApiResult<HttpResponse> {
     let viewer = user.into();
-    let summary = db::maps::load_map_summaries(&state, &viewer, &[*id])
-        .await?
-        .pop()
-        .filter(|summary| summary.owner_id == user.id)
-        .ok_or_else(|| ApiError::not_found("map"))?;
+    let summary = db::maps::load_map_summary(&state, &viewer, *id).await?;
+    if summary.owner_id != user.id {
+        return Err(ApiError::not_found("map"));
+    }
     let places = db::places::load_map_places(&state, &viewer, *id).await?;
 
     let format = match query.format {

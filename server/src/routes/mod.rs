@@ -4,6 +4,7 @@ mod account;
 mod account_deletion;
 mod assistant;
 mod auth;
+mod avatars;
 mod countries;
 mod creators;
 mod events;
@@ -39,6 +40,7 @@ pub fn configure(config: &mut ServiceConfig) {
     account_deletion::configure(config);
     assistant::configure(config);
     auth::configure(config);
+    avatars::configure(config);
     countries::configure(config);
     creators::configure(config);
     events::configure(config);

@@ -106,11 +106,7 @@ async fn render_map(
     map_id: Uuid,
     request: &PageRequest,
 ) -> ApiResult<String> {
-    let not_found = || ApiError::not_found("map");
-    let map = db::maps::load_map_summaries(state, viewer, &[map_id])
-        .await?
-        .pop()
-        .ok_or_else(not_found)?;
+    let map = db::maps::load_map_summary(state, viewer, map_id).await?;
     let page_count = (map.place_count as usize).div_ceil(PLACES_PER_PAGE).max(1);
     let page_number = request.page_number.clamp(1, page_count);
     let first_index = (page_number - 1) * PLACES_PER_PAGE;
@@ -121,9 +117,7 @@ async fn render_map(
         config: &state.config.pages,
         app_url: format!("{APP_URL_PREFIX}{}", request.path),
         page_url: state.urls.build_url(&request.path),
-        owner: db::users::load_creator(state, viewer, map.owner_id)
-            .await?
-            .ok_or_else(not_found)?,
+        owner: db::users::load_creator(state, viewer, map.owner_id).await?,
         country_name: db::pages::get_country_name(
             &state.pool,
             &map.country_code,

@@ -3,7 +3,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use crate::db;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::http::input::ValidQuery;
 use crate::models::map::MapSummary;
 use crate::models::page::{CursorQuery, Page};
@@ -23,9 +23,7 @@ async fn get_creator(
     viewer: Viewer,
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<CreatorProfile>> {
-    let creator = db::users::load_creator(&state, &viewer, *id)
-        .await?
-        .ok_or_else(|| ApiError::not_found("user"))?;
+    let creator = db::users::load_creator(&state, &viewer, *id).await?;
     Ok(web::Json(
         db::social::follows::load_creator_profile(&state.pool, &viewer, creator).await?,
     ))

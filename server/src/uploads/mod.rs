@@ -10,9 +10,9 @@ use uuid::Uuid;
 
 use crate::clients::object_store::ByteStream;
 use crate::db::media::MediaRow;
-pub use crate::db::media_writes::MediaTarget;
+use crate::db::media_writes::MediaTarget;
 use crate::db::orphans::{self, ObjectKind};
-use crate::db::{creators, media_writes};
+use crate::db::{avatars, media_writes};
 use crate::error::{ApiError, ApiResult};
 use crate::models::media::{MediaKind, MediaVariant};
 use crate::state::AppState;
@@ -101,7 +101,7 @@ async fn write_tracked_objects(
 pub async fn store_avatar(state: &AppState, user_id: Uuid, file: NamedTempFile) -> ApiResult<()> {
     let avatar_id = store_avatar_object(state, user_id, file).await?;
     let mut transaction = state.pool.begin().await?;
-    creators::replace_avatar(&mut transaction, user_id, Some(avatar_id)).await?;
+    avatars::replace_avatar(&mut transaction, user_id, Some(avatar_id)).await?;
     Ok(transaction.commit().await?)
 }
 

@@ -111,3 +111,28 @@ async fn a_lost_database_connection_makes_the_client_reconnect() {
     assert_eq!(receive_message(&mut socket).await, 1013);
     open_ready_socket(&server, &user).await;
 }
+
+#[tokio::test]
+async fn becoming_a_creator_is_announced() {
+    let server = TestServer::start().await;
+    let user = server.create_user("Noa").await;
+    let mut socket = open_ready_socket(&server, &user).await;
+
+    let profile = json!({ "displayName": "Noa", "bio": "A bio.", "acceptsTerms": true });
+    user.put("/me/creator", profile).await.expect_ok();
+
+    assert_eq!(receive_message(&mut socket).await, "account_changed");
+}
+
+#[tokio::test]
+async fn a_new_avatar_is_announced() {
+    let server = TestServer::start().await;
+    let user = server.create_user("Noa").await;
+    let mut socket = open_ready_socket(&server, &user).await;
+
+    user.put_form("/me/avatar", build_photo_form())
+        .await
+        .expect_ok();
+
+    assert_eq!(receive_message(&mut socket).await, "account_changed");
+}

@@ -1,5 +1,7 @@
 use fondmap_server::jobs::Job;
 use fondmap_server::models::map::Visibility;
+use fondmap_server::models::social::ReportTargetKind;
+use fondmap_server::moderation_commands::ModerationCommand;
 use uuid::Uuid;
 
 use crate::support::*;
@@ -27,6 +29,11 @@ async fn run_job_after_grace_period(server: &TestServer) {
         .execute_sql("UPDATE orphan_candidates SET check_after = now()")
         .await;
     run_job(server).await;
+}
+
+async fn remove_content(server: &TestServer, kind: ReportTargetKind, id: Uuid) {
+    let command = ModerationCommand::RemoveContent { kind, id };
+    command.run(&server.pool, &mut Vec::new()).await.unwrap();
 }
 
 async fn count_objects(server: &TestServer) -> usize {
@@ -110,4 +117,51 @@ async fn media_of_a_deleted_place_or_map_is_kept_for_28_days() {
             assert_eq!(count_objects(server).await, expected_count, "{table}");
         }
     }
+}
+
+#[tokio::test]
+async fn media_of_a_place_that_the_operator_removes_is_removed() {
+    let MapScenario {
+        server,
+        map,
+        place_id,
+        ..
+    } = MapScenario::start(Visibility::Public).await;
+    server.add_photo(&map, place_id).await;
+
+    remove_content(&server, ReportTargetKind::Place, place_id).await;
+    run_job_after_grace_period(&server).await;
+
+    assert_eq!(count_objects(&server).await, 0);
+}
+
+#[tokio::test]
+async fn media_of_a_map_that_the_operator_removes_is_removed() {
+    let MapScenario {
+        server,
+        map,
+        place_id,
+        ..
+    } = MapScenario::start(Visibility::Public).await;
+    server.add_photo(&map, place_id).await;
+
+    remove_content(&server, ReportTargetKind::Map, map.id).await;
+    run_job_after_grace_period(&server).await;
+
+    assert_eq!(count_objects(&server).await, 0);
+}
+
+#[tokio::test]
+async fn avatar_that_the_operator_clears_is_removed() {
+    let MapScenario { server, owner, .. } = MapScenario::start(Visibility::Public).await;
+    owner
+        .put_form("/me/avatar", build_photo_form())
+        .await
+        .expect_ok();
+    run_job_after_grace_period(&server).await;
+
+    remove_content(&server, ReportTargetKind::User, owner.id).await;
+    run_job_after_grace_period(&server).await;
+
+    assert_eq!(count_objects(&server).await, 0);
 }

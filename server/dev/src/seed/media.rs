@@ -51,7 +51,7 @@ pub async fn store_avatar(
     path: &Path,
 ) -> anyhow::Result<()> {
     let avatar_id = uploads::store_avatar_object(state, user_id, copy_file(path)?).await?;
-    db::creators::replace_avatar(connection, user_id, Some(avatar_id)).await?;
+    db::avatars::replace_avatar(connection, user_id, Some(avatar_id)).await?;
     Ok(())
 }
 

@@ -6,6 +6,7 @@ use serde::Serialize;
 use sqlx::{PgExecutor, PgPool};
 use uuid::Uuid;
 
+use crate::db::avatars;
 use crate::models::social::{ReportReason, ReportTargetKind};
 
 #[derive(Serialize)]
@@ -46,12 +47,7 @@ pub async fn resolve_reports(executor: impl PgExecutor<'_>, target_id: Uuid) -> 
 /// Deletes a map, place or comment beyond its author's Undo, or clears a user's bio and avatar.
 pub async fn remove_content(pool: &PgPool, kind: ReportTargetKind, id: Uuid) -> anyhow::Result<()> {
     let query = match kind {
-        ReportTargetKind::User => {
-            sqlx::query!(
-                "UPDATE users SET bio = NULL, avatar_id = NULL WHERE id = $1",
-                id
-            )
-        }
+        ReportTargetKind::User => sqlx::query!("UPDATE users SET bio = NULL WHERE id = $1", id),
         ReportTargetKind::Map => sqlx::query!("DELETE FROM maps WHERE id = $1", id),
         // Updating the map first follows the lock order and makes phones refresh their copy.
         ReportTargetKind::Place => sqlx::query!(
@@ -67,6 +63,9 @@ pub async fn remove_content(pool: &PgPool, kind: ReportTargetKind, id: Uuid) -> 
     let mut transaction = pool.begin().await?;
     let result = query.execute(&mut *transaction).await?;
     ensure!(result.rows_affected() > 0, "no {kind:?} has id {id}");
+    if matches!(kind, ReportTargetKind::User) {
+        avatars::replace_avatar(&mut transaction, id, None).await?;
+    }
     resolve_reports(&mut *transaction, id).await?;
     Ok(transaction.commit().await?)
 }

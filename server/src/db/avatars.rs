@@ -1,33 +1,11 @@
-//! The parts of a user's public profile that authoring needs. Writes run in a transaction.
-
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use crate::db::orphans::{self, ObjectKind};
-use crate::db::search_index::index_users;
-use crate::error::ApiResult;
-use crate::models::text::{Bio, DisplayName};
+use crate::events::{LiveEvent, publish_event};
 
-pub async fn become_creator(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    display_name: &DisplayName,
-    bio: &Bio,
-) -> ApiResult<()> {
-    sqlx::query!(
-        "UPDATE users SET is_creator = true, display_name = $2, bio = $3,
-             terms_accepted_at = coalesce(terms_accepted_at, now())
-         WHERE id = $1",
-        user_id,
-        display_name.as_str(),
-        bio.as_str(),
-    )
-    .execute(&mut *connection)
-    .await?;
-    Ok(index_users(connection, &[user_id]).await?)
-}
-
-/// Sets or clears the avatar, and schedules the removal of the file that it replaces.
+/// Sets or clears the avatar, and schedules the removal of the file that it replaces. Call it in
+/// a transaction.
 pub async fn replace_avatar(
     connection: &mut PgConnection,
     user_id: Uuid,
@@ -46,10 +24,10 @@ pub async fn replace_avatar(
     )
     .execute(&mut *connection)
     .await?;
-    match replaced_id {
-        Some(id) => orphans::insert_candidate(connection, user_id, ObjectKind::Avatar, id).await,
-        None => Ok(()),
+    if let Some(id) = replaced_id {
+        orphans::insert_candidate(&mut *connection, user_id, ObjectKind::Avatar, id).await?;
     }
+    publish_event(connection, user_id, LiveEvent::AccountChanged).await
 }
 
 /// Whether `avatar_id` is the current avatar of an active user.
