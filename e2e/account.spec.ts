@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { expect, generateEmail, test } from './support';
+import { expect, generateEmail, listMessages, test, waitForSignInCode } from './support';
 import { enterMailedCode } from './support/signIn';
 
 const path = '/profile';
@@ -32,6 +32,10 @@ test('a password set on one phone signs in on another', async ({ openApp, user }
   const firstPhone = await openApp({ path, user });
   await pressButton(firstPhone, 'Set a password');
   await firstPhone.getByLabel('New password').fill('correct horse');
+  const knownMessageCount = (await listMessages(user.email)).length;
+  await pressButton(firstPhone, 'Email me a code');
+  const code = await waitForSignInCode(user.email, knownMessageCount);
+  await firstPhone.getByRole('textbox', { name: 'Six-digit code' }).fill(code);
   await pressButton(firstPhone, 'Save');
   await firstPhone.getByText('Password saved').waitFor();
 

@@ -45,7 +45,8 @@ export function useUpdateProfile() {
 export function useSetPassword() {
   const { account, updateAccount } = useSession();
   return useMutation({
-    mutationFn: (password: string) => requestApi('put', '/me/password', { body: { password } }),
+    mutationFn: (body: { password: string; code: string }) =>
+      requestApi('put', '/me/password', { body }),
     onSuccess: () => account && updateAccount({ ...account, hasPassword: true }),
   });
 }

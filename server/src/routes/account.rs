@@ -1,13 +1,14 @@
+use actix_web::http::StatusCode;
 use actix_web::http::header::{CacheControl, CacheDirective, ContentDisposition};
 use actix_web::{HttpResponse, delete, get, patch, put, web};
 use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::db::{account_export, accounts};
-use crate::error::ApiResult;
+use crate::db::{account_export, accounts, mail_codes};
+use crate::error::{ApiError, ApiResult};
 use crate::http::input::ValidJson;
-use crate::models::account::{Account, NewPassword};
+use crate::models::account::{Account, CodePurpose, EmailAddress, MailCode, NewPassword};
 use crate::models::text::{Bio, DisplayName};
 use crate::models::viewer::CurrentUser;
 use crate::passwords::hash_password;
@@ -34,6 +35,8 @@ struct ProfileUpdate {
 #[derive(Deserialize, ToSchema)]
 struct PasswordUpdate {
     password: NewPassword,
+    /// A code that `POST /auth/codes` mailed to the account's address.
+    code: MailCode,
 }
 
 /// Returns the caller's account.
@@ -92,6 +95,9 @@ async fn accept_terms(
 }
 
 /// Sets or replaces the password, and ends the user's other sessions.
+///
+/// It needs a mailed code, so that a stolen session cannot take over the account. A wrong code is
+/// 403 `invalid_code`, because 401 tells a client that its session has ended.
 #[utoipa::path(
     request_body = PasswordUpdate,
     responses((status = 200, description = "The account", body = Account))
@@ -102,8 +108,18 @@ async fn set_password(
     user: CurrentUser,
     ValidJson(update): ValidJson<PasswordUpdate>,
 ) -> ApiResult<web::Json<Account>> {
+    let account = accounts::get_account(&state, user.id).await?;
+    let email = EmailAddress::try_from(account.email).map_err(ApiError::internal)?;
+    let (mut transaction, _) =
+        mail_codes::consume_code(&state, &email, CodePurpose::SignIn, &update.code)
+            .await
+            .map_err(|mut error| {
+                if error.status == StatusCode::UNAUTHORIZED {
+                    error.status = StatusCode::FORBIDDEN;
+                }
+                error
+            })?;
     let password_hash = hash_password(update.password.as_str()).await?;
-    let mut transaction = state.pool.begin().await?;
     accounts::set_password_hash(&mut *transaction, user.id, &password_hash).await?;
     accounts::end_sessions(&mut transaction, user.id, Some(user.session_id)).await?;
     transaction.commit().await?;

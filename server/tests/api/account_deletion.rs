@@ -62,15 +62,8 @@ async fn create_user_with_data(server: &TestServer) -> (TestUser, TestUser) {
     let forward =
         json!({ "url": "https://www.instagram.com/p/AbCdEfGhIjK/", "caption": UNIQUE_TEXT });
     user.post("/forwards", forward).await.expect_ok();
-    user.put("/me/password", json!({ "password": "a password" }))
-        .await
-        .expect_ok();
-    server
-        .guest()
-        .post("/auth/codes", json!({ "email": user.email }))
-        .await
-        .expect_ok();
-    server.run_due_jobs().await;
+    server.set_password(&user, "a password").await;
+    server.receive_code(&user.email).await;
     (user, other_user)
 }
 
@@ -144,13 +137,7 @@ async fn a_new_account_with_the_same_address_survives_the_purge() {
     server
         .execute_sql("UPDATE users SET deleted_at = now()")
         .await;
-    server
-        .guest()
-        .post("/auth/codes", json!({ "email": user.email }))
-        .await
-        .expect_ok();
-    server.run_due_jobs().await;
-    let body = json!({ "email": user.email, "code": server.read_mailed_code(&user.email) });
+    let body = json!({ "email": user.email, "code": server.receive_code(&user.email).await });
     let session = server
         .guest()
         .post("/auth/sessions", body)
@@ -182,13 +169,7 @@ async fn the_web_page_deletes_an_account_with_a_mailed_code() {
 async fn a_sign_in_code_does_not_delete_an_account() {
     let server = TestServer::start().await;
     let user = server.create_user("Noa").await;
-    server
-        .guest()
-        .post("/auth/codes", json!({ "email": user.email }))
-        .await
-        .expect_ok();
-    server.run_due_jobs().await;
-    let code = server.read_mailed_code(&user.email);
+    let code = server.receive_code(&user.email).await;
 
     let reply = submit_form(&server, &[("email", &user.email), ("code", &code)]).await;
 

@@ -1,21 +1,17 @@
 //! Black-box tests. Each starts the server on a free port, with a database of its own.
 
+mod account;
 mod account_deletion;
 mod admission;
 mod assistant;
-mod concurrent_writes;
-mod exports;
-mod feed;
-mod geocoding;
-mod purchases;
-mod search;
-mod support;
-
-mod account;
 mod authorization;
 mod browse;
+mod concurrent_writes;
 mod configuration;
+mod exports;
+mod feed;
 mod forwards;
+mod geocoding;
 mod jobs;
 mod library_content;
 mod library_sync;
@@ -25,12 +21,17 @@ mod map_editing;
 mod nearby;
 mod orphaned_objects;
 mod pages;
+mod passwords;
 mod place_copies;
 mod place_editing;
+mod purchases;
 mod requests;
+mod search;
 mod sharing;
 mod sign_in;
 mod social;
+mod support;
 mod tiles;
 mod uploads;
+mod user_limits;
 mod visibility;

@@ -13,27 +13,10 @@ async fn request_code(server: &TestServer) -> Reply {
         .await
 }
 
-/// Requests a code, runs the mail job and returns the code.
-async fn receive_code(server: &TestServer) -> String {
-    request_code(server).await.expect_ok();
-    server.run_due_jobs().await;
-    server.read_mailed_code(EMAIL)
-}
-
 async fn submit_code(server: &TestServer, code: &str) -> Reply {
     server
         .guest()
         .post("/auth/sessions", json!({ "email": EMAIL, "code": code }))
-        .await
-}
-
-async fn submit_password(server: &TestServer, email: &str, password: &str) -> Reply {
-    server
-        .guest()
-        .post(
-            "/auth/sessions",
-            json!({ "email": email, "password": password }),
-        )
         .await
 }
 
@@ -48,7 +31,7 @@ fn create_client(server: &TestServer, session: &Value) -> ApiClient {
 #[tokio::test]
 async fn a_mailed_code_creates_an_account() {
     let server = TestServer::start().await;
-    let code = receive_code(&server).await;
+    let code = server.receive_code(EMAIL).await;
 
     let session = submit_code(&server, &code).await.expect_ok();
 
@@ -77,10 +60,10 @@ async fn the_job_worker_sends_the_mail() {
 #[tokio::test]
 async fn case_and_surrounding_spaces_name_the_same_account() {
     let server = TestServer::start().await;
-    let first = submit_code(&server, &receive_code(&server).await)
+    let first = submit_code(&server, &server.receive_code(EMAIL).await)
         .await
         .expect_ok();
-    let body = json!({ "email": " NOA@Example.com ", "code": receive_code(&server).await });
+    let body = json!({ "email": " NOA@Example.com ", "code": server.receive_code(EMAIL).await });
 
     let second = server
         .guest()
@@ -128,7 +111,7 @@ async fn the_mail_language_defaults_to_accept_language() {
 #[tokio::test]
 async fn a_used_code_fails() {
     let server = TestServer::start().await;
-    let code = receive_code(&server).await;
+    let code = server.receive_code(EMAIL).await;
     submit_code(&server, &code).await.expect_ok();
 
     submit_code(&server, &code)
@@ -139,7 +122,7 @@ async fn a_used_code_fails() {
 #[tokio::test]
 async fn an_expired_code_fails() {
     let server = TestServer::start().await;
-    let code = receive_code(&server).await;
+    let code = server.receive_code(EMAIL).await;
     server
         .execute_sql("UPDATE mail_codes SET expires_at = expires_at - interval '10 min'")
         .await;
@@ -152,7 +135,7 @@ async fn an_expired_code_fails() {
 #[tokio::test]
 async fn a_new_request_invalidates_the_previous_code() {
     let server = TestServer::start().await;
-    let code = receive_code(&server).await;
+    let code = server.receive_code(EMAIL).await;
     request_code(&server).await.expect_ok();
 
     submit_code(&server, &code)
@@ -163,7 +146,7 @@ async fn a_new_request_invalidates_the_previous_code() {
 #[tokio::test]
 async fn the_fifth_attempt_succeeds() {
     let server = TestServer::start().await;
-    let code = receive_code(&server).await;
+    let code = server.receive_code(EMAIL).await;
     for _ in 0..4 {
         submit_code(&server, create_wrong_code(&code))
             .await
@@ -176,7 +159,7 @@ async fn the_fifth_attempt_succeeds() {
 #[tokio::test]
 async fn the_sixth_attempt_fails_on_any_process() {
     let server = TestServer::start().await;
-    let code = receive_code(&server).await;
+    let code = server.receive_code(EMAIL).await;
     join_all((0..5).map(|_| submit_code(&server, create_wrong_code(&code)))).await;
 
     submit_code(&server.start_peer().await, &code)
@@ -188,13 +171,11 @@ async fn the_sixth_attempt_fails_on_any_process() {
 async fn concurrent_uses_of_one_code_give_one_session() {
     let server = TestServer::start().await;
     let peer = server.start_peer().await;
-    let code = receive_code(&server).await;
+    let code = server.receive_code(EMAIL).await;
 
     let replies = join_all([&server, &peer, &server, &peer].map(|to| submit_code(to, &code))).await;
 
-    let mut statuses: Vec<u16> = replies.iter().map(|reply| reply.status).collect();
-    statuses.sort_unstable();
-    assert_eq!(statuses, [200, 401, 401, 401]);
+    assert_eq!(sort_statuses(&replies), [200, 401, 401, 401]);
 }
 
 #[tokio::test]
@@ -247,7 +228,7 @@ async fn retries_during_an_smtp_outage_use_up_no_resends() {
     }
 
     server.services.mail.set_available(true);
-    let code = receive_code(&server).await;
+    let code = server.receive_code(EMAIL).await;
     server.run_delayed_jobs().await;
 
     assert_eq!(server.services.mail.list_messages(Some(EMAIL)).len(), 1);
@@ -257,7 +238,7 @@ async fn retries_during_an_smtp_outage_use_up_no_resends() {
 #[tokio::test]
 async fn the_code_is_in_no_table_and_no_log() {
     let server = TestServer::start().await;
-    let code = receive_code(&server).await;
+    let code = server.receive_code(EMAIL).await;
     submit_code(&server, create_wrong_code(&code)).await;
 
     // Six digits can occur by chance inside a timestamp or an id, so only whole values count.
@@ -292,77 +273,16 @@ async fn a_signed_out_token_is_401() {
 }
 
 #[tokio::test]
-async fn a_password_signs_in_once_it_is_set() {
-    let server = TestServer::start().await;
-    let user = server.create_user("Noa").await;
-    user.put("/me/password", json!({ "password": "café סיסמה" }))
-        .await
-        .expect_ok();
-
-    let session = submit_password(&server, &user.email, "cafe\u{301} סיסמה")
-        .await
-        .expect_ok();
-
-    assert_eq!(session["user"]["hasPassword"], true);
-}
-
-#[tokio::test]
-async fn a_wrong_password_and_an_unknown_address_get_the_same_reply() {
-    let server = TestServer::start().await;
-    let user = server.create_user("Noa").await;
-    user.put("/me/password", json!({ "password": "correct password" }))
-        .await
-        .expect_ok();
-
-    let wrong_password = submit_password(&server, &user.email, "wrong password").await;
-    let unknown_address = submit_password(&server, EMAIL, "wrong password").await;
-
-    wrong_password.expect_error(401, "invalid_credentials");
-    assert_eq!(wrong_password.text(), unknown_address.text());
-}
-
-#[tokio::test]
-async fn the_eleventh_password_attempt_is_refused() {
-    let server = TestServer::start().await;
-    let user = server.create_user("Noa").await;
-    user.put("/me/password", json!({ "password": "correct password" }))
-        .await
-        .expect_ok();
-    join_all((0..10).map(|_| submit_password(&server, &user.email, "wrong password"))).await;
-
-    let reply = submit_password(&server, &user.email, "correct password").await;
-
-    reply.expect_error(429, "too_many_attempts");
-}
-
-#[tokio::test]
-async fn a_password_change_ends_the_other_sessions() {
-    let server = TestServer::start().await;
-    let user = server.create_user("Noa").await;
-    let other_phone = server.create_session(&user).await;
-
-    user.put("/me/password", json!({ "password": "a new password" }))
-        .await
-        .expect_ok();
-
-    other_phone
-        .get("/me")
-        .await
-        .expect_error(401, "unauthorized");
-    user.get("/me").await.expect_ok();
-}
-
-#[tokio::test]
 async fn a_suspended_account_cannot_sign_in() {
     let server = TestServer::start().await;
-    submit_code(&server, &receive_code(&server).await)
+    submit_code(&server, &server.receive_code(EMAIL).await)
         .await
         .expect_ok();
     server
         .execute_sql("UPDATE users SET suspended_at = now()")
         .await;
 
-    submit_code(&server, &receive_code(&server).await)
+    submit_code(&server, &server.receive_code(EMAIL).await)
         .await
         .expect_error(403, "account_suspended");
 }

@@ -64,6 +64,7 @@ export const account = {
       'A password lets you sign in without waiting for a code. Saving it signs you out on your other phones.',
     label: 'New password',
     length: 'Use {{min}} to {{max}} characters.',
+    codeReason: 'To confirm it’s you, we’ll send a code to {{email}}.',
     saved: 'Password saved',
   },
   signOut: {

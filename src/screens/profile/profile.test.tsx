@@ -89,15 +89,49 @@ describe('editing the profile', () => {
   });
 });
 
-test('a short password is refused without a request', async () => {
-  renderProfile();
-  await pressButton('Set a password');
+describe('setting a password', () => {
+  async function requestCode(password) {
+    renderProfile();
+    await pressButton('Set a password');
+    fireEvent.changeText(screen.getByLabelText('New password'), password);
+    await pressButton('Email me a code');
+  }
 
-  fireEvent.changeText(screen.getByLabelText('New password'), '🔑🔑🔑🔑');
-  await pressButton('Save');
+  async function saveWithCode(code) {
+    fireEvent.changeText(await screen.findByLabelText('Six-digit code'), code);
+    await pressButton('Save');
+  }
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('Use 8 to 128 characters.');
-  expect(getRequests('PUT /me/password')).toEqual([]);
+  test('a short password is refused without a request', async () => {
+    await requestCode('🔑🔑🔑🔑');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Use 8 to 128 characters.');
+    expect(getRequests('POST /auth/codes')).toEqual([]);
+  });
+
+  test('the password is sent with the mailed code', async () => {
+    mockApi({ 'POST /auth/codes': null, 'PUT /me/password': user });
+    await requestCode('correct horse');
+    await saveWithCode('123456');
+
+    await screen.findByText('Password saved');
+    expect(getRequests('PUT /me/password')[0].body).toEqual({
+      password: 'correct horse',
+      code: '123456',
+    });
+  });
+
+  test('a wrong code keeps the typed password', async () => {
+    mockApi({
+      'POST /auth/codes': null,
+      'PUT /me/password': createErrorReply(403, 'invalid_code'),
+    });
+    await requestCode('correct horse');
+    await saveWithCode('000000');
+
+    expect(await screen.findByText(/^That code is wrong/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('New password')).toHaveDisplayValue('correct horse');
+  });
 });
 
 describe('signing out', () => {

@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api';
+import { CODE_LENGTH, CodeField } from '../../components/CodeField';
 import { ErrorNotice, Notice } from '../../components/feedback';
 import { Button } from '../../components/ui';
 import { useSendSignInCode, useSignIn } from '../../hooks/useAccount';
-import { CODE_LENGTH, CodeField } from './CodeField';
 import { SignInCard } from './SignInCard';
 
 const RESEND_DELAY_MS = 30_000;

@@ -6,7 +6,7 @@ import { renderScreen } from '../../../test/render';
 import { requestApi } from '../../api';
 import { Button } from '../../components/ui';
 import { useRequireAccount } from '../../contexts/SignInGateContext';
-import { extractCode } from './CodeField';
+import { extractCode } from '../../components/CodeField';
 import { SignInScreen } from './SignInScreen';
 
 const session = { token: 'new-token', user: buildAccount(), isNewUser: false };

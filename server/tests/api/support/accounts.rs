@@ -32,6 +32,18 @@ impl TestServer {
         ApiClient::new(&self.url, Some(token.unwrap()))
     }
 
+    /// Requests a sign-in code, runs the mail job and returns the code.
+    pub async fn receive_code(&self, email: &str) -> String {
+        self.guest().post("/auth/codes", json!({ "email": email })).await.expect_ok();
+        self.run_due_jobs().await;
+        self.read_mailed_code(email)
+    }
+
+    pub async fn set_password(&self, user: &TestUser, password: &str) {
+        let body = json!({ "password": password, "code": self.receive_code(&user.email).await });
+        user.put("/me/password", body).await.expect_ok();
+    }
+
     /// The code in the newest message to `email`.
     pub fn read_mailed_code(&self, email: &str) -> String {
         let text = &self.services.mail.list_messages(Some(email))[0].text;

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Input, Text } from '../../components/ui';
-import { useLocale } from '../../i18n';
-import { createThemedStyles, radii, spacing } from '../../styles';
+import { useLocale } from '../i18n';
+import { createThemedStyles, radii, spacing } from '../styles';
+import { Input, Text } from './ui';
 
 export const CODE_LENGTH = 6;
 
