@@ -12,6 +12,7 @@ use url::Url;
 use crate::clients::mailer::MailConfig;
 use crate::clients::stores::StoreClients;
 
+use crate::db::attempt_limits::AttemptLimit;
 use crate::http::admission::AdmissionConfig;
 use crate::pages::config::PagesConfig;
 
@@ -76,6 +77,10 @@ pub struct Config {
     /// `None` starts one HTTP worker per CPU core.
     pub http_worker_count: Option<std::num::NonZeroUsize>,
     pub admission: AdmissionConfig,
+    /// One user's writes to maps, places and forwards.
+    pub edit_limit: AttemptLimit,
+    /// One user's photos, videos, avatars and imported files.
+    pub upload_limit: AttemptLimit,
     pub mail: MailConfig,
     pub s3: S3Config,
     /// Purchases from a store that is absent here grant nothing.
@@ -105,6 +110,14 @@ impl Config {
             cors_origins: variables.get_list("CORS_ORIGINS")?,
             http_worker_count: variables.get("HTTP_WORKER_COUNT")?,
             admission: AdmissionConfig::from_variables(variables)?,
+            edit_limit: AttemptLimit::for_user_writes(
+                "edits",
+                variables.get("USER_EDIT_LIMIT")?.unwrap_or(1000),
+            ),
+            upload_limit: AttemptLimit::for_user_writes(
+                "uploads",
+                variables.get("USER_UPLOAD_LIMIT")?.unwrap_or(200),
+            ),
             pages: PagesConfig::from_variables(variables)?,
             mail: MailConfig::from_variables(variables)?,
             stores: StoreClients::from_variables(variables)?,

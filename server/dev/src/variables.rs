@@ -20,8 +20,10 @@ pub fn build_variables(
         .set("PUBLIC_URL", public_url)
         .set("SECRET_KEY", SECRET_KEY)
         .set("CORS_ORIGINS", "*")
-        // Tests and benchmarks send all their requests from one address.
+        // Tests and benchmarks send all their requests from one address and a few accounts.
         .set("RATE_LIMIT_POINTS", 10_000_000)
+        .set("USER_EDIT_LIMIT", 10_000_000)
+        .set("USER_UPLOAD_LIMIT", 10_000_000)
         .set("SMTP_URL", mail.smtp_url())
         .set("MAIL_FROM", "Fondmap <hello@fondmap.test>")
         .set("S3_ENDPOINT", &s3.endpoint)

@@ -1,7 +1,8 @@
 //! Limits on attempts per address or user. They live in PostgreSQL, so they hold across processes.
 
 use actix_web::http::StatusCode;
-use sqlx::PgExecutor;
+use sqlx::{PgExecutor, PgTransaction};
+use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
 use crate::models::account::EmailAddress;
@@ -9,6 +10,7 @@ use crate::models::viewer::CurrentUser;
 use crate::signing::Signer;
 use crate::state::AppState;
 
+#[derive(Clone)]
 pub struct AttemptLimit {
     /// A plural noun for the error message. It also separates the limit's counters from others.
     pub name: &'static str,
@@ -46,28 +48,20 @@ pub const PASSWORD_ATTEMPTS: AttemptLimit = AttemptLimit {
     window_minutes: 15,
 };
 
-pub const COMMENTS: AttemptLimit = AttemptLimit {
-    name: "comments",
-    error_code: "rate_limited",
-    max_count: 100,
-    window_minutes: 10,
-};
-
-pub const REACTIONS: AttemptLimit = AttemptLimit {
-    name: "likes, follows and blocks",
-    error_code: "rate_limited",
-    max_count: 600,
-    window_minutes: 10,
-};
-
-pub const REPORTS: AttemptLimit = AttemptLimit {
-    name: "reports",
-    error_code: "rate_limited",
-    max_count: 30,
-    window_minutes: 10,
-};
+pub const COMMENTS: AttemptLimit = AttemptLimit::for_user_writes("comments", 100);
+pub const REACTIONS: AttemptLimit = AttemptLimit::for_user_writes("likes, follows and blocks", 600);
+pub const REPORTS: AttemptLimit = AttemptLimit::for_user_writes("reports", 30);
 
 impl AttemptLimit {
+    pub const fn for_user_writes(name: &'static str, max_count: i32) -> Self {
+        Self {
+            name,
+            error_code: "rate_limited",
+            max_count,
+            window_minutes: 10,
+        }
+    }
+
     pub async fn count_user_attempt(&self, state: &AppState, user: CurrentUser) -> ApiResult<()> {
         self.count_attempt(&state.pool, &state.signer, &user.id.to_string())
             .await
@@ -110,6 +104,17 @@ impl AttemptLimit {
                 .with_retry_after(counter.remaining_seconds.unsigned_abs()),
         )
     }
+}
+
+/// Begins a transaction that counts towards the user's limit on edits if it commits. A write that
+/// only deletes or hides content does not use it, so that it is never refused.
+pub async fn begin_edit(state: &AppState, user_id: Uuid) -> ApiResult<PgTransaction<'static>> {
+    let mut transaction = state.pool.begin().await?;
+    let limit = &state.config.edit_limit;
+    limit
+        .count_attempt(&mut *transaction, &state.signer, &user_id.to_string())
+        .await?;
+    Ok(transaction)
 }
 
 /// Called once the caller has proved that they own the address.

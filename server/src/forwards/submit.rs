@@ -6,6 +6,7 @@ use fondmap_formats::ImportError;
 use fondmap_links::{Link, SharedLink, find_link};
 use uuid::Uuid;
 
+use crate::db::attempt_limits::begin_edit;
 use crate::db::credits;
 use crate::db::forwards::{self, NewForward};
 use crate::error::{ApiError, ApiResult};
@@ -109,7 +110,7 @@ fn describe_link(
 /// The job, its credit and its queue entry are created in one transaction.
 async fn submit_forward(state: &AppState, forward: NewForward) -> ApiResult<ForwardJob> {
     let (id, user_id) = (forward.id, forward.user_id);
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_edit(state, user_id).await?;
     credits::lock_ledger(&mut transaction, user_id).await?;
     if let Some(existing_id) = forwards::find_reusable_forward(&mut transaction, &forward).await? {
         return forwards::load_forward(&mut transaction, user_id, existing_id).await;

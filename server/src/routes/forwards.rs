@@ -3,6 +3,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use crate::db;
+use crate::db::attempt_limits::begin_edit;
 use crate::error::{ApiError, ApiResult};
 use crate::events::{LiveEvent, publish_event};
 use crate::forwards::{save, submit};
@@ -123,7 +124,7 @@ async fn save_forward(
     id: web::Path<Uuid>,
     ValidJson(input): ValidJson<SaveForwardInput>,
 ) -> ApiResult<web::Json<SaveOutcome>> {
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_edit(&state, user.id).await?;
     let outcome = save::save_selection(&mut transaction, user.id, *id, input).await?;
     transaction.commit().await?;
     Ok(web::Json(outcome))

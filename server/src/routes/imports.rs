@@ -45,6 +45,11 @@ async fn create_import(
     user: CurrentUser,
     multipart: Multipart,
 ) -> ApiResult<web::Json<ForwardJob>> {
+    state
+        .config
+        .upload_limit
+        .count_user_attempt(&state, user)
+        .await?;
     let form = tokio::time::timeout(UPLOAD_TIMEOUT, receive_form(multipart))
         .await
         .map_err(|_| {

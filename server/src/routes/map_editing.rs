@@ -4,6 +4,7 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
+use crate::db::attempt_limits::begin_edit;
 use crate::db::{self, map_writes};
 use crate::error::ApiResult;
 use crate::http::input::{ValidJson, ValidQuery, parse_json};
@@ -61,7 +62,7 @@ async fn create_map(
         map: parse_json(&body)?,
     };
     let map_id = input.id.get_or_generate();
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_edit(&state, user.id).await?;
     map_writes::create_map(&mut transaction, user.id, map_id, &input.map).await?;
     transaction.commit().await?;
     Ok(
@@ -94,7 +95,7 @@ async fn update_map(
         base: parse_json(&body)?,
         map: parse_json(&body)?,
     };
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_edit(&state, user.id).await?;
     map_writes::update_map(&mut transaction, user.id, *id, edit.base.version, &edit.map).await?;
     transaction.commit().await?;
     db::maps::load_map_detail(&state, &user.into(), *id)

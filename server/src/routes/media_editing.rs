@@ -5,6 +5,7 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
+use crate::db::attempt_limits::begin_edit;
 use crate::db::media_writes::{self, MediaTarget, UploadStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::http::input::ValidJson;
@@ -41,6 +42,11 @@ async fn upload_media(
         media_id,
     };
     media_writes::check_upload(&state.pool, target).await?;
+    state
+        .config
+        .upload_limit
+        .count_user_attempt(&state, user)
+        .await?;
     // A repeat is read to its end too, because HTTP clients can miss an earlier reply.
     let form = receive_upload_form(multipart, AcceptedFiles::PhotosAndVideos).await?;
     if media_writes::check_upload(&state.pool, target).await? == UploadStatus::Allowed {
@@ -89,7 +95,7 @@ async fn reorder_media(
     id: web::Path<Uuid>,
     ValidJson(order): ValidJson<MediaOrder>,
 ) -> ApiResult<HttpResponse> {
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_edit(&state, user.id).await?;
     media_writes::reorder_media(&mut transaction, user.id, *id, &order.media_ids).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())

@@ -5,6 +5,7 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
+use crate::db::attempt_limits::begin_edit;
 use crate::db::place_writes::{self, PlaceCopy};
 use crate::db::places::load_place;
 use crate::error::ApiResult;
@@ -51,7 +52,7 @@ async fn add_place(
         place: parse_json(&body)?,
     };
     let place_id = input.id.get_or_generate();
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_edit(&state, user.id).await?;
     place_writes::add_place(&mut transaction, user.id, *map_id, place_id, input.place).await?;
     transaction.commit().await?;
     Ok(HttpResponse::Created().json(load_place(&state, &user.into(), place_id).await?))
@@ -90,7 +91,7 @@ async fn copy_place(
         source_place_id: *id,
         note: input.note,
     };
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_edit(&state, user.id).await?;
     place_writes::copy_place(&mut transaction, user.id, viewer.token(), copy).await?;
     transaction.commit().await?;
     Ok(HttpResponse::Created().json(load_place(&state, &viewer, copy_id).await?))
@@ -120,7 +121,7 @@ async fn update_place(
         base: parse_json(&body)?,
         place: parse_json(&body)?,
     };
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_edit(&state, user.id).await?;
     place_writes::update_place(
         &mut transaction,
         user.id,
@@ -149,7 +150,7 @@ async fn reorder_places(
     map_id: web::Path<Uuid>,
     ValidJson(order): ValidJson<PlaceOrder>,
 ) -> ApiResult<HttpResponse> {
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_edit(&state, user.id).await?;
     place_writes::reorder_places(&mut transaction, user.id, *map_id, &order.place_ids).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
@@ -177,7 +178,7 @@ async fn restore_place(
     user: CurrentUser,
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<Place>> {
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_edit(&state, user.id).await?;
     place_writes::restore_place(&mut transaction, user.id, *id).await?;
     transaction.commit().await?;
     load_place(&state, &user.into(), *id).await.map(web::Json)

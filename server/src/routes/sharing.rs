@@ -4,6 +4,7 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
+use crate::db::attempt_limits::begin_edit;
 use crate::db::{self, sharing};
 use crate::error::{ApiError, ApiResult};
 use crate::http::input::ValidJson;
@@ -36,7 +37,7 @@ async fn share_map(
     user: CurrentUser,
     id: web::Path<Uuid>,
 ) -> ApiResult<web::Json<ShareLink>> {
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_edit(&state, user.id).await?;
     let share_token = sharing::share_map(&mut transaction, user.id, *id).await?;
     transaction.commit().await?;
     Ok(web::Json(ShareLink {
@@ -81,7 +82,7 @@ async fn publish_map(
     if !publication.has_visited_places {
         return Err(ApiError::invalid_field("hasVisitedPlaces", "must be true"));
     }
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = begin_edit(&state, user.id).await?;
     sharing::publish_map(&mut transaction, user.id, *id).await?;
     enqueue_job(&mut transaction, Job::NotifyFollowers { map_id: *id }).await?;
     transaction.commit().await?;

@@ -72,7 +72,10 @@ async fn a_short_password_is_refused_with_the_limit() {
     let user = server.create_user("Noa").await;
 
     let reply = user
-        .put("/me/password", json!({ "password": "1234567", "code": "000000" }))
+        .put(
+            "/me/password",
+            json!({ "password": "1234567", "code": "000000" }),
+        )
         .await;
 
     let error = reply.expect_error(422, "invalid_input");
@@ -87,7 +90,9 @@ async fn a_session_alone_cannot_set_a_password() {
     let server = TestServer::start().await;
     let user = server.create_user("Noa").await;
 
-    let reply = user.put("/me/password", json!({ "password": "a password" })).await;
+    let reply = user
+        .put("/me/password", json!({ "password": "a password" }))
+        .await;
 
     assert_eq!(reply.expect_error(422, "invalid_input")["field"], "code");
 }
@@ -99,10 +104,17 @@ async fn the_code_of_another_address_leaves_the_password_unchanged() {
     server.set_password(&user, "old password").await;
     let code = server.receive_code("other@example.com").await;
 
-    let reply = user.put("/me/password", json!({ "password": "new password", "code": code })).await;
+    let reply = user
+        .put(
+            "/me/password",
+            json!({ "password": "new password", "code": code }),
+        )
+        .await;
 
     reply.expect_error(403, "invalid_code");
-    submit_password(&server, &user.email, "old password").await.expect_ok();
+    submit_password(&server, &user.email, "old password")
+        .await
+        .expect_ok();
 }
 
 #[tokio::test]

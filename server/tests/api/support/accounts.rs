@@ -34,7 +34,10 @@ impl TestServer {
 
     /// Requests a sign-in code, runs the mail job and returns the code.
     pub async fn receive_code(&self, email: &str) -> String {
-        self.guest().post("/auth/codes", json!({ "email": email })).await.expect_ok();
+        self.guest()
+            .post("/auth/codes", json!({ "email": email }))
+            .await
+            .expect_ok();
         self.run_due_jobs().await;
         self.read_mailed_code(email)
     }

@@ -18,7 +18,10 @@ pub struct MapScenario {
 
 impl MapScenario {
     pub async fn start(visibility: Visibility) -> Self {
-        let server = TestServer::start().await;
+        Self::create(TestServer::start().await, visibility).await
+    }
+
+    pub async fn create(server: TestServer, visibility: Visibility) -> Self {
         let owner = server.create_creator("Owner").await;
         let map = server.create_map(&owner, visibility).await;
         let place_id = server.add_place(&map, "First", PORTO).await;

@@ -18,7 +18,8 @@ pub fn list_rows() -> Vec<Row> {
         Row::new("DELETE /me", allow_signed_in(204)),
         Row::new("PUT /me/terms", allow_signed_in(200)),
         // No role has a mailed code.
-        Row::new("PUT /me/password", allow_signed_in(403)).with_json(json!({ "password": "$new_id", "code": "000000" })),
+        Row::new("PUT /me/password", allow_signed_in(403))
+            .with_json(json!({ "password": "$new_id", "code": "000000" })),
         Row::new("GET /account/delete", allow_everyone(200)),
         // An empty form has no address.
         Row::new("POST /account/delete", allow_everyone(422)),
