@@ -128,7 +128,7 @@ fn convert_file(file: ImportedFile) -> ParsedFile {
         items: file.entries.into_iter().map(convert_entry).collect(),
         report: ImportReport {
             skipped_shape_count: summary.skipped_shape_count,
-            skipped_record_count: summary.skipped_empty_count + summary.skipped_link_count,
+            skipped_record_count: summary.skipped_record_count + summary.skipped_link_count,
             invalid_position_count: summary.invalid_position_count,
             shortened_text_count: summary.shortened_name_count + summary.shortened_note_count,
             ..ImportReport::default()

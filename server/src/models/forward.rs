@@ -151,7 +151,7 @@ pub struct ImportReport {
     pub missing_count: usize,
     /// Lines, areas, routes and tracks.
     pub skipped_shape_count: usize,
-    /// Empty records and links to other documents.
+    /// Empty records, total rows and links to other documents.
     pub skipped_record_count: usize,
     /// Entries with unreadable coordinates, which were looked up by name instead.
     pub invalid_position_count: usize,

@@ -42,8 +42,8 @@ pub struct Entry {
 pub struct ImportSummary {
     /// Lines, areas, routes and tracks.
     pub skipped_shape_count: usize,
-    /// Records with no name, position, address or link.
-    pub skipped_empty_count: usize,
+    /// Records with no name, position, address or link, and a spreadsheet's total rows.
+    pub skipped_record_count: usize,
     /// KML network links to documents outside the file.
     pub skipped_link_count: usize,
     /// Records whose coordinates are unreadable or out of range. They are kept without a position.

@@ -39,6 +39,19 @@ impl Collector {
         self.summary.skipped_shape_count += 1;
     }
 
+    pub fn skip_record(&mut self) {
+        self.summary.skipped_record_count += 1;
+    }
+
+    /// The sums of the latitudes and of the longitudes of the entries so far.
+    pub fn sum_positions(&self) -> Position {
+        let positions = self.entries.iter().filter_map(|entry| entry.position);
+        Position {
+            lat: positions.clone().map(|position| position.lat).sum(),
+            lng: positions.map(|position| position.lng).sum(),
+        }
+    }
+
     pub fn skip_link(&mut self, url: String) {
         self.summary.skipped_link_count += 1;
         self.first_skipped_link.get_or_insert(url);
@@ -125,7 +138,7 @@ impl Collector {
             .or_else(|| address.clone())
             .or_else(|| position.map(|point| format!("{:.5}, {:.5}", point.lat, point.lng)));
         if name.is_none() && link.is_none() {
-            self.summary.skipped_empty_count += 1;
+            self.skip_record();
             return Ok(());
         }
         if self.entries.len() == MAX_ENTRY_COUNT {

@@ -7,7 +7,8 @@ use regex::Regex;
 
 use super::{
     collector::Collector,
-    fields::{Field, FieldKey, find_field_key},
+    coordinates::Geometry,
+    fields::{Field, FieldKey, find_field_key, normalize_name},
     record::Record,
 };
 use crate::{
@@ -22,6 +23,19 @@ const HEADER_SEARCH_ROW_COUNT: usize = 20;
 /// A row appended to the input. The parser accepts a quote that is never closed, which shows only
 /// in that it absorbs this row.
 const END_MARKER: &str = "\u{ffff}";
+
+/// The labels of a spreadsheet's total row, in lower case and without punctuation or spaces.
+const TOTAL_LABELS: [&str; 7] = [
+    "total",
+    "totals",
+    "grandtotal",
+    "sum",
+    "סהכ",
+    "סךהכל",
+    "סךהכול",
+];
+/// A spreadsheet can round a sum to two decimals.
+const SUM_TOLERANCE_DEGREES: f64 = 0.01;
 
 struct Header {
     delimiter: u8,
@@ -71,7 +85,12 @@ pub(super) fn read_csv(text: &str, collector: &mut Collector) -> Result<(), Impo
             && !row.as_slice().trim().is_empty()
             && !row.as_slice().ends_with(END_MARKER);
         if is_data {
-            collector.add_record(&read_record(&header, &row)?, Vec::new())?;
+            let record = read_record(&header, &row)?;
+            if is_total_row(&row, &record, collector) {
+                collector.skip_record();
+            } else {
+                collector.add_record(&record, Vec::new())?;
+            }
         }
         last_row = row;
     }
@@ -190,6 +209,24 @@ fn read_record(header: &Header, row: &StringRecord) -> Result<Record, ImportErro
         }
     }
     Ok(record)
+}
+
+/// A total row has a label and numbers only. A place named "Total" differs in having other text, or
+/// a position that is not the sum of the positions above it.
+fn is_total_row(row: &StringRecord, record: &Record, collector: &Collector) -> bool {
+    let mut text_cells = row.iter().filter(|cell| cell.contains(char::is_alphabetic));
+    let has_only_label = text_cells
+        .next()
+        .is_some_and(|cell| TOTAL_LABELS.contains(&normalize_name(cell).as_str()))
+        && text_cells.next().is_none();
+    has_only_label
+        && match record.find_geometry() {
+            Some(Geometry::Point(position)) => {
+                let sum = collector.sum_positions();
+                (position.lat - sum.lat).hypot(position.lng - sum.lng) < SUM_TOLERANCE_DEGREES
+            }
+            _ => true,
+        }
 }
 
 fn create_row_error(row: &StringRecord, reason: &str) -> ImportError {

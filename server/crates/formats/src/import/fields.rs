@@ -71,14 +71,17 @@ const ALIASES: &[(Field, &[&str])] = &[
     (Field::Layer, &["layer", "list", "folder", "שכבה", "רשימה"]),
 ];
 
-/// Ignores case, spacing, punctuation and a bracketed suffix, as in `Latitude (deg)`.
-pub(super) fn find_field_key(name: &str) -> Option<FieldKey> {
-    let normalized_name: String = name
-        .chars()
+/// Removes case, spacing, punctuation and a bracketed suffix, as in `Latitude (deg)`.
+pub(super) fn normalize_name(name: &str) -> String {
+    name.chars()
         .take_while(|character| !matches!(character, '(' | '[' | '（'))
         .filter(|character| character.is_alphanumeric())
         .flat_map(char::to_lowercase)
-        .collect();
+        .collect()
+}
+
+pub(super) fn find_field_key(name: &str) -> Option<FieldKey> {
+    let normalized_name = normalize_name(name);
     ALIASES.iter().find_map(|(field, aliases)| {
         let index = aliases.iter().position(|alias| *alias == normalized_name)?;
         Some(FieldKey {

@@ -169,3 +169,29 @@ fn explains_a_file_that_has_only_a_header() {
 fn accepts_a_markdown_fence() {
     assert_equals_clean_file(format!("```csv\n{CLEAN_CSV}```\n"));
 }
+
+#[test]
+fn skips_a_total_row() {
+    for total_row in [
+        "Total,,,",
+        "TOTAL:,,,17",
+        "Total,79.85,-17.75,17",
+        "סה״כ,,,17",
+    ] {
+        let file = import_valid_file(format!(
+            "Name,Lat,Lng,Price\nA,38.71,-9.14,12\nB,41.14,-8.61,5\n{total_row}"
+        ));
+
+        let counts = (file.entries.len(), file.summary.skipped_record_count);
+        assert_eq!(counts, (2, 1), "{total_row}");
+    }
+}
+
+#[test]
+fn keeps_a_place_named_total() {
+    for place_row in ["Total,48.85,2.35,", "Total,,,Rue de Rivoli 1"] {
+        let file = import_valid_file(format!("Name,Lat,Lng,Address\nA,38.71,-9.14,\n{place_row}"));
+
+        assert_eq!(file.entries[1].name, "Total", "{place_row}");
+    }
+}

@@ -117,7 +117,7 @@ fn counts_what_it_skips() {
     .summary;
 
     assert_eq!(summary.skipped_shape_count, 1);
-    assert_eq!(summary.skipped_empty_count, 1);
+    assert_eq!(summary.skipped_record_count, 1);
     assert_eq!(summary.skipped_link_count, 1);
 }
 
