@@ -87,6 +87,8 @@ CREATE TABLE places (
     country_code text REFERENCES countries,
     provider_place_id text,
     category category NOT NULL DEFAULT 'other',
+    -- The layer or folder of the custom map or file that the place was imported from.
+    layer text,
     note text NOT NULL DEFAULT '',
     sort_order integer NOT NULL,
     booking_url text,

@@ -97,6 +97,7 @@ pub async fn copy_place(
             .map_err(ApiError::internal)?,
         category: Some(source.category),
         provider_place_id: source.provider_place_id,
+        layer: None,
         note: copy.note,
         booking_url: None,
         discount_text: None,

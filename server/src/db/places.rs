@@ -31,10 +31,10 @@ pub async fn insert_places(
         .collect();
     sqlx::query!(
         "INSERT INTO places (id, map_id, name, lat, lng, address, country_code, provider_place_id,
-             category, note, booking_url, discount_text, sort_order)
+             category, layer, note, booking_url, discount_text, sort_order)
          SELECT input.id, $1, input.name, input.lat, input.lng, input.address,
              coalesce(countries.code, (SELECT country_code FROM maps WHERE id = $1)),
-             input.provider_place_id, input.category, input.note, input.booking_url,
+             input.provider_place_id, input.category, input.layer, input.note, input.booking_url,
              input.discount_text,
              input.ordinality + coalesce((SELECT max(sort_order) FROM places WHERE map_id = $1), -1)
          FROM jsonb_populate_recordset(NULL::places, $2) WITH ORDINALITY input
@@ -68,6 +68,7 @@ pub fn serialize_place(id: Uuid, place: &PlaceInput) -> serde_json::Value {
         "country_code": find_country_code(position),
         "provider_place_id": place.provider_place_id,
         "category": place.category.unwrap_or_default(),
+        "layer": place.layer,
         "note": place.note.as_ref().map_or("", |text| text.as_str()),
         "booking_url": place.booking_url.as_ref().map(|url| url.as_str()),
         "discount_text": place.discount_text.as_ref().and_then(|text| text.as_non_empty_str()),
@@ -85,6 +86,7 @@ pub async fn load_places(
                places.category AS "category: Category", places.note, places.sort_order,
                places.booking_url, places.discount_text, places.is_public, places.created_at,
                places.version, places.owner_id, users.display_name, users.avatar_id,
+               CASE WHEN places.owner_id = $1 THEN places.layer END AS layer,
                CASE WHEN NOT maps.is_hidden THEN maps.title END AS map_title,
                CASE WHEN source.is_public THEN source.id END AS source_id,
                source_owner.id AS "source_owner_id?", source_owner.display_name AS "source_name?",
@@ -117,6 +119,7 @@ pub async fn load_places(
         address: row.address,
         provider_place_id: row.provider_place_id,
         category: row.category,
+        layer: row.layer,
         note: row.note,
         order: row.sort_order,
         booking_url: row.booking_url,

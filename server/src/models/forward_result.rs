@@ -165,6 +165,7 @@ impl ForwardResult {
             category: selection.category.or(item.category),
             booking_url: item.booking_url.clone().and_then(|url| url.try_into().ok()),
             discount_text: None,
+            layer: item.layer.clone(),
             provider_place_id: item
                 .provider_place_id
                 .clone()

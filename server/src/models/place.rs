@@ -50,6 +50,9 @@ pub struct Place {
     #[schema(required)]
     pub provider_place_id: Option<String>,
     pub category: Category,
+    /// The layer or folder that the place was imported from. Sent to the owner only.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub layer: Option<String>,
     pub note: String,
     /// Increases along the map's list; values need not be consecutive.
     pub order: i32,
@@ -93,6 +96,9 @@ pub struct PlaceInput {
     /// The place's id in the service that it was forwarded from.
     #[serde(skip)]
     pub provider_place_id: Option<String>,
+    /// The layer or folder that it was imported from.
+    #[serde(skip)]
+    pub layer: Option<String>,
 }
 
 impl PlaceInput {

@@ -92,6 +92,7 @@ fn convert_place(place: Place) -> ExportPlace {
         },
         address: place.address,
         category: category.as_str().map(str::to_owned),
+        layer: place.layer,
         booking_url: place.booking_url,
         discount_text: place.discount_text,
     }

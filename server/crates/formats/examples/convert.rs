@@ -41,6 +41,7 @@ fn build_map(file: ImportedFile) -> ExportMap {
             note: entry.note,
             address: entry.address,
             category: entry.category,
+            layer: entry.layer,
             booking_url: entry.link,
             discount_text: None,
         })

@@ -5,25 +5,6 @@ use sqlx::postgres::PgListener;
 use super::*;
 use crate::support::collect_strings;
 
-const CUSTOM_MAP_LINK: &str = "https://www.google.com/maps/d/viewer?mid=map1";
-const CUSTOM_MAP_KML: &str = "<kml><Document><name>Porto trip</name><Folder><name>Day 1</name>
-    <Placemark><name>Torre</name><description>Climb early</description><Point><coordinates>-8.61464,41.14565</coordinates></Point></Placemark>
-    <Placemark><name>Torre</name><description>Climb early</description><Point><coordinates>-8.61464,41.14565</coordinates></Point></Placemark>
-    <Placemark><name>Livraria Lello</name><address>Porto</address></Placemark>
-    <Placemark><name>Tasca Zulmirinha</name><address>Rua Incerta 1</address></Placemark>
-    <Placemark><name>Walk</name><LineString><coordinates>-8.6,41.1 -8.5,41.2</coordinates></LineString></Placemark>
-    </Folder></Document></kml>";
-
-async fn start_server_with_body(
-    url_part: &str,
-    body: impl Into<Vec<u8>>,
-) -> (TestServer, TestUser) {
-    start_server_with(
-        FixtureLinkFetcher::default().with_response(url_part, FetchResponse::from_body(body)),
-    )
-    .await
-}
-
 fn get_position(candidate: &Value) -> (f64, f64) {
     (
         candidate["lat"].as_f64().unwrap(),
@@ -199,59 +180,6 @@ async fn a_list_keeps_every_place_and_note() {
 }
 
 #[tokio::test]
-async fn a_custom_map_becomes_a_private_imported_map() {
-    let (server, user) = start_server_with_body("mid=map1", CUSTOM_MAP_KML).await;
-    let map = get_map(
-        &user,
-        &forward_link(&server, &user, CUSTOM_MAP_LINK).await["mapId"],
-    )
-    .await;
-    let fields =
-        ["title", "visibility", "source", "countryCode"].map(|field| map[field].as_str().unwrap());
-    assert_eq!(fields, ["Porto trip", "private", "imported_list", "PT"]);
-    assert_eq!(
-        collect_strings(&map["places"], "name"),
-        ["Torre", "Livraria Lello"]
-    );
-    assert_eq!(map["places"][0]["note"], "Climb early");
-}
-
-#[tokio::test]
-async fn a_custom_map_reports_what_was_added_skipped_and_unresolved() {
-    let (server, user) = start_server_with_body("mid=map1", CUSTOM_MAP_KML).await;
-    let job = forward_link(&server, &user, CUSTOM_MAP_LINK).await;
-    let counts = ["addedCount", "duplicateCount", "skippedShapeCount"]
-        .map(|field| job["report"][field].as_u64().unwrap());
-    assert_eq!(counts, [2, 1, 1]);
-    assert_eq!(
-        collect_strings(&job["unresolved"], "name"),
-        ["Tasca Zulmirinha"]
-    );
-}
-
-#[tokio::test]
-async fn a_custom_map_forwarded_again_adds_no_map_or_place() {
-    let (server, user) = start_server_with_body("mid=map1", CUSTOM_MAP_KML).await;
-    let first_job = forward_link(&server, &user, CUSTOM_MAP_LINK).await;
-    let second_job = forward_link(&server, &user, CUSTOM_MAP_LINK).await;
-    assert_eq!(second_job["mapId"], first_job["mapId"]);
-    assert_eq!(get_map(&user, &second_job["mapId"]).await["placeCount"], 2);
-}
-
-#[tokio::test]
-async fn a_private_custom_map_is_unreadable() {
-    let (server, user) = start_server_with_body(
-        "mid=map1",
-        "<!DOCTYPE html><html><body>Sign in</body></html>",
-    )
-    .await;
-    assert_eq!(
-        forward_link(&server, &user, CUSTOM_MAP_LINK).await["errorCode"],
-        "unreadable"
-    );
-}
-
-#[tokio::test]
 async fn rejects_an_unsupported_link() {
     let (_server, user) = start_server().await;
     user.post("/forwards", json!({ "url": "https://example.com/p/1" }))
@@ -260,12 +188,18 @@ async fn rejects_an_unsupported_link() {
 }
 
 #[tokio::test]
-async fn rejects_input_past_its_limits() {
+async fn rejects_a_link_over_2048_characters() {
     let (_server, user) = start_server().await;
     let long_link = format!("{PLACE_LINK}?a={}", "a".repeat(2048));
     user.post("/forwards", json!({ "url": long_link }))
         .await
         .expect_error(422, "link_too_long");
+}
+
+#[tokio::test]
+async fn rejects_a_caption_over_5000_characters() {
+    let (_server, user) = start_server().await;
+
     let body = json!({ "url": PRIVATE_POST_LINK, "caption": "ש".repeat(5001) });
     assert_eq!(
         user.post("/forwards", body)
@@ -273,66 +207,4 @@ async fn rejects_input_past_its_limits() {
             .expect_error(422, "invalid_input")["field"],
         "caption"
     );
-}
-
-#[tokio::test]
-async fn a_job_is_private_to_its_user() {
-    let (server, user) = start_server().await;
-    let other_user = server.create_user("Dana").await;
-    let job = forward_link(&server, &user, PLACE_LINK).await;
-    other_user
-        .get(&build_job_path(&job))
-        .await
-        .expect_error(404, "not_found");
-    save_candidates(&other_user, &job, json!({ "kind": "saved_places" }))
-        .await
-        .expect_error(404, "not_found");
-    other_user.delete(&build_job_path(&job)).await.expect_ok();
-    assert_eq!(
-        other_user.get("/forwards").await.expect_ok()["items"],
-        json!([])
-    );
-    assert_eq!(reload_job(&user, &job).await["status"], "ready");
-}
-
-#[tokio::test]
-async fn lists_jobs_newest_first_across_pages() {
-    let (_server, user) = start_server().await;
-    for lat in 1..=21 {
-        submit_link(&user, &format!("geo:{lat},1")).await;
-    }
-    let first_page = user.get("/forwards").await.expect_ok();
-    let second_page = user
-        .get(&format!(
-            "/forwards?cursor={}",
-            first_page["nextCursor"].as_str().unwrap()
-        ))
-        .await
-        .expect_ok();
-    assert_eq!(first_page["items"][0]["sourceUrl"], "geo:21,1");
-    assert_eq!(
-        collect_strings(&second_page["items"], "sourceUrl"),
-        ["geo:1,1"]
-    );
-}
-
-#[tokio::test]
-async fn an_old_map_link_leaves_the_history_and_an_old_post_stays() {
-    let (server, user) = start_server().await;
-    let place_job = forward_link(&server, &user, PLACE_LINK).await;
-    let post_job = forward_link(&server, &user, &build_post_link(1)).await;
-    server
-        .execute_sql(format!(
-            "INSERT INTO forward_jobs (id, user_id, source_type, status)
-             SELECT overlay(gen_random_uuid()::text PLACING 'f' FROM 1)::uuid, '{}', 'file', 'failed'
-             FROM generate_series(1, 200)",
-            user.id
-        ))
-        .await;
-    // The inserted ids sort after every real one, so they count as the latest jobs.
-    submit_link(&user, "geo:1,1").await;
-    user.get(&build_job_path(&place_job))
-        .await
-        .expect_error(404, "not_found");
-    assert_eq!(reload_job(&user, &post_job).await["status"], "ready");
 }

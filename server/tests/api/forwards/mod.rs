@@ -1,4 +1,6 @@
+mod custom_maps;
 mod fetcher;
+mod history;
 mod imports;
 mod links;
 mod quota;
@@ -57,6 +59,16 @@ async fn start_server_with(fetcher: FixtureLinkFetcher) -> (TestServer, TestUser
     server.add_places(&map, [place]).await;
     let user = server.create_user("Sam").await;
     (server, user)
+}
+
+async fn start_server_with_body(
+    url_part: &str,
+    body: impl Into<Vec<u8>>,
+) -> (TestServer, TestUser) {
+    start_server_with(
+        FixtureLinkFetcher::default().with_response(url_part, FetchResponse::from_body(body)),
+    )
+    .await
 }
 
 async fn start_server() -> (TestServer, TestUser) {

@@ -6,7 +6,7 @@ use crate::text::{clean_text, resembles_formula};
 /// Without it, Excel reads the file in a legacy encoding.
 const BYTE_ORDER_MARK: &str = "\u{feff}";
 
-const HEADER: [&str; 8] = [
+const HEADER: [&str; 9] = [
     "Name",
     "Note",
     "Latitude",
@@ -15,6 +15,7 @@ const HEADER: [&str; 8] = [
     "Category",
     "Booking URL",
     "Discount",
+    "Layer",
 ];
 
 pub(super) fn write_csv(map: &ExportMap, output: &mut Vec<u8>) -> io::Result<()> {
@@ -34,6 +35,7 @@ pub(super) fn write_csv(map: &ExportMap, output: &mut Vec<u8>) -> io::Result<()>
             format_text_cell(place.category.as_deref()),
             format_text_cell(place.booking_url.as_deref()),
             format_text_cell(place.discount_text.as_deref()),
+            format_text_cell(place.layer.as_deref()),
         ])?;
     }
     writer.flush()

@@ -26,6 +26,7 @@ fn build_feature(place: &ExportPlace) -> Value {
             "note": place.note,
             "address": place.address,
             "category": place.category,
+            "layer": place.layer,
             "booking_url": place.booking_url,
             "discount": place.discount_text,
         },

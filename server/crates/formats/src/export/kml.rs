@@ -13,10 +13,26 @@ pub(super) fn write_kml(map: &ExportMap, output: &mut Vec<u8>) -> io::Result<()>
             write_text_element(writer, "name", Some(&map.title))?;
             write_description(writer, map.description.as_deref().unwrap_or_default())?;
             map.places
-                .iter()
-                .try_for_each(|place| write_placemark(writer, place))
+                .chunk_by(|first, second| first.layer == second.layer)
+                .try_for_each(|places| write_layer(writer, places))
         })
     })
+}
+
+/// Writes consecutive places of one layer, in a folder if they have a layer.
+fn write_layer(writer: &mut XmlWriter, places: &[ExportPlace]) -> io::Result<()> {
+    let write_placemarks = |writer: &mut XmlWriter| {
+        places
+            .iter()
+            .try_for_each(|place| write_placemark(writer, place))
+    };
+    match &places[0].layer {
+        Some(layer) => write_parent_element(writer, "Folder", &[], |writer| {
+            write_text_element(writer, "name", Some(layer))?;
+            write_placemarks(writer)
+        }),
+        None => write_placemarks(writer),
+    }
 }
 
 fn write_placemark(writer: &mut XmlWriter, place: &ExportPlace) -> io::Result<()> {

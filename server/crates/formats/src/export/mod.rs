@@ -52,6 +52,8 @@ pub struct ExportPlace {
     pub position: Position,
     pub address: Option<String>,
     pub category: Option<String>,
+    /// GPX has no layers.
+    pub layer: Option<String>,
     pub booking_url: Option<String>,
     pub discount_text: Option<String>,
 }

@@ -9,6 +9,7 @@ pub fn build_place(name: &str, note: &str) -> ExportPlace {
         position: LISBON,
         address: None,
         category: None,
+        layer: None,
         booking_url: None,
         discount_text: None,
     }
@@ -58,6 +59,27 @@ fn formats_with_a_title_keep_it() {
 }
 
 #[test]
+fn formats_with_layers_keep_them_in_order() {
+    let layers = [
+        Some("Day 1"),
+        Some("Day 1"),
+        None,
+        Some("=Day <2>"),
+        Some("Day 1"),
+    ];
+    let places = layers.map(|layer| ExportPlace {
+        layer: layer.map(str::to_owned),
+        ..build_place("A", "")
+    });
+    for format in [ExportFormat::Kml, ExportFormat::GeoJson, ExportFormat::Csv] {
+        let entries = import_valid_file(export_places(&places, format)).entries;
+
+        let imported_layers: Vec<_> = entries.iter().map(|entry| entry.layer.as_deref()).collect();
+        assert_eq!(imported_layers, layers, "{format:?}");
+    }
+}
+
+#[test]
 fn kml_escapes_a_note_as_html_inside_xml() {
     let kml = export_places(&[build_place("A", "<b>\n]]>")], ExportFormat::Kml);
 
@@ -76,6 +98,6 @@ fn xml_omits_characters_that_it_cannot_hold() {
 fn csv_marks_formulas_as_text_and_leaves_negative_coordinates_numeric() {
     let csv = export_places(&[build_place("=1+1", "\t@SUM(A1)")], ExportFormat::Csv);
 
-    let expected = r#""'=1+1","'@SUM(A1)",38.71,-9.14,"","","","""#;
+    let expected = r#""'=1+1","'@SUM(A1)",38.71,-9.14,"","","","","""#;
     assert_eq!(csv.lines().nth(1), Some(expected));
 }
