@@ -43,25 +43,27 @@ pub async fn list_map_places(
     .await
 }
 
-/// The user's saved places, whoever created them.
+/// The user's saved places that they can still open, whoever created them.
 pub async fn list_saved_places(
     connection: &mut PgConnection,
     user_id: Uuid,
 ) -> sqlx::Result<Vec<ExistingPlace>> {
     sqlx::query_as!(
         ExistingPlace,
-        "SELECT id, places.name, places.lat, places.lng, provider_place_id
-         FROM library_entries JOIN places ON places.id = target_id
-         WHERE user_id = $1 AND collection = 'saved_places' AND is_present AND deleted_at IS NULL",
+        r#"SELECT id AS "id!", places.name AS "name!", places.lat AS "lat!", places.lng AS "lng!",
+               provider_place_id
+           FROM library_entries
+           JOIN LATERAL visible_places($1, share_token) places ON places.id = target_id
+           WHERE user_id = $1 AND collection = 'saved_places' AND is_present"#,
         user_id,
     )
     .fetch_all(connection)
     .await
 }
 
-/// When the hidden map has no room for `new_count` more places, deletes those that are neither
+/// When the hidden map cannot hold `new_count` more places, deletes those that are neither
 /// saved nor visited. Until then they stay, so that Undo and a queued save still find them.
-pub async fn make_room_in_hidden_map(
+pub async fn prune_hidden_map(
     connection: &mut PgConnection,
     map_id: Uuid,
     new_count: usize,

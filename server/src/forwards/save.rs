@@ -201,7 +201,7 @@ async fn add_to_saved_places(
         added_count: places.len(),
         duplicate_count: duplicate_ids.len(),
     };
-    destinations::make_room_in_hidden_map(connection, map_id, places.len()).await?;
+    destinations::prune_hidden_map(connection, map_id, places.len()).await?;
     // A place that was forwarded and then unsaved is still on the hidden map, with its visit.
     let (new_places, unsaved_ids) = split_duplicates(
         places,

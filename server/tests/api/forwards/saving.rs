@@ -1,5 +1,5 @@
 use super::*;
-use crate::support::collect_strings;
+use crate::support::{build_operation, collect_strings};
 
 async fn list_saved_place_ids(user: &TestUser) -> Vec<String> {
     let library = user.get("/library").await.expect_ok();
@@ -15,13 +15,15 @@ async fn save_to_saved_places(user: &TestUser, job: &Value) -> Value {
         .expect_ok()
 }
 
-async fn sync_operation(user: &TestUser, kind: &str, place_id: &str, base_version: &Value) {
-    let operation = json!({
-        "id": Uuid::new_v4(), "kind": kind, "targetId": place_id, "occurredAt": chrono::Utc::now(), "baseVersion": base_version,
-    });
-    user.post("/library/sync", json!({ "operations": [operation] }))
-        .await
-        .expect_ok();
+async fn save_public_place(user: &TestUser) {
+    let results = user.get("/search?query=Lello").await.expect_ok();
+    let place_id = results["places"][0]["id"]
+        .as_str()
+        .unwrap()
+        .parse()
+        .unwrap();
+    user.sync_operations(&[build_operation("save_place", place_id)])
+        .await;
 }
 
 #[tokio::test]
@@ -49,29 +51,29 @@ async fn concurrent_saves_add_a_place_once() {
 #[tokio::test]
 async fn skips_a_place_that_was_saved_from_a_creators_map() {
     let (server, user) = start_server().await;
-    let nearby = user
-        .get(&format!(
-            "/places/nearby?lat={:.3}&lng={:.3}",
-            LELLO.0, LELLO.1
-        ))
-        .await
-        .expect_ok();
-    sync_operation(
-        &user,
-        "save_place",
-        nearby["items"][0]["id"].as_str().unwrap(),
-        &Value::Null,
-    )
-    .await;
-    let outcome = save_to_saved_places(
-        &user,
-        &forward_link(&server, &user, &build_post_link(1)).await,
-    )
-    .await;
+    save_public_place(&user).await;
+    let job = forward_link(&server, &user, &build_post_link(1)).await;
+
+    let outcome = save_to_saved_places(&user, &job).await;
+
     assert_eq!(
         (&outcome["addedCount"], &outcome["duplicateCount"]),
         (&json!(0), &json!(1))
     );
+}
+
+#[tokio::test]
+async fn a_saved_place_that_is_no_longer_visible_is_not_a_duplicate() {
+    let (server, user) = start_server().await;
+    save_public_place(&user).await;
+    let job = forward_link(&server, &user, &build_post_link(1)).await;
+    server
+        .execute_sql("UPDATE maps SET visibility = 'private'")
+        .await;
+
+    let outcome = save_to_saved_places(&user, &job).await;
+
+    assert_eq!(outcome["addedCount"], 1);
 }
 
 #[tokio::test]
@@ -81,7 +83,9 @@ async fn saves_an_unsaved_place_again_under_its_earlier_id() {
     save_to_saved_places(&user, &job).await;
     let entry = &user.get("/library").await.expect_ok()["savedPlaces"][0];
     let place_id = entry["placeId"].as_str().unwrap();
-    sync_operation(&user, "unsave_place", place_id, &entry["version"]).await;
+    let mut unsave = build_operation("unsave_place", place_id.parse().unwrap());
+    unsave["baseVersion"] = entry["version"].clone();
+    user.sync_operations(&[unsave]).await;
 
     assert_eq!(save_to_saved_places(&user, &job).await["addedCount"], 1);
     assert_eq!(list_saved_place_ids(&user).await, [place_id]);
