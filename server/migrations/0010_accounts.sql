@@ -6,7 +6,7 @@ CREATE TABLE mail_codes (
     purpose code_purpose NOT NULL,
     request_id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
     language language NOT NULL,
-    -- The mail job draws the code, so that it exists only in the message and as this keyed hash.
+    -- The mail job generates the code, so that it exists only in the message and as this keyed hash.
     code_hash text,
     attempt_count integer NOT NULL DEFAULT 0,
     is_sent boolean NOT NULL DEFAULT false,

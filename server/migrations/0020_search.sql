@@ -32,7 +32,7 @@ CREATE TABLE place_areas (
 CREATE INDEX place_areas_place_index ON place_areas (place_id);
 
 -- The planner cannot estimate how many rows a tsquery parameter matches, and under a LIMIT it
--- would gamble on a sequential scan. The settings and the lateral LIMIT 1 below fix the one good
+-- would choose a sequential scan. The settings and the lateral LIMIT 1 below fix the one good
 -- plan: scan the GIN index, then check each row until there are enough.
 
 CREATE FUNCTION match_creators(viewer_id uuid, condition tsquery, row_limit integer)

@@ -25,7 +25,11 @@ const MAP_OF_PLACE_WEIGHT: f64 = 0.6;
 const WHOLE_AREA_SCORE: f64 = 0.7;
 const AREA_PREFIX_SCORE: f64 = 0.55;
 
-pub async fn search(state: &AppState, viewer: &Viewer, text: &str) -> sqlx::Result<SearchResults> {
+pub async fn search_content(
+    state: &AppState,
+    viewer: &Viewer,
+    text: &str,
+) -> sqlx::Result<SearchResults> {
     let Some(query) = NameQuery::parse(text) else {
         return Ok(SearchResults::default());
     };

@@ -4,7 +4,7 @@
   <path class="scale" d="M14 204v4h{{ overview.scale_length }}v-4"/>
   <text x="{{ overview.scale_length + 20.0 }}" y="210">&#x2068;{{ text.format_distance(*overview.scale_meters) }}&#x2069;</text>
   {% for (place, (x, y)) in places.iter().zip(overview.points.iter()) %}
-  <a class="{{ self::get_category_key(place) }}" href="#place-{{ first_index + loop.index }}" aria-label="{{ place.name }}">
+  <a class="{{ place.category.format_name() }}" href="#place-{{ first_index + loop.index }}" aria-label="{{ place.name }}">
     <circle cx="{{ x }}" cy="{{ y }}" r="13"/><text x="{{ x }}" y="{{ y }}">{{ first_index + loop.index }}</text>
   </a>
   {% endfor %}

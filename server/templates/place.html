@@ -1,4 +1,4 @@
-<article class="place {{ self::get_category_key(place) }}" id="place-{{ number }}">
+<article class="place {{ place.category.format_name() }}" id="place-{{ number }}">
   {% if !place.media.is_empty() %}
   <div class="gallery">
     {% for media in place.media %}
@@ -13,7 +13,7 @@
   <div class="place-body">
     <header>
       <span class="badge">
-        <svg class="icon" aria-hidden="true"><use href="#category-{{ self::get_category_key(place) }}"/></svg>
+        <svg class="icon" aria-hidden="true"><use href="#category-{{ place.category.format_name() }}"/></svg>
         <span class="number">{{ number }}</span>
       </span>
       <div>

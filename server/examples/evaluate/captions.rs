@@ -1,7 +1,7 @@
 use std::path::Path;
 
 use anyhow::{Context, ensure};
-use fondmap_captions::{CHECKED_CONFIDENCE, Caption};
+use fondmap_captions::{Caption, MIN_CHECKED_CONFIDENCE};
 use fondmap_gazetteer::Entry;
 use fondmap_search::{NameQuery, split_words};
 use fondmap_server::geocoding::{LocatedPlace, detect_places};
@@ -35,7 +35,7 @@ pub async fn evaluate_detection(pool: &PgPool, path: &Path, verbose: bool) -> an
     let (mut label_count, mut found_count, mut found_checked_count) = (0, 0, 0);
     for LabelledCaption { caption, places } in read_lines(path)? {
         let detection = detect_places(pool, &caption, None).await?;
-        let is_checked = |candidate: &&LocatedPlace| candidate.confidence >= CHECKED_CONFIDENCE;
+        let is_checked = |candidate: &&LocatedPlace| candidate.confidence >= MIN_CHECKED_CONFIDENCE;
         let mut misses = Vec::new();
         let mut labelled_entries = Vec::new();
         for label in places {

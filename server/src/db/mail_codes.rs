@@ -113,7 +113,7 @@ pub async fn consume_code(
         .count_attempt(&state.pool, &state.signer, email.as_str())
         .await?;
     let mut transaction = state.pool.begin().await?;
-    // The row lock makes concurrent attempts take turns.
+    // The row lock serialises concurrent attempts.
     let request = sqlx::query!(
         r#"UPDATE mail_codes SET attempt_count = attempt_count + 1
            WHERE email = $1 AND purpose = $2 AND expires_at > now() AND attempt_count < $3

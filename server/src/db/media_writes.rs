@@ -26,7 +26,7 @@ pub enum UploadStatus {
     AlreadyStored,
 }
 
-/// Fails unless the place is the owner's and has room. It takes no lock.
+/// Fails unless the place is the owner's and is below its media limit. It takes no lock.
 pub async fn check_upload(
     executor: impl PgExecutor<'_>,
     target: MediaTarget,

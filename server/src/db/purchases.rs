@@ -198,11 +198,8 @@ async fn check_sandbox_limit(
     user_id: Uuid,
     new_credits: i32,
 ) -> ApiResult<()> {
-    // Serialises the user's sandbox purchases, so that the sum includes concurrent ones.
-    sqlx::query("SELECT pg_advisory_xact_lock(hashtext('sandbox_credits:' || $1))")
-        .bind(user_id)
-        .execute(&mut *connection)
-        .await?;
+    // With the lock, the sum includes concurrent purchases.
+    credits::lock_ledger(connection, user_id).await?;
     let credits = sqlx::query_scalar!(
         r#"SELECT coalesce(sum(credits), 0) AS "credits!"
            FROM purchases WHERE user_id = $1 AND is_sandbox"#,

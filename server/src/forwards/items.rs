@@ -175,7 +175,7 @@ fn convert_entry(entry: Entry) -> ForwardItem {
     let category = [&entry.category, &entry.layer]
         .into_iter()
         .flatten()
-        .find_map(|text| parse_category(text));
+        .find_map(|text| Category::parse(&fondmap_search::normalize(text)));
     ForwardItem {
         name: name.unwrap_or_default(),
         address: entry.address.or(item.address),
@@ -184,10 +184,6 @@ fn convert_entry(entry: Entry) -> ForwardItem {
         layer: entry.layer,
         ..item
     }
-}
-
-fn parse_category(text: &str) -> Option<Category> {
-    serde_json::from_value(fondmap_search::normalize(text).into()).ok()
 }
 
 pub fn convert_detection(detection: Detection) -> ForwardResult {

@@ -2,6 +2,7 @@
 
 use std::time::Duration;
 
+use fondmap_captions::MIN_CHECKED_CONFIDENCE;
 use fondmap_links::{Content, Position, ShortPlusCode, find_link, resolve_link};
 use fondmap_search::Point;
 use futures_util::{StreamExt, stream};
@@ -9,7 +10,7 @@ use futures_util::{StreamExt, stream};
 use crate::forwards::items::{apply_match, convert_source_place};
 use crate::geocoding::{PlaceQuery, locate_places};
 use crate::models::forward::LatLng;
-use crate::models::forward_result::{ForwardItem, MIN_CHECKED_CONFIDENCE};
+use crate::models::forward_result::ForwardItem;
 use crate::state::AppState;
 
 /// These bound the requests that one file causes to a map service.

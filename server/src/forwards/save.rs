@@ -2,6 +2,7 @@
 
 use std::collections::BTreeMap;
 
+use fondmap_captions::MIN_CHECKED_CONFIDENCE;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -15,7 +16,7 @@ use crate::models::country::{CountryCode, find_country_code};
 use crate::models::forward::{
     ForwardSourceType, PlaceSelection, SaveDestination, SaveForwardInput, SaveOutcome,
 };
-use crate::models::forward_result::MIN_CHECKED_CONFIDENCE;
+
 use crate::models::map::{MapInput, MapSource};
 use crate::models::place::{MAX_PLACES_PER_MAP, PlaceInput};
 use crate::models::text::{MapDescription, MapTitle};

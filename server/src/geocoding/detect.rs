@@ -2,7 +2,9 @@
 
 use std::collections::HashSet;
 
-use fondmap_captions::{CHECKED_CONFIDENCE, Caption, Context, MAX_CANDIDATE_COUNT, select_places};
+use fondmap_captions::{
+    Caption, Context, MAX_CANDIDATE_COUNT, MIN_CHECKED_CONFIDENCE, select_places,
+};
 use fondmap_gazetteer::Entry;
 use fondmap_search::{Point, Scope, TsQuery, normalize, split_words};
 use sqlx::PgPool;
@@ -95,7 +97,7 @@ pub async fn detect_places(
             .or(place)
         {
             Some(place)
-                if place.confidence >= CHECKED_CONFIDENCE
+                if place.confidence >= MIN_CHECKED_CONFIDENCE
                     && detection.candidates.len() < MAX_CANDIDATE_COUNT =>
             {
                 detection.candidates.retain(|other| {

@@ -284,8 +284,8 @@ fn has_house_number(entry: &Entry) -> bool {
 fn select_unambiguous(mut ranked_entries: Vec<(&Entry, f64)>) -> Option<&Entry> {
     ranked_entries.sort_by(|first, second| second.1.total_cmp(&first.1));
     let ((best, best_rank), others) = ranked_entries.split_first()?;
-    let has_rival = others
+    let is_ambiguous = others
         .iter()
         .any(|(other, rank)| best_rank - rank < MIN_RANK_MARGIN && !other.is_duplicate_of(best));
-    (!has_rival).then_some(best)
+    (!is_ambiguous).then_some(best)
 }

@@ -62,12 +62,12 @@ pub async fn suggest_locations(
             )
             .await?;
     }
-    if !search.is_answered_near(bias) {
+    if !search.has_good_match_near(bias) {
         search
             .run(&query, bias, &list_loose_lookups(&query, bias))
             .await?;
     }
-    if !search.is_answered_near(None) {
+    if !search.has_good_match_near(None) {
         search.run_in_named_city(&query, bias).await?;
     }
     if let (true, Some(street_query), Some(center)) =
@@ -242,7 +242,7 @@ impl Search<'_> {
     }
 
     /// Returns whether the matches near `center` leave no reason to suspect a typo.
-    fn is_answered_near(&self, center: Option<Point>) -> bool {
+    fn has_good_match_near(&self, center: Option<Point>) -> bool {
         let is_near = |entry: &Entry| {
             let distance_meters =
                 center.map_or(0.0, |center| center.measure_distance_meters(entry.point));

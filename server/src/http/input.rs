@@ -26,8 +26,7 @@ impl<T: DeserializeOwned + 'static> FromRequest for ValidJson<T> {
         Box::pin(async move {
             let body = body.await.map_err(describe_body_error)?;
             let value: serde_json::Value = serde_json::from_slice(&body).map_err(|error| {
-                let message = format!("the request body must be JSON: {error}");
-                ApiError::new(StatusCode::BAD_REQUEST, "malformed_request", message)
+                ApiError::malformed_request(format!("the request body must be JSON: {error}"))
             })?;
             parse_json(&value).map(Self)
         })
@@ -62,11 +61,7 @@ fn describe_body_error(error: actix_web::Error) -> ApiError {
             "body_too_large",
             format!("the request body must be at most {MAX_JSON_BYTES} bytes"),
         ),
-        _ => ApiError::new(
-            StatusCode::BAD_REQUEST,
-            "malformed_request",
-            error.to_string(),
-        ),
+        _ => ApiError::malformed_request(error),
     }
 }
 

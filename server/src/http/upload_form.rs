@@ -109,8 +109,11 @@ async fn read_next<T>(
             );
             ApiError::new(StatusCode::REQUEST_TIMEOUT, "timeout", message)
         })?;
-    item.map_err(|error| {
-        let message = format!("the request body must be complete multipart/form-data: {error}");
-        ApiError::new(StatusCode::BAD_REQUEST, "malformed_request", message)
-    })
+    item.map_err(describe_multipart_error)
+}
+
+pub fn describe_multipart_error(error: MultipartError) -> ApiError {
+    ApiError::malformed_request(format!(
+        "the request body must be complete multipart/form-data: {error}"
+    ))
 }

@@ -5,7 +5,7 @@ use uuid::Uuid;
 use crate::state::AppState;
 
 /// Purges all deleted accounts, so that the job's payload names no user and a run that fails is
-/// made up for by the next. One account's failure does not stop the others.
+/// completed by the next. One account's failure does not stop the others.
 pub async fn purge_deleted_accounts(state: &AppState) -> anyhow::Result<()> {
     let user_ids = sqlx::query_scalar!("SELECT id FROM users WHERE deleted_at IS NOT NULL")
         .fetch_all(&state.pool)

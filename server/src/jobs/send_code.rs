@@ -1,4 +1,4 @@
-//! Draws a code and mails it in the user's language.
+//! Generates a code and mails it in the user's language.
 
 use askama::Template;
 use uuid::Uuid;

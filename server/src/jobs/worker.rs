@@ -19,7 +19,7 @@ use crate::state::AppState;
 /// For each queue.
 const MAX_CONCURRENT_JOBS: usize = 16;
 /// A worker fetches jobs and sends heartbeats on connections of its own, so that busy requests
-/// cannot make it look dead. The jobs themselves use the shared pool.
+/// cannot delay its heartbeats. The jobs themselves use the shared pool.
 const WORKER_POOL_SIZE: u32 = 4;
 /// NOTIFY announces new jobs. Delayed and recovered jobs are found by polling.
 const POLL_INTERVAL: Duration = Duration::from_secs(1);

@@ -11,9 +11,6 @@ use crate::models::forward::{
 };
 use crate::models::place::{Category, PlaceInput};
 
-/// Candidates below this confidence are saved only when the user checks them.
-pub const MIN_CHECKED_CONFIDENCE: f64 = 0.4;
-
 /// The document in `forward_jobs.result`. A change of format adds a variant.
 #[derive(Debug, Serialize, Deserialize)]
 #[serde(tag = "version")]

@@ -57,7 +57,7 @@ impl Location {
             name: entry.names.swap_remove(name_index),
             lat: entry.point.lat,
             lng: entry.point.lng,
-            category: parse_category(&entry),
+            category: entry.category.as_deref().and_then(Category::parse),
             country_code: find_point_country_code(entry.point),
             distance_meters: origin
                 .map(|origin| origin.measure_distance_meters(entry.point).round()),
@@ -88,7 +88,7 @@ impl LocatedPlace {
             lat: entry.point.lat,
             lng: entry.point.lng,
             address: entry.address.clone(),
-            category: parse_category(entry),
+            category: entry.category.as_deref().and_then(Category::parse),
             provider_place_id: Some(entry.id.clone()),
             confidence: (confidence * 100.0).round() / 100.0,
         }
@@ -97,8 +97,4 @@ impl LocatedPlace {
 
 pub fn find_point_country_code(point: Point) -> Option<&'static str> {
     find_country_code(Coordinates::from_degrees(point.lat, point.lng)?)
-}
-
-fn parse_category(entry: &Entry) -> Option<Category> {
-    serde_json::from_value(entry.category.as_deref()?.into()).ok()
 }

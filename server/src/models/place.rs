@@ -31,6 +31,18 @@ pub enum Category {
     Other,
 }
 
+impl Category {
+    /// Accepts a category's name in the API, such as `cafe`.
+    pub fn parse(name: &str) -> Option<Self> {
+        serde_json::from_value(name.into()).ok()
+    }
+
+    /// The inverse of [`Self::parse`].
+    pub fn format_name(self) -> String {
+        format!("{self:?}").to_lowercase()
+    }
+}
+
 #[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Place {

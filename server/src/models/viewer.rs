@@ -1,7 +1,9 @@
-//! Who is asking. The SQL functions `visible_*` and `listed_*` decide what they may see.
+//! The caller of a request. The SQL functions `visible_*` and `listed_*` decide what they may see.
 
 use rand::distr::{Alphanumeric, SampleString};
 use uuid::Uuid;
+
+use crate::error::{ApiError, ApiResult};
 
 const SHARE_TOKEN_LENGTH: usize = 22;
 
@@ -10,6 +12,19 @@ const SHARE_TOKEN_LENGTH: usize = 22;
 pub struct CurrentUser {
     pub id: Uuid,
     pub session_id: Uuid,
+}
+
+impl CurrentUser {
+    /// 422 when the path parameter `id` names the user themselves.
+    pub fn check_other_user(self, id: Uuid) -> ApiResult<()> {
+        if id == self.id {
+            return Err(ApiError::invalid_field(
+                "id",
+                "must not be the caller's own id",
+            ));
+        }
+        Ok(())
+    }
 }
 
 /// A guest or a user, and the share token that they present. The default is a guest without one.

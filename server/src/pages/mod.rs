@@ -80,11 +80,6 @@ fn get_image_url(media: &Media) -> &str {
     media.poster_url.as_ref().unwrap_or(&media.url)
 }
 
-/// Names the category's CSS class and icon.
-fn get_category_key(place: &Place) -> String {
-    format!("{:?}", place.category).to_lowercase()
-}
-
 fn get_host(url: &str) -> String {
     let parsed_url = url::Url::parse(url).ok();
     let host = parsed_url

@@ -8,8 +8,8 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use crate::db::{accounts, mail_codes};
 use crate::error::{ApiError, ApiResult};
 use crate::http::html_response::build_html_response;
-use crate::http::input::parse_query;
-use crate::http::language::find_preferred_language;
+
+use crate::http::language::select_page_language;
 use crate::models::account::{CodePurpose, EmailAddress, MailCode};
 use crate::models::user::Language;
 use crate::pages::account_deletion::{DeletionPage, DeletionStep};
@@ -20,11 +20,6 @@ pub fn configure(config: &mut ServiceConfig) {
     config
         .service(get_deletion_page)
         .service(submit_deletion_form);
-}
-
-#[derive(Default, Deserialize)]
-struct LanguageQuery {
-    lang: Option<Language>,
 }
 
 /// Without `code` the form asks for one; with it, it deletes the account.
@@ -42,7 +37,7 @@ async fn get_deletion_page(
     state: web::Data<AppState>,
     request: HttpRequest,
 ) -> ApiResult<HttpResponse> {
-    let language = select_language(&request);
+    let language = select_page_language(&request);
     render_page(&state, language, DeletionStep::EnterEmail, "", None)
 }
 
@@ -61,7 +56,7 @@ async fn submit_deletion_form(
     request: HttpRequest,
     body: web::Bytes,
 ) -> ApiResult<HttpResponse> {
-    let language = select_language(&request);
+    let language = select_page_language(&request);
     let form: DeletionForm = serde_urlencoded::from_bytes(&body).unwrap_or_default();
     let current_step = match form.code {
         Some(_) => DeletionStep::EnterCode,
@@ -71,14 +66,6 @@ async fn submit_deletion_form(
         Ok(next_step) => render_page(&state, language, next_step, &form.email, None),
         Err(error) => render_page(&state, language, current_step, &form.email, Some(error)),
     }
-}
-
-fn select_language(request: &HttpRequest) -> Language {
-    let query: LanguageQuery = parse_query(request.query_string()).unwrap_or_default();
-    query
-        .lang
-        .or_else(|| find_preferred_language(request))
-        .unwrap_or_default()
 }
 
 async fn process_form(

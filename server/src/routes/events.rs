@@ -42,13 +42,7 @@ async fn open_event_socket(
     payload: web::Payload,
 ) -> ApiResult<HttpResponse> {
     let (response, mut socket, messages) =
-        actix_ws::handle(&request, payload).map_err(|error| {
-            ApiError::new(
-                StatusCode::BAD_REQUEST,
-                "malformed_request",
-                error.to_string(),
-            )
-        })?;
+        actix_ws::handle(&request, payload).map_err(ApiError::malformed_request)?;
     actix_web::rt::spawn(async move {
         let mut messages = messages.max_frame_size(MAX_FRAME_BYTES);
         let result = serve_socket(&state, &mut socket, &mut messages).await;

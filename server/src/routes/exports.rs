@@ -82,7 +82,6 @@ async fn export_map(
 }
 
 fn convert_place(place: Place) -> ExportPlace {
-    let category = serde_json::json!(place.category);
     ExportPlace {
         name: place.name,
         note: place.note,
@@ -91,7 +90,7 @@ fn convert_place(place: Place) -> ExportPlace {
             lng: place.lng,
         },
         address: place.address,
-        category: category.as_str().map(str::to_owned),
+        category: Some(place.category.format_name()),
         layer: place.layer,
         booking_url: place.booking_url,
         discount_text: place.discount_text,

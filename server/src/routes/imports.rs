@@ -1,6 +1,6 @@
 use std::time::Duration;
 
-use actix_multipart::{Multipart, MultipartError};
+use actix_multipart::Multipart;
 use actix_web::http::StatusCode;
 use actix_web::{post, web};
 use bytes::Bytes;
@@ -11,6 +11,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::error::{ApiError, ApiResult};
 use crate::forwards::submit;
+use crate::http::upload_form::describe_multipart_error;
 use crate::models::forward::ForwardJob;
 use crate::models::viewer::CurrentUser;
 use crate::state::AppState;
@@ -84,9 +85,4 @@ async fn receive_form(mut multipart: Multipart) -> ApiResult<ImportForm> {
         file: file.map_err(describe_multipart_error)?,
         file_name,
     })
-}
-
-fn describe_multipart_error(error: MultipartError) -> ApiError {
-    let message = format!("the request body must be complete multipart/form-data: {error}");
-    ApiError::new(StatusCode::BAD_REQUEST, "malformed_request", message)
 }

@@ -2,6 +2,7 @@
 
 mod account;
 mod account_deletion;
+mod app_links;
 mod assistant;
 mod auth;
 mod avatars;
@@ -38,6 +39,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub fn configure(config: &mut ServiceConfig) {
     account::configure(config);
     account_deletion::configure(config);
+    app_links::configure(config);
     assistant::configure(config);
     auth::configure(config);
     avatars::configure(config);

@@ -10,8 +10,8 @@ use crate::db;
 use crate::error::{ApiError, ApiResult};
 use crate::http::html_response::build_html_response;
 use crate::http::input::parse_query;
-use crate::http::language::find_preferred_language;
-use crate::models::user::Language;
+use crate::http::language::{LanguageQuery, select_page_language};
+
 use crate::models::viewer::{ShareToken, Viewer};
 use crate::pages::text::{Text, get_text};
 use crate::pages::{MapPage, UnavailablePage};
@@ -30,8 +30,6 @@ pub fn configure(config: &mut ServiceConfig) {
 #[derive(Default, Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 struct PageQuery {
-    /// Overrides `Accept-Language`.
-    lang: Option<Language>,
     /// Each page holds 50 places. The first is 1.
     page: Option<usize>,
 }
@@ -44,7 +42,7 @@ struct PageRequest {
 
 /// Shows the map that a share link names as a web page.
 #[utoipa::path(
-    params(PageQuery),
+    params(LanguageQuery, PageQuery),
     responses(
         (status = 200, description = "The map", content_type = "text/html"),
         (status = 404, description = "Map not available", content_type = "text/html"),
@@ -70,7 +68,7 @@ async fn get_shared_map_page(
 
 /// Shows a public map as a web page.
 #[utoipa::path(
-    params(("id" = Uuid, Path), PageQuery),
+    params(("id" = Uuid, Path), LanguageQuery, PageQuery),
     responses(
         (status = 200, description = "The map", content_type = "text/html"),
         (status = 404, description = "Map not available", content_type = "text/html"),
@@ -92,10 +90,10 @@ async fn get_public_map_page(
 
 fn parse_page_request(request: &HttpRequest) -> PageRequest {
     let query: PageQuery = parse_query(request.query_string()).unwrap_or_default();
-    let language = query.lang.or_else(|| find_preferred_language(request));
+
     PageRequest {
         path: request.path().to_owned(),
-        text: get_text(language.unwrap_or_default()),
+        text: get_text(select_page_language(request)),
         page_number: query.page.unwrap_or(1),
     }
 }

@@ -33,6 +33,6 @@ async fn search_public_content(
     ValidQuery(query): ValidQuery<SearchQuery>,
 ) -> ApiResult<web::Json<SearchResults>> {
     Ok(web::Json(
-        crate::search::search(&state, &viewer, query.query.as_str()).await?,
+        crate::search::search_content(&state, &viewer, query.query.as_str()).await?,
     ))
 }

@@ -16,5 +16,7 @@ mod vocabulary;
 pub use caption::{AreaName, Caption};
 pub use context::Context;
 pub use phrases::Phrase;
-pub use selection::{CHECKED_CONFIDENCE, Candidate, MAX_CANDIDATE_COUNT, Selection, select_places};
+pub use selection::{
+    Candidate, MAX_CANDIDATE_COUNT, MIN_CHECKED_CONFIDENCE, Selection, select_places,
+};
 pub use unresolved::UnresolvedName;

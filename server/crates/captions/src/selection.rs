@@ -12,7 +12,7 @@ use crate::unresolved::{UnresolvedName, list_unresolved};
 
 pub const MAX_CANDIDATE_COUNT: usize = 20;
 /// The app checks a candidate from this confidence up.
-pub const CHECKED_CONFIDENCE: f64 = 0.4;
+pub const MIN_CHECKED_CONFIDENCE: f64 = 0.4;
 const MIN_CONFIDENCE: f64 = 0.25;
 /// A place that the text cannot tell from a namesake, or a name with words left over, is unchecked.
 const DOUBTFUL_CONFIDENCE: f64 = 0.35;
@@ -76,7 +76,7 @@ pub fn select_places<'a>(
             .iter()
             .any(|other| overlaps(&other.phrase.range, &found.phrase.range))
         {
-            let limit = if has_rival(found, &matches) {
+            let limit = if is_ambiguous(found, &matches) {
                 DOUBTFUL_CONFIDENCE
             } else {
                 1.0
@@ -89,11 +89,11 @@ pub fn select_places<'a>(
     }
     let checked_phrases: Vec<&Phrase> = selected
         .iter()
-        .filter(|found| found.confidence >= CHECKED_CONFIDENCE)
+        .filter(|found| found.confidence >= MIN_CHECKED_CONFIDENCE)
         .map(|found| found.phrase)
         .collect();
     let mut unresolved = list_unresolved(caption, context, &checked_phrases);
-    remove_setting(&mut selected);
+    remove_context_localities(&mut selected);
 
     selected.sort_by(|first, second| second.confidence.total_cmp(&first.confidence));
     let mut distinct: Vec<Match> = Vec::new();
@@ -108,7 +108,7 @@ pub fn select_places<'a>(
     let excess = distinct.split_off(distinct.len().min(MAX_CANDIDATE_COUNT));
     let checked_excess = excess
         .iter()
-        .filter(|found| found.confidence >= CHECKED_CONFIDENCE);
+        .filter(|found| found.confidence >= MIN_CHECKED_CONFIDENCE);
     unresolved.extend(checked_excess.map(|found| UnresolvedName {
         name: found.name,
         address: None,
@@ -219,7 +219,7 @@ fn weigh_location<'a>(
 }
 
 /// Returns whether the same text fits another place about as well, as the name of a chain does.
-fn has_rival(found: &Match, matches: &[Match]) -> bool {
+fn is_ambiguous(found: &Match, matches: &[Match]) -> bool {
     matches.iter().any(|other| {
         other.phrase.range == found.phrase.range
             && found.rank - other.rank < MIN_RANK_MARGIN
@@ -230,7 +230,7 @@ fn has_rival(found: &Match, matches: &[Match]) -> bool {
 
 /// A pinned town is a place to save among other towns. Alone, or with venues in it, it only says
 /// where the post is from.
-fn remove_setting(selected: &mut Vec<Match>) {
+fn remove_context_localities(selected: &mut Vec<Match>) {
     let (towns, venues): (Vec<Match>, Vec<Match>) = selected
         .iter()
         .partition(|found| found.entry.kind == Kind::Locality);

@@ -1,4 +1,4 @@
-use fondmap_captions::{CHECKED_CONFIDENCE, Caption, Context, select_places};
+use fondmap_captions::{Caption, Context, MIN_CHECKED_CONFIDENCE, select_places};
 use fondmap_gazetteer::{Entry, Kind};
 use fondmap_search::{Point, split_words};
 use proptest::prelude::*;
@@ -63,7 +63,7 @@ fn detect_among(text: &str, venues: &[Entry]) -> Outcome {
 
     let mut outcome = Outcome::default();
     for candidate in selection.candidates {
-        let is_checked = candidate.confidence >= CHECKED_CONFIDENCE;
+        let is_checked = candidate.confidence >= MIN_CHECKED_CONFIDENCE;
         let names = if is_checked {
             &mut outcome.checked
         } else {

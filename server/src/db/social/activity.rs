@@ -23,7 +23,7 @@ pub enum ActivityTarget {
     NewMap { map_id: Uuid },
 }
 
-/// Adds an entry to each recipient's inbox, once, and wakes their devices. The actor gets none.
+/// Adds an entry to each recipient's inbox, once, and notifies their devices. The actor gets none.
 pub async fn record_activity(
     connection: &mut PgConnection,
     actor_id: Uuid,

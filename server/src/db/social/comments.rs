@@ -4,6 +4,7 @@ use uuid::Uuid;
 use crate::db::social::activity::{ActivityTarget, record_activity};
 use crate::db::social::likes::find_listed_place_owner;
 use crate::error::{ApiError, ApiResult};
+use crate::models::editing::create_id_conflict;
 use crate::models::page::{Page, decode_cursor, truncate_to_page};
 use crate::models::social::{Comment, CommentInput};
 use crate::models::user::UserSummary;
@@ -122,7 +123,7 @@ pub async fn create_comment(
         .await?
         .pop()
         .filter(|comment| comment.author.id == author_id && comment.place_id == place_id)
-        .ok_or_else(|| ApiError::conflict("id_in_use", "id belongs to another comment"))
+        .ok_or_else(|| create_id_conflict(comment_id))
 }
 
 struct ParentComment {

@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use crate::db::attempt_limits::REACTIONS;
 use crate::db::social::follows;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::http::input::ValidQuery;
 use crate::models::page::{CursorQuery, Page};
 use crate::models::user::Creator;
@@ -26,12 +26,7 @@ async fn follow_user(
     user: CurrentUser,
     id: web::Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
-    if *id == user.id {
-        return Err(ApiError::invalid_field(
-            "id",
-            "must not be the caller's own id",
-        ));
-    }
+    user.check_other_user(*id)?;
     REACTIONS.count_user_attempt(&state, user).await?;
     follows::insert_follow(&state.pool, user.id, *id).await?;
     Ok(HttpResponse::NoContent().finish())

@@ -64,7 +64,7 @@ async fn the_id_of_another_users_comment_is_refused() {
         .post(&fixture.build_place_path("/comments"), body)
         .await;
 
-    reply.expect_error(409, "id_in_use");
+    reply.expect_error(409, "id_conflict");
 }
 
 #[tokio::test]

@@ -1,14 +1,11 @@
-use actix_web::{HttpResponse, delete, get, post, put, web};
+use actix_web::{HttpResponse, delete, get, put, web};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use crate::db::attempt_limits::{REACTIONS, REPORTS};
-use crate::db::social::{blocks, reports};
-use crate::error::{ApiError, ApiResult};
-use crate::http::auth::ShareTokenQuery;
-use crate::http::input::{ValidJson, ValidQuery};
+use crate::db::attempt_limits::REACTIONS;
+use crate::db::social::blocks;
+use crate::error::ApiResult;
 use crate::models::page::Page;
-use crate::models::social::ReportInput;
 use crate::models::user::UserSummary;
 use crate::models::viewer::CurrentUser;
 use crate::state::AppState;
@@ -17,8 +14,7 @@ pub fn configure(config: &mut ServiceConfig) {
     config
         .service(block_user)
         .service(unblock_user)
-        .service(list_blocked_users)
-        .service(create_report);
+        .service(list_blocked_users);
 }
 
 /// Hides the caller and a user from each other, and ends any follow between them.
@@ -29,12 +25,7 @@ async fn block_user(
     user: CurrentUser,
     id: web::Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
-    if *id == user.id {
-        return Err(ApiError::invalid_field(
-            "id",
-            "must not be the caller's own id",
-        ));
-    }
+    user.check_other_user(*id)?;
     REACTIONS.count_user_attempt(&state, user).await?;
     blocks::insert_block(&state.pool, user.id, *id).await?;
     Ok(HttpResponse::NoContent().finish())
@@ -62,22 +53,4 @@ async fn list_blocked_users(
     Ok(web::Json(Page::complete(
         blocks::list_blocked_users(&state, user.id).await?,
     )))
-}
-
-/// Reports a user, map, place or comment that the caller can see to the operator.
-#[utoipa::path(
-    params(ShareTokenQuery),
-    request_body = ReportInput,
-    responses((status = 204, description = "The report is recorded"))
-)]
-#[post("/reports")]
-async fn create_report(
-    state: web::Data<AppState>,
-    user: CurrentUser,
-    ValidQuery(query): ValidQuery<ShareTokenQuery>,
-    ValidJson(report): ValidJson<ReportInput>,
-) -> ApiResult<HttpResponse> {
-    REPORTS.count_user_attempt(&state, user).await?;
-    reports::insert_report(&state.pool, user.id, query.share_token.as_deref(), &report).await?;
-    Ok(HttpResponse::NoContent().finish())
 }
