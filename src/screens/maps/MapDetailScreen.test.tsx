@@ -22,6 +22,11 @@ test('shows the title, the owner, the country and each note', async () => {
   }
 });
 
+test('shows the layer of an imported place', async () => {
+  renderMapDetail(buildMapDetail({ places: [buildPlace({ layer: 'Day 1' })] }));
+  expect(await screen.findByText('Day 1')).toBeOnTheScreen();
+});
+
 test('a share token opens the map and passes on to its places', async () => {
   mockApi({ 'GET /shared/token-1': MAP });
   const { navigate } = renderScreen(MapDetailScreen, { params: { shareToken: 'token-1' } });

@@ -56,6 +56,11 @@ export const PlaceRow = memo(function PlaceRow({
           </Text>
           <View style={styles.details}>
             <CategoryLabel category={place.category} />
+            {place.layer && (
+              <Text variant="caption" color="textSecondary" userText numberOfLines={1}>
+                {place.layer}
+              </Text>
+            )}
             <TravelTime place={place} />
           </View>
           <Text variant="noteSmall" userText numberOfLines={3}>
