@@ -61,6 +61,22 @@ pub async fn list_saved_places(
     .await
 }
 
+/// Returns the user's hidden map, which holds the places that they save from forwards.
+pub async fn find_or_create_hidden_map(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> sqlx::Result<Uuid> {
+    sqlx::query_scalar!(
+        "INSERT INTO maps (owner_id, title, source, is_hidden)
+         VALUES ($1, 'Saved places', 'forwarded_post', true)
+         ON CONFLICT (owner_id) WHERE is_hidden DO UPDATE SET updated_at = now()
+         RETURNING id",
+        user_id,
+    )
+    .fetch_one(connection)
+    .await
+}
+
 /// When the hidden map cannot hold `new_count` more places, deletes those that are neither
 /// saved nor visited. Until then they stay, so that Undo and a queued save still find them.
 pub async fn prune_hidden_map(

@@ -6,8 +6,6 @@ use chrono::Utc;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use crate::db::places::insert_places;
-use crate::error::ApiResult;
 use crate::events::{LiveEvent, publish_event};
 use crate::models::library::{
     LibraryCollection, LibraryOperation, LibraryOperationKind, LibraryOperationResult,
@@ -16,7 +14,6 @@ use crate::models::library::{
 use crate::models::library_merge::{
     Entry, EntryKey, MergeInput, filter_share_token, get_entry_key, merge_operations,
 };
-use crate::models::place::PlaceInput;
 
 /// Call it in a transaction: the library stays locked until the commit.
 pub async fn apply_operations(
@@ -51,22 +48,6 @@ pub async fn apply_operations(
     Ok(output.results)
 }
 
-/// Returns the user's hidden map, which holds the places that they save from forwards.
-pub async fn find_or_create_hidden_map(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-) -> sqlx::Result<Uuid> {
-    sqlx::query_scalar!(
-        "INSERT INTO maps (owner_id, title, source, is_hidden)
-         VALUES ($1, 'Saved places', 'forwarded_post', true)
-         ON CONFLICT (owner_id) WHERE is_hidden DO UPDATE SET updated_at = now()
-         RETURNING id",
-        user_id,
-    )
-    .fetch_one(connection)
-    .await
-}
-
 /// Adds existing places to the user's saved places. Call it in a transaction.
 pub async fn save_places(
     connection: &mut PgConnection,
@@ -87,18 +68,6 @@ pub async fn save_places(
     apply_operations(connection, user_id, &operations)
         .await
         .map(drop)
-}
-
-/// Creates places in the user's hidden map and saves them. Call it in a transaction.
-pub async fn save_forwarded_places(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    places: &[(Uuid, PlaceInput)],
-) -> ApiResult<()> {
-    let map_id = find_or_create_hidden_map(connection, user_id).await?;
-    insert_places(connection, map_id, places).await?;
-    let place_ids: Vec<Uuid> = places.iter().map(|(id, _)| *id).collect();
-    Ok(save_places(connection, user_id, &place_ids).await?)
 }
 
 async fn load_entries(

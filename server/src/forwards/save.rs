@@ -192,7 +192,7 @@ async fn add_to_saved_places(
     user_id: Uuid,
     places: Vec<PlaceInput>,
 ) -> ApiResult<SaveOutcome> {
-    let map_id = db::library::find_or_create_hidden_map(connection, user_id).await?;
+    let map_id = destinations::find_or_create_hidden_map(connection, user_id).await?;
     let (places, duplicate_ids) = split_duplicates(
         places,
         &destinations::list_saved_places(connection, user_id).await?,
@@ -204,12 +204,14 @@ async fn add_to_saved_places(
     };
     destinations::prune_hidden_map(connection, map_id, places.len()).await?;
     // A place that was forwarded and then unsaved is still on the hidden map, with its visit.
-    let (new_places, unsaved_ids) = split_duplicates(
+    let (new_places, mut place_ids) = split_duplicates(
         places,
         &destinations::list_map_places(connection, map_id).await?,
     );
-    db::library::save_forwarded_places(connection, user_id, &assign_ids(new_places)).await?;
-    db::library::save_places(connection, user_id, &unsaved_ids).await?;
+    let new_places = assign_ids(new_places);
+    db::places::insert_places(connection, map_id, &new_places).await?;
+    place_ids.extend(new_places.iter().map(|(id, _)| *id));
+    db::library::save_places(connection, user_id, &place_ids).await?;
     Ok(outcome)
 }
 
