@@ -4,9 +4,11 @@ export function formatNumber(value: number): string {
   return value.toLocaleString(getLanguage());
 }
 
-export function formatDate(isoDate: string): string {
-  return new Date(isoDate).toLocaleDateString(getLanguage(), {
-    year: 'numeric',
+/** Leaves out the year when it is the current one. */
+export function formatDate(isoDate: string, nowMs = Date.now()): string {
+  const date = new Date(isoDate);
+  return date.toLocaleDateString(getLanguage(), {
+    year: date.getFullYear() === new Date(nowMs).getFullYear() ? undefined : 'numeric',
     month: 'short',
     day: 'numeric',
   });

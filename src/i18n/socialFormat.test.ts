@@ -19,7 +19,7 @@ test.each([
   [59, '59 min ago'],
   [60, '1 hour ago'],
   [3 * 24 * 60, '3 days ago'],
-  [7 * 24 * 60, 'May 1, 2026'],
+  [7 * 24 * 60, 'May 1'],
 ])('formats an age of %d minutes as %s', (minutes, expectedText) => {
   expect(formatMinutes(minutes)).toBe(expectedText);
 });

@@ -23,5 +23,5 @@ export function formatAge(isoDate: string, nowMs = Date.now()): string {
   if (minutes < 1) return i18n.t('social.age.now');
   if (hours < 1) return i18n.t('social.age.minutes', { count: minutes });
   if (days < 1) return i18n.t('social.age.hours', { count: hours });
-  return days < 7 ? i18n.t('social.age.days', { count: days }) : formatDate(isoDate);
+  return days < 7 ? i18n.t('social.age.days', { count: days }) : formatDate(isoDate, nowMs);
 }
