@@ -1,6 +1,6 @@
 export const library = {
   save: 'שמירה',
-  saved: 'נשמר',
+  saved: 'בשמורים',
   visited: 'ביקרתי',
   markVisited: 'סימון ביקור',
   saveMapLabel: 'שמירת המפה',

@@ -7,6 +7,6 @@ export const mapDetail = {
   unavailable: {
     title: 'המפה לא זמינה',
     message: 'המפה נמחקה או שהשיתוף שלה הופסק.',
-    action: 'לגלות מפות אחרות',
+    action: 'לגילוי מפות אחרות',
   },
 } as const;
