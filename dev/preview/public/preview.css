@@ -24,6 +24,11 @@ html,
   overflow-wrap: anywhere !important;
 }
 
+/* A browser scrolls a sheet's `overflow: hidden` container to reveal an element; a phone does not. */
+[role='dialog'] > div > [style*='overflow'] {
+  overflow: clip !important;
+}
+
 /* Safe-area insets are measured on an element that is padded with env(safe-area-inset-*). */
 [style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;
