@@ -29,7 +29,8 @@ export const themes: Record<ColorScheme, Theme> = {
     headerGradient: headerGradients.dark,
     shadows: {
       card: '0 4px 14px rgba(0, 0, 0, 0.25)',
-      floating: '0 3px 12px rgba(0, 0, 0, 0.5)',
+      // A shadow alone does not separate a dark control from a dark map.
+      floating: '0 0 0 1px rgba(255, 255, 255, 0.14), 0 3px 12px rgba(0, 0, 0, 0.5)',
     },
   },
 };

@@ -78,8 +78,8 @@ export function UploadTile({ upload, label, onCancel }: UploadTileProps) {
     <View testID="upload" style={styles.tile}>
       {preview && <Image source={{ uri: preview.uri }} style={StyleSheet.absoluteFill} />}
       {hasFailed && (
-        <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-          <Icon name="alert-circle" size={30} color="onMedia" />
+        <View style={[StyleSheet.absoluteFill, styles.scrim, styles.failure]}>
+          <Icon name="alert-circle" size={30} color="error" />
         </View>
       )}
       {!hasFailed && !isWaitingForSave && (
@@ -129,6 +129,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   coverBadge: { position: 'absolute', bottom: spacing.xs, start: spacing.xs },
   scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.backdrop },
+  failure: { backgroundColor: colors.errorContainer },
   progress: {
     position: 'absolute',
     bottom: spacing.sm,

@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  floating: { borderColor: colors.surface, boxShadow: shadows.card },
+  floating: { boxShadow: shadows.card },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   label: { maxWidth: 240 },
   row: { flexGrow: 0, flexShrink: 0 },

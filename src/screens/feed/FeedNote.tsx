@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text, Touchable } from '../../components/ui';
-import { spacing } from '../../styles';
+import { radii, spacing, themes } from '../../styles';
 
 const COLLAPSED_LINE_COUNT = 3;
 /** An expanded note scrolls beyond this share of the window's height. */
@@ -47,7 +47,8 @@ export function FeedNote({ note }: { note: string }) {
       <ScrollView
         nestedScrollEnabled
         scrollEnabled={isExpanded}
-        style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
+        style={[{ maxHeight: height * MAX_HEIGHT_RATIO }, isExpanded && styles.panel]}
+        contentContainerStyle={isExpanded && styles.panelContent}
       >
         {isExpandable ? (
           <Touchable
@@ -70,6 +71,12 @@ export function FeedNote({ note }: { note: string }) {
 
 const styles = StyleSheet.create({
   container: { marginTop: spacing.xs },
+  panel: {
+    marginStart: -spacing.sm,
+    borderRadius: radii.thumbnail,
+    backgroundColor: themes.dark.colors.mediaControl,
+  },
+  panelContent: { padding: spacing.sm, paddingEnd: 0 },
   action: { textDecorationLine: 'underline' },
   measurement: { position: 'absolute', start: 0, end: 0, opacity: 0, pointerEvents: 'none' },
 });

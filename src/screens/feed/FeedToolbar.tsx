@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge, Button, Icon, IconButton, SegmentedControl, Text } from '../../components/ui';
@@ -29,6 +29,7 @@ export function FeedToolbar(props: FeedToolbarProps) {
     <View style={[styles.toolbar, { top: insets.top + spacing.sm }]}>
       <SegmentedControl
         variant="media"
+        style={styles.modes}
         value={mode}
         onChange={selectMode}
         options={[
@@ -78,6 +79,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  modes: { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.outline },
   notice: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ForwardJob } from '../../api/forwards';
-import { Skeleton, SkeletonGroup } from '../../components/feedback';
-import { Card, Icon, Text, useListPadding } from '../../components/ui';
+import { BrandGradient, Card, Icon, Text, useListPadding } from '../../components/ui';
 import { spacing, useTheme } from '../../styles';
-import { MAP_HEIGHT, SourceLine } from './SourceCard';
+import { MAP_HEIGHT_RATIO, SourceLine } from './SourceCard';
 
 const STEPS = ['queued', 'fetching', 'extracting'] as const;
 
@@ -13,13 +12,14 @@ const STEPS = ['queued', 'fetching', 'extracting'] as const;
 export function ForwardProgress({ job }: { job?: ForwardJob }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const height = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const currentIndex = STEPS.findIndex((step) => step === (job?.status ?? 'queued'));
   return (
     <ScrollView contentContainerStyle={[styles.content, useListPadding()]}>
       <Card padded={false}>
-        <SkeletonGroup style={styles.mapSkeleton}>
-          <Skeleton height={MAP_HEIGHT} radius={0} />
-        </SkeletonGroup>
+        <BrandGradient style={[styles.picture, { height }]}>
+          <Icon name="map-outline" size={44} color="onHeader" />
+        </BrandGradient>
         {job && <SourceLine job={job} />}
       </Card>
       <Card style={styles.steps}>
@@ -56,7 +56,7 @@ export function ForwardProgress({ job }: { job?: ForwardJob }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  mapSkeleton: { padding: 0 },
+  picture: { alignItems: 'center', justifyContent: 'center' },
   steps: { gap: spacing.lg },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   marker: { width: 26, height: 26, alignItems: 'center', justifyContent: 'center' },

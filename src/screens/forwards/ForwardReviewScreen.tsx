@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorStatus, isNetworkError } from '../../api';
@@ -65,12 +66,17 @@ function JobView({ jobId }: { jobId: string }) {
 
 function RemovedView() {
   const { t } = useTranslation();
+  const navigation = useNavigation<RootScreenProps<'ForwardReview'>['navigation']>();
   return (
     <Screen title={t('forwards.titles.pending')}>
       <StateView
         icon="link"
         title={t('forwards.removed.title')}
         message={t('forwards.removed.message')}
+        action={{
+          label: t('forwards.paste.label'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Saved' }),
+        }}
       />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ForwardJob } from '../../api/forwards';
 import { getSourceIcon, getSourceTitle } from '../../components/forwards/forwardEntries';
@@ -8,7 +8,8 @@ import { Card, Icon, Text, Touchable } from '../../components/ui';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles';
 
-export const MAP_HEIGHT = 168;
+/** The map's share of the window's height. */
+export const MAP_HEIGHT_RATIO = 0.2;
 
 /** Names the source, and opens it in its own app when it has a web link. */
 export function SourceLine({ job }: { job: ForwardJob }) {
@@ -39,16 +40,16 @@ export function SourceLine({ job }: { job: ForwardJob }) {
 }
 
 export function SourceCard({ job, pins }: { job: ForwardJob; pins: MapPin[] }) {
+  const height = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   return (
     <Card padded={false}>
-      {pins.length > 0 && <PlaceMap isStatic points={pins} style={styles.map} />}
+      {pins.length > 0 && <PlaceMap isStatic points={pins} style={{ height }} />}
       <SourceLine job={job} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: MAP_HEIGHT },
   line: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

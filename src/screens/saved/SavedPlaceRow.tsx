@@ -70,7 +70,7 @@ export function SavedPlaceRow({ row, collection }: { row: PlaceRow; collection: 
         )}
         <View style={styles.details}>
           {card.countryCode && <Flag countryCode={card.countryCode} width={16} />}
-          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.text}>
             {details}
           </Text>
         </View>
@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     padding: 10,
     paddingEnd: 0,
   },
-  thumbnail: { width: 88, height: 88, borderRadius: radii.thumbnail },
+  thumbnail: { width: '30%', maxWidth: 88, height: 88, borderRadius: radii.thumbnail },
   text: { flex: 1, gap: 2 },
   details: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   controls: { alignItems: 'center', justifyContent: 'space-between', paddingBottom: spacing.md },

@@ -4,11 +4,18 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Country } from '../../../api';
 import { QueryState, Skeleton, SkeletonGroup, StateView } from '../../../components/feedback';
-import { Screen, SearchField, Text, useIsLargeText, useListPadding } from '../../../components/ui';
+import {
+  Card,
+  Screen,
+  SearchField,
+  Text,
+  useIsLargeText,
+  useListPadding,
+} from '../../../components/ui';
 import { useCountries } from '../../../hooks/useCatalog';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { RootScreenProps } from '../../../navigation/types';
-import { radii, SCREEN_MARGIN, spacing } from '../../../styles';
+import { SCREEN_MARGIN, spacing } from '../../../styles';
 import { matchesCountry, sortCountries } from '../../../utils/countries';
 import { CountryTile } from './CountryTile';
 
@@ -97,7 +104,11 @@ function GridSkeleton() {
       <View style={styles.grid}>
         {Array.from({ length: 8 }, (_, index) => (
           <View key={index} style={styles.cell}>
-            <Skeleton height={136} radius={radii.card} />
+            <Card style={styles.skeletonTile}>
+              <Skeleton width={72} height={52} />
+              <Skeleton width="70%" height={16} />
+              <Skeleton width="40%" height={12} />
+            </Card>
           </View>
         ))}
       </View>
@@ -112,6 +123,7 @@ const styles = StyleSheet.create({
   list: { paddingTop: 2 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
   cell: { width: '50%', padding: CELL_PADDING },
+  skeletonTile: { gap: spacing.md },
   wideCell: { width: '100%' },
   heading: { marginTop: spacing.lg, marginBottom: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -25,6 +25,8 @@ import { PLACE_TOOLBAR_HEIGHT, PlaceToolbar } from './PlaceToolbar';
 /** The share of the window's height that the media takes, with and without any media. */
 const MEDIA_HEIGHT_RATIO = 0.42;
 const FALLBACK_HEIGHT_RATIO = 0.28;
+/** Names longer than this take the smaller heading style. */
+const LONG_NAME_LENGTH = 40;
 
 interface PlaceViewProps {
   place: Place;
@@ -66,7 +68,11 @@ export function PlaceView({ place, shareToken }: PlaceViewProps) {
               )}
               <TravelTime place={place} />
             </View>
-            <Text accessibilityRole="header" variant="title" userText>
+            <Text
+              accessibilityRole="header"
+              variant={place.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+              userText
+            >
               {place.name}
             </Text>
           </View>
