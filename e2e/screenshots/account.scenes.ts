@@ -103,8 +103,17 @@ defineScene('account-password', async ({ openApp, t }) => {
   return page;
 });
 
+defineScene('account-password-code', async ({ openApp, t }) => {
+  const page = await openProfile(openApp);
+  await pressButton(page, t('account.password.set'));
+  await page.getByLabel(t('account.password.label')).fill('correct horse');
+  await pressButton(page, t('account.signIn.sendCode'));
+  await page.getByLabel(t('account.signIn.code')).fill('4821');
+  return page;
+});
+
 defineScene('account-settings', async ({ openApp, t }) => {
   const page = await openProfile(openApp);
-  await page.getByText(t('account.settings.appearance'), { exact: true }).scrollIntoViewIfNeeded();
+  await page.getByText(t('account.settings.locationHint')).scrollIntoViewIfNeeded();
   return page;
 });

@@ -15,7 +15,7 @@ defineScene('browse-countries', async ({ openApp, t }) => {
 
 defineScene('browse-country-maps', async ({ openApp }) => {
   const page = await openApp({ path: '/countries/PT' });
-  await page.getByText('Inês Carvalho').first().waitFor();
+  await page.getByRole('button', { name: 'Inês Carvalho' }).first().waitFor();
   return page;
 });
 
@@ -28,7 +28,7 @@ defineScene('browse-country-empty', async ({ openApp, t }) => {
 defineScene('browse-creator', async ({ openApp, api }) => {
   const { items } = await api.get<Schemas['Page_MapSummary']>('/countries/IS/maps');
   const page = await openApp({ path: `/users/${items[0]?.ownerId}` });
-  await page.getByText(`${items[0]?.title}`).waitFor();
+  await page.getByRole('button', { name: items[0]?.title }).waitFor();
   return page;
 });
 

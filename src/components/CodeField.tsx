@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../i18n';
-import { createThemedStyles, radii, spacing } from '../styles';
+import { COMPACT_FONT_SCALE, createThemedStyles, radii, spacing } from '../styles';
 import { Input, Text } from './ui';
 
 export const CODE_LENGTH = 6;
@@ -40,7 +40,11 @@ export function CodeField({ code, onChange, isInvalid }: CodeFieldProps) {
               isInvalid && styles.invalid,
             ]}
           >
-            <Text variant="bodyStrong" maxFontSizeMultiplier={1.4} style={styles.digit}>
+            <Text
+              variant="bodyStrong"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.digit}
+            >
               {code[index]}
             </Text>
           </View>

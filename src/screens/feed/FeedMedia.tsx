@@ -123,5 +123,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   center: { alignItems: 'center', justifyContent: 'center', paddingBottom: '55%' },
   playIcon: { padding: 20, borderRadius: radii.pill, backgroundColor: colors.mediaControl },
   heart: { position: 'absolute', top: '24%', opacity: 0 },
-  failure: { position: 'absolute', top: '24%', start: spacing.xl, end: spacing.xl },
+  failure: { position: 'absolute', top: '18%', start: spacing.xl, end: spacing.xl },
 }));
