@@ -1,3 +1,4 @@
+import type { MapStatistics } from '../src/api/social';
 import { ApiClient, expect, signInSeedUser, test } from './support';
 
 interface Continent {
@@ -42,6 +43,13 @@ test('a seeded creator signs in to an account with maps', async () => {
   const { items } = await creator.api.get<{ items: { title: string }[] }>('/me/maps');
 
   expect(items.map(({ title }) => title)).toContain('Porto after six');
+});
+
+test('a seeded creator has saves and visits in their statistics', async () => {
+  const creator = await signInSeedUser('ines@example.com');
+  const { items } = await creator.api.get<{ items: MapStatistics[] }>('/me/map-statistics');
+
+  expect(items.some(({ saveCount, visitCount }) => saveCount > 0 && visitCount > 0)).toBe(true);
 });
 
 test('the preview opens with the session of the given user', async ({ openApp, user }) => {

@@ -1,4 +1,4 @@
-//! Follows and comments from `social.json`, generated likes, and the activity that they cause.
+//! Follows and comments from `social.json`, generated likes, saves and visits, and their activity.
 
 use std::path::Path;
 
@@ -57,6 +57,9 @@ pub async fn insert_interactions(
             .with_context(|| format!("cannot insert a thread on {}", thread.place_name))?;
     }
     sqlx::raw_sql(include_str!("likes_and_activity.sql"))
+        .execute(&mut *connection)
+        .await?;
+    sqlx::raw_sql(include_str!("saves_and_visits.sql"))
         .execute(connection)
         .await?;
     Ok(())
