@@ -1,6 +1,7 @@
 import { expect, test } from './support';
 import {
   confirmDialog,
+  confirmPin,
   createOwnMap,
   getField,
   getPlaceFormPath,
@@ -69,11 +70,7 @@ test('dragging the pin moves a place and keeps its name and address', async ({ o
   await pressButton(page, 'Change location');
   const pin = page.getByRole('dialog').locator('.leaflet-marker-draggable');
   await dragBy(page, pin, 0, 80);
-  await expect(page.getByRole('button', { name: 'Use this spot' })).toHaveAttribute(
-    'aria-busy',
-    'false',
-  );
-  await pressButton(page, 'Use this spot');
+  await confirmPin(page);
   await pressButton(page, 'Save place');
 
   await expect

@@ -1,9 +1,9 @@
 import type { PlaceDetail } from '../src/api/social';
 import { expect, test } from './support';
+import { KYOTO } from './support/map';
 import { findFeedPlace, getFeedPage, swipeFeed } from './support/social';
 
 const BROOKLYN = { lat: 40.701, lng: -73.996 };
-const KYOTO = { lat: 35.039, lng: 135.729 };
 
 test('acceptance 2: Near me with location denied switches to Worldwide and shows a notice', async ({
   openApp,

@@ -2,11 +2,10 @@ import type { Page } from '@playwright/test';
 
 import type { ForwardQuota } from '../src/api/forwards';
 import { expect, test } from './support';
+import { createOwnMap, pressButton } from './support/authoring';
 import { buildPostLink, forwardLink, pasteLink, sampleLinks, shareToApp } from './support/forwards';
 import { signUpInApp } from './support/signIn';
 
-const clickButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 const getCandidate = (page: Page, name: string) => page.getByRole('checkbox', { name });
 
 test('acceptance 7: a fourth post opens the store, and a map place still works', async ({
@@ -24,17 +23,14 @@ test('acceptance 7: a fourth post opens the store, and a map place still works',
     await pasteLink(page, buildPostLink(index));
     await expect(getCandidate(page, 'Casa Guedes')).toBeChecked();
     await expect(page.getByText(remainingText)).toBeVisible();
-    await clickButton(page, t('common.back'));
+    await pressButton(page, t('common.back'));
   }
 
   await pasteLink(page, buildPostLink(3));
   await expect(page.getByRole('heading', { name: t('store.title') })).toBeVisible();
 
-  await page
-    .getByRole('button', { name: t('common.close'), exact: true })
-    .last()
-    .click();
-  await clickButton(page, t('common.back'));
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('common.back'));
   await pasteLink(page, sampleLinks.place.text);
   await expect(getCandidate(page, 'Casa da Música')).toBeChecked();
 });
@@ -63,7 +59,7 @@ test('a shared post shows its progress, and its checked places reach Saved', asy
   await expect(page.getByText(t('forwards.progress.hint'))).toBeVisible();
   await expect(page.getByRole('checkbox', { checked: false })).toHaveCount(1);
 
-  await clickButton(page, t('forwards.review.savePlaces', { count: 3 }));
+  await pressButton(page, t('forwards.review.savePlaces', { count: 3 }));
   await expect(page.getByTestId('saved-row')).toHaveCount(3);
   await expect(page.getByTestId('saved-list')).toContainText('Livraria Lello');
 });
@@ -71,19 +67,19 @@ test('a shared post shows its progress, and its checked places reach Saved', asy
 test('a name placed by hand is saved to a new map', async ({ openApp, user, t }) => {
   const job = await forwardLink(user, sampleLinks.post.text);
   const page = await openApp({ user, path: `/forwards/${job.id}/review` });
-  await clickButton(page, t('forwards.review.selectAll'));
-  await clickButton(page, t('forwards.review.selectNone'));
+  await pressButton(page, t('forwards.review.selectAll'));
+  await pressButton(page, t('forwards.review.selectNone'));
   await page.getByRole('button', { name: 'Tasquinha da Avó Zita' }).click();
   await page
     .getByRole('dialog')
     .getByTestId('place-map')
     .click({ position: { x: 150, y: 400 } });
-  await clickButton(page, t('pickers.place.confirm'));
+  await pressButton(page, t('pickers.place.confirm'));
 
-  await clickButton(page, t('forwards.review.addToMap'));
-  await clickButton(page, t('pickers.map.newMap'));
+  await pressButton(page, t('forwards.review.addToMap'));
+  await pressButton(page, t('pickers.map.newMap'));
   await page.getByRole('textbox', { name: t('pickers.map.titleLabel') }).fill('Porto ideas');
-  await clickButton(page, t('pickers.map.create'));
+  await pressButton(page, t('pickers.map.create'));
 
   await expect(page.getByRole('heading', { name: 'Porto ideas' })).toBeVisible();
   const maps = await user.api.get('/me/maps');
@@ -92,13 +88,25 @@ test('a name placed by hand is saved to a new map', async ({ openApp, user, t })
   });
 });
 
+test('a post’s places are added to an existing map', async ({ openApp, user, t }) => {
+  const map = await createOwnMap(user, []);
+  const job = await forwardLink(user, sampleLinks.post.text);
+  const page = await openApp({ user, path: `/forwards/${job.id}/review` });
+
+  await pressButton(page, t('forwards.review.addToMap'));
+  await page.getByRole('button', { name: map.title }).click();
+
+  await expect(page.getByRole('heading', { name: map.title })).toBeVisible();
+  await expect(page.getByTestId('map-places')).toContainText('Livraria Lello');
+});
+
 test('a private post is read from its pasted caption', async ({ openApp, user, t }) => {
   const page = await openApp({ user, path: '/saved' });
   await pasteLink(page, sampleLinks.privatePost.text);
   await expect(page.getByText(t('forwards.unreadable.title'))).toBeVisible();
-  await clickButton(page, t('forwards.caption.title'));
+  await pressButton(page, t('forwards.caption.title'));
   await page.getByRole('textbox', { name: t('forwards.caption.label') }).fill('📍 Livraria Lello');
-  await clickButton(page, t('forwards.findPlaces'));
+  await pressButton(page, t('forwards.findPlaces'));
   await expect(getCandidate(page, 'Livraria Lello')).toBeChecked();
 });
 
@@ -109,11 +117,11 @@ test('an unknown name on a plain caption line can be found on the map', async ({
 }) => {
   const page = await openApp({ user, path: '/saved' });
   await pasteLink(page, sampleLinks.privatePost.text);
-  await clickButton(page, t('forwards.caption.title'));
+  await pressButton(page, t('forwards.caption.title'));
   await page
     .getByRole('textbox', { name: t('forwards.caption.label') })
     .fill('Porto\nLivraria Lello\nZorblat Taco Lab');
-  await clickButton(page, t('forwards.findPlaces'));
+  await pressButton(page, t('forwards.findPlaces'));
 
   await expect(getCandidate(page, 'Livraria Lello')).toBeChecked();
   const name = t('forwards.review.findNameOnMap', { name: 'Zorblat Taco Lab' });
@@ -123,7 +131,7 @@ test('an unknown name on a plain caption line can be found on the map', async ({
 test('a guest’s link resumes after sign-in', async ({ openApp, t }) => {
   const page = await openApp();
   await shareToApp(page, sampleLinks.list.text);
-  await clickButton(page, t('common.signIn'));
+  await pressButton(page, t('common.signIn'));
   await signUpInApp(page);
   await expect(getCandidate(page, 'Pastéis de Belém')).toBeChecked();
 });
@@ -150,7 +158,7 @@ test('a link forwarded offline survives a restart and waits in Saved', async ({
 test('a custom map link opens as a map of its own', async ({ openApp, user, t }) => {
   const page = await openApp({ user, path: '/saved' });
   await pasteLink(page, sampleLinks.customMap.text);
-  await clickButton(page, t('forwards.review.openMap'));
+  await pressButton(page, t('forwards.review.openMap'));
   await expect(page.getByRole('heading', { name: 'Douro Valley road trip' })).toBeVisible();
   await expect(page.getByText('Go before the tour buses.')).toBeVisible();
 });
@@ -158,7 +166,7 @@ test('a custom map link opens as a map of its own', async ({ openApp, user, t })
 test('a file is imported through the same review', async ({ openApp, user, t }) => {
   const page = await openApp({ user, path: '/saved' });
   const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, t('forwards.paste.importFile'));
+  await pressButton(page, t('forwards.paste.importFile'));
   const buffer = Buffer.from('\uFEFFName;Latitude;Longitude\r\nשוק הכרמל;32,0684;34,7686\r\n');
   await (await fileChooser).setFiles({ name: 'trip.csv', mimeType: 'text/csv', buffer });
   await expect(getCandidate(page, 'שוק הכרמל')).toBeChecked();
@@ -167,9 +175,9 @@ test('a file is imported through the same review', async ({ openApp, user, t }) 
 test('a list of 2,000 places is saved whole, under its own title', async ({ openApp, user, t }) => {
   const page = await openApp({ user, path: '/saved' });
   await pasteLink(page, sampleLinks.largeList.text);
-  await clickButton(page, t('forwards.review.addToMap'));
-  await clickButton(page, t('pickers.map.newMap'));
-  await clickButton(page, t('pickers.map.create'));
+  await pressButton(page, t('forwards.review.addToMap'));
+  await pressButton(page, t('pickers.map.newMap'));
+  await pressButton(page, t('pickers.map.create'));
   await expect(page.getByRole('heading', { name: 'A very long list' })).toBeVisible();
   expect(await user.api.get('/me/maps')).toMatchObject({ items: [{ placeCount: 2000 }] });
 });

@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import type { MapDetail } from '../src/api/types';
 import type { LibraryChanges } from '../src/offline/types';
 import { expect, getStack, listMessages, signInUser, test, waitForSignInCode } from './support';
+import { waitForJob } from './support/forwards';
 import { addToLibrary, findCountryMap, openTab } from './support/library';
 import { findSeededMap, findSeededPlace, getMarkers } from './support/map';
 import { enterMailedCode, signUpInApp } from './support/signIn';
@@ -194,9 +195,7 @@ test('5,000 visits sync to a new phone and scroll to the last', async ({ openApp
   const form = new FormData();
   form.set('file', new Blob([['name,lat,lng', ...rows].join('\n')]), `${randomUUID()}.csv`);
   const { id: jobId } = await user.api.post<{ id: string }>('/imports', form);
-  const getStatus = async () =>
-    (await user.api.get<{ status: string }>(`/forwards/${jobId}`)).status;
-  await expect.poll(getStatus).toBe('ready');
+  await waitForJob(user, jobId);
   const destination = { kind: 'new_map', mapId: randomUUID(), title: 'Stops', countryCode: 'PT' };
   await user.api.post(`/forwards/${jobId}/places`, {
     destination,

@@ -38,7 +38,7 @@ class Simulation {
     readonly map: MapDetail,
   ) {}
 
-  async toggle(index: number, collection: Collection) {
+  async toggleItem(index: number, collection: Collection) {
     const { library, snapshot } = this.devices[index];
     const [place] = this.map.places;
     const targetId = collection === 'savedMaps' ? this.map.id : place.id;
@@ -56,7 +56,7 @@ class Simulation {
     this.seenIdsByDevice[index].add(id);
   }
 
-  async sync(index: number, fault = 'none') {
+  async syncDevice(index: number, fault = 'none') {
     const device = this.devices[index];
     let shouldToggle = fault === 'toggleInFlight';
     const loseReply = () => {
@@ -69,7 +69,7 @@ class Simulation {
         if (fault === 'lostPushReply') loseReply();
         if (shouldToggle) {
           shouldToggle = false;
-          await this.toggle(index, device.library.store.queue.listPending()[0].collection);
+          await this.toggleItem(index, device.library.store.queue.listPending()[0].collection);
         }
       },
       afterPull: () => {
@@ -118,12 +118,12 @@ test('three devices converge, lose no save and bring nothing back', async ({ api
     );
     const simulation = new Simulation(user, devices, map);
     for (const { type, deviceIndex, collection, fault, requestIndex } of steps) {
-      if (type === 'toggle') await simulation.toggle(deviceIndex, collection);
-      if (type === 'sync') await simulation.sync(deviceIndex, fault);
+      if (type === 'toggle') await simulation.toggleItem(deviceIndex, collection);
+      if (type === 'sync') await simulation.syncDevice(deviceIndex, fault);
       if (type === 'restart') await devices[deviceIndex].restart();
       if (type === 'repeat') await simulation.repeatRequest(requestIndex);
     }
-    for (const index of [0, 1, 2, 0, 1]) await simulation.sync(index);
+    for (const index of [0, 1, 2, 0, 1]) await simulation.syncDevice(index);
 
     const serverLibrary = await user.api.get<LibraryChanges>('/library');
     for (const collection of COLLECTIONS) {

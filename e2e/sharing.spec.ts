@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from './support';
 import {
   confirmDialog,
+  confirmPin,
   createOwnMap,
   getField,
   makeCreator,
@@ -13,12 +14,7 @@ import {
 async function addPlaceByPin(page, position, name, note) {
   await pressButton(page, 'Add a place');
   await page.getByRole('dialog').getByTestId('map').click({ position });
-  await expect(page.getByText('Where is it?')).toBeHidden();
-  await expect(page.getByRole('button', { name: 'Use this spot' })).not.toHaveAttribute(
-    'aria-busy',
-    'true',
-  );
-  await pressButton(page, 'Use this spot');
+  await confirmPin(page);
   await getField(page, 'Name').fill(name);
   await getField(page, 'Your note').fill(note);
   await pressButton(page, 'Save place');
@@ -106,24 +102,41 @@ test('a user becomes a creator on the way to publishing', async ({ openApp, user
   await user.api.delete(`/maps/${map.id}`);
 });
 
+/** A public map, far from the seed, that also has a secret link. */
+async function publishSharedMap(user) {
+  await makeCreator(user);
+  const map = await createOwnMap(user, [{ ...samplePlaces[0], lat: -54.8, lng: -68.3 }], {
+    countryCode: 'AR',
+  });
+  const link = await user.api.put(`/maps/${map.id}/share`);
+  await user.api.put(`/maps/${map.id}/publication`, { hasVisitedPlaces: true });
+  return { map, link };
+}
+
 test('Unpublish hides the map from guests and keeps its secret link', async ({
   openApp,
   user,
   api,
 }) => {
-  await makeCreator(user);
-  const map = await createOwnMap(user, [{ ...samplePlaces[0], lat: -54.8, lng: -68.3 }], {
-    countryCode: 'AR',
-  });
-  const { url } = await user.api.put(`/maps/${map.id}/share`);
-  await user.api.put(`/maps/${map.id}/publication`, { hasVisitedPlaces: true });
+  const { map, link } = await publishSharedMap(user);
   const page = await openApp({ path: `/maps/${map.id}`, user });
   await pressButton(page, 'Share');
   await pressButton(page, 'Unpublish');
   await confirmDialog(page, 'Unpublish');
 
-  await expect(page.getByTestId('share-link')).toHaveText(url);
+  await expect(page.getByTestId('share-link')).toHaveText(link.url);
   expect((await api.send('GET', `/maps/${map.id}`)).status).toBe(404);
+});
+
+test('making a public map private ends its secret link too', async ({ openApp, user, api }) => {
+  const { map, link } = await publishSharedMap(user);
+  const page = await openApp({ path: `/maps/${map.id}`, user });
+  await pressButton(page, 'Share');
+  await page.getByRole('radio', { name: /^Private/ }).click();
+  await confirmDialog(page, 'Make private');
+
+  await expect(page.getByRole('button', { name: 'Create a link' })).toBeVisible();
+  expect((await api.send('GET', `/shared/${link.shareToken}`)).status).toBe(404);
 });
 
 test('an exported CSV file has the bytes that the server wrote', async ({ openApp, user }) => {

@@ -1,6 +1,7 @@
 import { expect, test } from './support';
 import {
   confirmDialog,
+  confirmPin,
   createOwnMap,
   getField,
   getPlaceFormPath,
@@ -30,11 +31,7 @@ test('a new place uploads its photo and video after it is saved', async ({ openA
     .getByRole('dialog')
     .getByTestId('map')
     .click({ position: { x: 60, y: 420 } });
-  await expect(page.getByRole('button', { name: 'Use this spot' })).toHaveAttribute(
-    'aria-busy',
-    'false',
-  );
-  await pressButton(page, 'Use this spot');
+  await confirmPin(page);
   await getField(page, 'Name').fill('The bridge');
   await chooseFiles(page, [samplePhoto, sampleVideo]);
   await expect(page.getByTestId('upload')).toHaveCount(2);

@@ -1,5 +1,5 @@
 import { expect } from '../support';
-import { confirmDialog, getField, pressButton } from '../support/authoring';
+import { confirmDialog, confirmPin, getField, pressButton } from '../support/authoring';
 import { openTab } from '../support/library';
 import { chooseFiles, samplePhoto, sampleVideo } from '../support/media';
 import { signUpInApp } from '../support/signIn';
@@ -37,11 +37,7 @@ test('a creator builds a map with media and a discount, publishes it and answers
       .getByRole('dialog')
       .getByTestId('map')
       .click({ position: { x: 195, y: 380 } });
-    await expect(phone.getByRole('button', { name: 'Use this spot' })).toHaveAttribute(
-      'aria-busy',
-      'false',
-    );
-    await pressButton(phone, 'Use this spot');
+    await confirmPin(phone);
     await getField(phone, 'Name').fill(PLACE_NAME);
     await getField(phone, 'Your note').fill(NOTE);
     await chooseFiles(phone, [samplePhoto, sampleVideo]);

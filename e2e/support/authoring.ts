@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { MapDetail, Place } from '../../src/api/types';
 import type { TestUser } from './users';
@@ -62,6 +62,14 @@ export function getField(page: Page, label: string) {
 /** Presses the last button of that name, which is the one in a sheet or dialog when there is one. */
 export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+/** Confirms the place picker's pin, once the picker has looked up its name. */
+export async function confirmPin(page: Page) {
+  const button = page.getByRole('button', { name: 'Use this spot' });
+  await expect(button).toBeEnabled();
+  await expect(button).toHaveAttribute('aria-busy', 'false');
+  await button.click();
 }
 
 export function confirmDialog(page: Page, name: string) {

@@ -5,6 +5,7 @@ import type { Coordinates } from '../../src/utils/geo/coordinates';
 import type { ApiClient } from './apiClient';
 
 export const PORTO: Coordinates = { lat: 41.1472231, lng: -8.6112468 };
+export const KYOTO: Coordinates = { lat: 35.039, lng: 135.729 };
 /** The seed has no place within 25 km of it. */
 export const ULAANBAATAR: Coordinates = { lat: 47.9184676, lng: 106.9177016 };
 
