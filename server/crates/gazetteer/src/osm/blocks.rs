@@ -17,6 +17,9 @@ pub enum BlockKind {
     Relations,
 }
 
+/// Blocks that are decoded together.
+pub type Chunk = Vec<ByteOffset>;
+
 pub struct BlockFile<'a> {
     path: &'a Path,
     /// Filled by [`BlockFile::read_all`], so that later passes skip the other blocks.
@@ -58,29 +61,26 @@ impl<'a> BlockFile<'a> {
         }
     }
 
-    /// Like [`BlockFile::read_all`], for the blocks in which it found objects of `kind`.
-    pub fn read<T: Send>(
-        &self,
-        kind: BlockKind,
-        decode: impl Fn(&PrimitiveBlock) -> T + Sync,
-        mut consume: impl FnMut(T, f64) -> Result<(), Cause>,
-    ) -> Result<(), Cause> {
+    /// The blocks in which [`BlockFile::read_all`] found objects of `kind`.
+    pub fn list_chunks(&self, kind: BlockKind) -> Vec<Chunk> {
         let offsets: Vec<ByteOffset> = self
             .block_offsets
             .iter()
             .filter(|(block_kind, _)| *block_kind == kind)
             .map(|(_, offset)| *offset)
             .collect();
+        offsets.chunks(CHUNK_SIZE).map(Vec::from).collect()
+    }
+
+    /// Returns the result of `decode` for every block of `chunk`.
+    pub fn read_chunk<T: Send>(
+        &self,
+        chunk: &Chunk,
+        decode: impl Fn(&PrimitiveBlock) -> T + Sync,
+    ) -> osmpbf::Result<Vec<T>> {
         let mut reader = BlobReader::seekable_from_path(self.path)?;
-        let mut block_count = 0.0;
-        for chunk in offsets.chunks(CHUNK_SIZE) {
-            let blobs = chunk.iter().map(|offset| reader.blob_from_offset(*offset));
-            for result in decode_blobs(&blobs.collect::<Result<Vec<_>, _>>()?, &decode)? {
-                block_count += 1.0;
-                consume(result, block_count / offsets.len() as f64)?;
-            }
-        }
-        Ok(())
+        let blobs = chunk.iter().map(|offset| reader.blob_from_offset(*offset));
+        decode_blobs(&blobs.collect::<Result<Vec<_>, _>>()?, decode)
     }
 }
 

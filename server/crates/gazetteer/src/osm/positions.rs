@@ -28,27 +28,31 @@ impl NodePositions {
         (&self.sorted_ids, &mut self.positions)
     }
 
-    /// Returns the mean of those nodes that the extract contains.
-    pub fn find_center(&self, node_ids: &[i64]) -> Option<Point> {
-        let points: Vec<Point> = node_ids
+    /// Returns the positions of those nodes that the extract contains.
+    pub fn list_points(&self, node_ids: &[i64]) -> Vec<Point> {
+        node_ids
             .iter()
             .filter_map(|id| {
                 convert_to_point(self.positions[self.sorted_ids.binary_search(id).ok()?])
             })
-            .collect();
-        // Longitudes are averaged as offsets from the first, which holds across the antimeridian.
-        let first_lng = points.first()?.lng;
-        let count = points.len() as f64;
-        let lng_offset_sum: f64 = points
-            .iter()
-            .map(|point| wrap_lng(point.lng - first_lng))
-            .sum();
-        let round = |degrees: f64| (degrees * 1e7).round() / 1e7;
-        Some(Point {
-            lat: round(points.iter().map(|point| point.lat).sum::<f64>() / count),
-            lng: round(wrap_lng(first_lng + lng_offset_sum / count)),
-        })
+            .collect()
     }
+}
+
+/// Returns the mean of `points`, or `None` if there are none.
+pub fn find_center(points: &[Point]) -> Option<Point> {
+    // Longitudes are averaged as offsets from the first, which holds across the antimeridian.
+    let first_lng = points.first()?.lng;
+    let count = points.len() as f64;
+    let lng_offset_sum: f64 = points
+        .iter()
+        .map(|point| wrap_lng(point.lng - first_lng))
+        .sum();
+    let round = |degrees: f64| (degrees * 1e7).round() / 1e7;
+    Some(Point {
+        lat: round(points.iter().map(|point| point.lat).sum::<f64>() / count),
+        lng: round(wrap_lng(first_lng + lng_offset_sum / count)),
+    })
 }
 
 /// Returns `None` for a position that is not on Earth.

@@ -2,7 +2,7 @@
 
 use std::sync::LazyLock;
 
-use country_boundaries::{BOUNDARIES_ODBL_360X180, CountryBoundaries, LatLon};
+use country_boundaries::{BOUNDARIES_ODBL_60X30, CountryBoundaries, LatLon};
 use fondmap_search::{Cell, CellSize, Point, normalize};
 
 use super::categories::{get_category, get_default_population};
@@ -25,9 +25,9 @@ const NUMBER_FIRST_COUNTRIES: [&str; 16] = [
     "AU", "CA", "FR", "GB", "HK", "IE", "IN", "LU", "MC", "MY", "NZ", "PH", "SG", "TH", "US", "ZA",
 ];
 
+/// The coarsest raster has the same borders as the others, and is the quickest to parse.
 static COUNTRY_BOUNDARIES: LazyLock<CountryBoundaries> = LazyLock::new(|| {
-    CountryBoundaries::from_reader(BOUNDARIES_ODBL_360X180)
-        .expect("the bundled boundaries are valid")
+    CountryBoundaries::from_reader(BOUNDARIES_ODBL_60X30).expect("the bundled boundaries are valid")
 });
 
 /// Parses the boundaries in the background while the first blocks are decompressed.
