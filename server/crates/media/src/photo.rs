@@ -66,9 +66,13 @@ pub fn process_avatar(file: &File) -> Result<Jpeg, MediaError> {
     encode_jpeg(source.normalize(resize_image(&source.image, edge, edge, &options)?))
 }
 
-/// Reads the number of pixels from a photo's header.
+/// Reads the number of pixels from a photo's header. One of over 4 bytes counts in proportion.
 pub fn count_pixels(file: &File) -> Result<u64, MediaError> {
-    Ok(get_pixel_count(&open_decoder(file)?))
+    Ok(get_weighted_pixel_count(&open_decoder(file)?))
+}
+
+fn get_weighted_pixel_count(decoder: &impl ImageDecoder) -> u64 {
+    get_pixel_count(decoder).max(decoder.total_bytes() / 4)
 }
 
 fn get_pixel_count(decoder: &impl ImageDecoder) -> u64 {
@@ -121,12 +125,12 @@ fn decode_source(file: &File) -> Result<Source, MediaError> {
     let mut decoder = open_decoder(file)?;
     let orientation = decoder.orientation().map_err(MediaError::corrupt)?;
     let icc_profile = decoder.icc_profile().map_err(MediaError::corrupt)?;
-    let mut image = if get_pixel_count(&decoder) <= MAX_DECODED_PIXELS {
+    let mut image = if get_weighted_pixel_count(&decoder) <= MAX_DECODED_PIXELS {
         DynamicImage::from_decoder(decoder).map_err(MediaError::corrupt)?
     } else {
         // The JPEG decoder holds a copy of the file.
         drop(decoder);
-        decode_half_size(file)?
+        decode_half_size(file)?.into()
     };
     // The resizer would do this on a second copy of the pixels.
     if image.has_alpha() {
