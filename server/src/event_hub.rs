@@ -85,6 +85,8 @@ impl EventHub {
     /// Returns when the database connection is lost.
     async fn forward_events(&self, pool: &PgPool) -> sqlx::Result<()> {
         let mut listener = PgListener::connect_with(pool).await?;
+        // A reconnection that outlasts `PROBE_INTERVAL` would hide the loss of the connection.
+        listener.eager_reconnect(false);
         listener.listen(EVENT_CHANNEL).await?;
         self.is_listening.send_replace(true);
         while let Some(message) = receive_notification(&mut listener).await? {
