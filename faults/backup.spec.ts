@@ -53,6 +53,12 @@ test('a dump restored on a new cluster gives a working server with the same data
     `--file=${dumpFile}`,
     deployment.postgres.getDatabaseUrl(),
   ]);
+  const expectedDigest = await deployment.queryValue(ALL_TABLES_DIGEST);
+  const laterServer = await deployment.replaceServer(server);
+  await saveTarget(user, 'add_visit', placeIds[0]);
+  const { cursor: lostCursor } = await user.api.get('/library');
+  await killProcess(laterServer.process);
+
   const cluster = await PostgresCluster.create();
   try {
     await cluster.start();
@@ -64,9 +70,9 @@ test('a dump restored on a new cluster gives a working server with the same data
       dumpFile,
     ]);
     expect(await deployment.queryValue(ALL_TABLES_DIGEST, cluster.getDatabaseUrl())).toEqual(
-      await deployment.queryValue(ALL_TABLES_DIGEST),
+      expectedDigest,
     );
-    const restoredServer = await deployment.replaceServer(server, cluster.getDatabaseUrl());
+    const restoredServer = await deployment.replaceServer(laterServer, cluster.getDatabaseUrl());
 
     expect(await readReplies()).toEqual(expectedReplies);
     expect((await fetch(photo.url)).status).toBe(200);
@@ -76,6 +82,11 @@ test('a dump restored on a new cluster gives a working server with the same data
     expect(await user.api.get('/forwards/quota')).toMatchObject({ freeUsed: 1, packBalance: 30 });
     await saveTarget(user, 'save_map', mapId);
     expect((await user.api.get(`/library?cursor=${cursor}`)).savedMaps).toMatchObject([{ mapId }]);
+    expect(await user.api.get(`/library?cursor=${lostCursor}`)).toMatchObject({
+      isSnapshot: true,
+      savedMaps: [{ mapId }],
+      visits: [],
+    });
     await createUser(restoredServer);
   } finally {
     await cluster.destroy();

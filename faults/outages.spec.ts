@@ -1,3 +1,4 @@
+import { connectToDatabase } from '../dev/launcher/database';
 import { generateEmail, listMessages, waitForSignInCode } from '../e2e/support/users';
 import {
   buildSlowPostLink,
@@ -10,6 +11,9 @@ import {
   test,
   uploadPhoto,
 } from './support';
+
+/** The default of `DATABASE_POOL_SIZE`, less the connection that listens for live events. */
+const REQUEST_CONNECTION_COUNT = 19;
 
 const databaseOutages = {
   restarts: {
@@ -65,6 +69,27 @@ for (const [description, outage] of Object.entries(databaseOutages)) {
     await expect.poll(() => deployment.countUnfinishedJobs()).toBe(0);
   });
 }
+
+test('a silent failover fails the queries in progress and frees their connections', async ({
+  deployment,
+  user,
+}) => {
+  const locker = await connectToDatabase(deployment.postgres.getDatabaseUrl());
+  await locker.query('BEGIN; LOCK TABLE countries');
+  const requests = Array.from({ length: REQUEST_CONNECTION_COUNT }, () =>
+    user.api.send('GET', '/countries'),
+  );
+  const waitingCountQuery =
+    "SELECT count(*)::integer FROM pg_stat_activity WHERE wait_event_type = 'Lock'";
+  await expect.poll(() => deployment.queryValue(waitingCountQuery)).toBe(REQUEST_CONNECTION_COUNT);
+
+  deployment.proxies.database.setMode('stalled');
+  await locker.end();
+  await Promise.all(requests.map((request) => expectUnavailable(request, 'database_unavailable')));
+  deployment.proxies.database.setMode('up');
+
+  await expect(() => user.api.get('/countries')).toPass({ timeout: 90_000 });
+});
 
 for (const mode of ['down', 'stalled']) {
   test(`only media fails while S3 is ${mode}`, async ({ deployment, user }) => {
