@@ -58,6 +58,7 @@ export function LeafletMapView({ ref, colorScheme, padding, markers, ...props }:
   const reportPress = useEffectEvent((position: LatLng) =>
     props.onPress?.(toCoordinates(position)),
   );
+  const reportMarkerPress = useEffectEvent((key: string) => props.onMarkerPress(key));
   const createLeafletMap = useEffectEvent((container: HTMLElement) => {
     const { initialCamera, isInteractive } = props;
     const leafletMap = createMap(container, {
@@ -85,6 +86,9 @@ export function LeafletMapView({ ref, colorScheme, padding, markers, ...props }:
     const leafletMap = createLeafletMap(container);
     leafletMap.on('moveend', () => reportCamera(leafletMap));
     leafletMap.on('click', (event) => reportPress(event.latlng));
+    leafletMap.on('markerpress', (event) => {
+      if ('markerKey' in event) reportMarkerPress(String(event.markerKey));
+    });
     // A screen that is covered by another one has no size.
     const observer = new ResizeObserver(() => container.clientWidth && leafletMap.invalidateSize());
     observer.observe(container);
@@ -136,7 +140,11 @@ export function LeafletMapView({ ref, colorScheme, padding, markers, ...props }:
         {ATTRIBUTION}
       </span>
       {map && props.userPosition && (
-        <LeafletMarker map={map} marker={createUserMarker(props.userPosition, colors)} />
+        <LeafletMarker
+          key={colorScheme}
+          map={map}
+          marker={createUserMarker(props.userPosition, colors)}
+        />
       )}
       {map &&
         markers.map((marker) => (
@@ -144,7 +152,7 @@ export function LeafletMapView({ ref, colorScheme, padding, markers, ...props }:
             key={marker.key}
             map={map}
             marker={marker}
-            onPress={props.onMarkerPress}
+            isInteractive
             onDragEnd={props.onMarkerDragEnd}
           />
         ))}

@@ -1,24 +1,24 @@
 import { divIcon, marker as createMarker, type Map as LeafletMap } from 'leaflet';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
 
+import { isSameMarker } from '../../../src/services/map/isSameMarker';
 import type { MapMarker } from '../../../src/services/map/types';
 import { normalizeLongitude, type Coordinates } from '../../../src/utils/geo/coordinates';
 
 interface LeafletMarkerProps {
   map: LeafletMap;
   marker: MapMarker;
-  /** A marker without it is a picture that takes no input. */
-  onPress?(key: string): void;
+  /** A press fires `markerpress` on `map`. Without this flag the marker is only a picture. */
+  isInteractive?: boolean;
   onDragEnd?(coordinates: Coordinates): void;
 }
 
 /** Renders a marker's React Native view inside a Leaflet marker. */
-export function LeafletMarker({ map, marker, onPress, onDragEnd }: LeafletMarkerProps) {
+function LeafletMarkerView({ map, marker, isInteractive = false, onDragEnd }: LeafletMarkerProps) {
   const { lat, lng, size, zIndex = 0, isDraggable, accessibilityLabel } = marker;
-  const isInteractive = onPress !== undefined;
   const [container] = useState(() => document.createElement('div'));
-  const handlePress = useEffectEvent(() => onPress?.(marker.key));
+  const handlePress = useEffectEvent(() => map.fire('markerpress', { markerKey: marker.key }));
   const handleDragEnd = useEffectEvent((coordinates: Coordinates) => onDragEnd?.(coordinates));
 
   useEffect(() => {
@@ -55,3 +55,5 @@ export function LeafletMarker({ map, marker, onPress, onDragEnd }: LeafletMarker
     container,
   );
 }
+
+export const LeafletMarker = memo(LeafletMarkerView, isSameMarker);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,7 +37,7 @@ function FeedAction(props: FeedActionProps) {
 }
 
 /** The column of buttons at the end edge of a Feed page. */
-export function FeedActions({ place }: { place: PlaceDetail }) {
+export const FeedActions = memo(function FeedActions({ place }: { place: PlaceDetail }) {
   const { t } = useTranslation();
   const { shareLink } = useServices();
   const showError = useErrorSnackbar();
@@ -71,7 +71,7 @@ export function FeedActions({ place }: { place: PlaceDetail }) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { width: 60, gap: spacing.xs },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +12,7 @@ import { formatDistance } from '../../i18n/travel';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../styles';
 import { FeedNote } from './FeedNote';
 
-export function FeedCaption({ place }: { place: PlaceDetail }) {
+export const FeedCaption = memo(function FeedCaption({ place }: { place: PlaceDetail }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -88,7 +89,7 @@ export function FeedCaption({ place }: { place: PlaceDetail }) {
       </Touchable>
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   byline: { pointerEvents: 'box-none' },

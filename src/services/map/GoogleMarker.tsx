@@ -2,6 +2,7 @@ import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Callout, Marker, type LatLng } from 'react-native-maps';
 
+import { isSameMarker } from './isSameMarker';
 import type { MapMarker } from './types';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -48,13 +49,4 @@ function GoogleMarkerView({ marker, onDragEnd }: GoogleMarkerProps) {
   );
 }
 
-/** The key covers everything about a marker except its label, its position and its drag handler. */
-export const GoogleMarker = memo(
-  GoogleMarkerView,
-  ({ marker: previous }, { marker: next }) =>
-    !next.isDraggable &&
-    previous.key === next.key &&
-    previous.accessibilityLabel === next.accessibilityLabel &&
-    previous.lat === next.lat &&
-    previous.lng === next.lng,
-);
+export const GoogleMarker = memo(GoogleMarkerView, isSameMarker);

@@ -65,6 +65,7 @@ const PinCard = memo(function PinCard({ pin, isReached, onOpen }: PinCardProps) 
   const onPress = () => onOpen(pin);
   const place = isPlace(pin) ? pin : data;
   if (place) return <PlaceCard place={place} onPress={onPress} style={styles.card} />;
+  if (!isReached) return null;
   if (!isError) return <PlaceCardSkeleton style={styles.card} />;
   return (
     <Card padded={false} style={styles.card}>
