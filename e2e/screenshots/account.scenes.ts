@@ -56,15 +56,6 @@ defineScene('account-edit', async ({ openApp, t }) => {
   return page;
 });
 
-defineScene('account-password-code', async ({ openApp, t }) => {
-  const page = await openProfile(openApp);
-  await pressButton(page, t('account.password.set'));
-  await page.getByLabel(t('account.password.label')).fill('correct horse');
-  await pressButton(page, t('account.signIn.sendCode'));
-  await page.getByLabel(t('account.signIn.code')).fill('4821');
-  return page;
-});
-
 defineScene('account-delete', async ({ openApp, t }) => {
   const page = await openProfile(openApp);
   await pressButton(page, t('account.deletion.title'));
