@@ -9,10 +9,12 @@ import { Button, Text } from '../ui';
 
 /** The time of day, on this phone's clock, at which the free forwards return. */
 export function formatResetTime({ resetsAt }: ForwardQuota): string {
-  return new Date(resetsAt).toLocaleTimeString(i18n.language, {
+  const time = new Date(resetsAt).toLocaleTimeString(i18n.language, {
     hour: 'numeric',
     minute: '2-digit',
   });
+  // A no-break space keeps "AM" on the line of its digits.
+  return time.replace(' ', '\u00A0');
 }
 
 /** The day's free forwards and the pack balance, with the way to the store. */

@@ -15,7 +15,7 @@ export const forwards = {
   failedTitle: 'That didn’t work',
   paste: {
     label: 'Paste link',
-    placeholder: 'Post or map link',
+    placeholder: 'Post or map',
     paste: 'Paste',
     submit: 'Find',
     importFile: 'Import a file',

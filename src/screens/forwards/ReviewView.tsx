@@ -147,5 +147,5 @@ export function ReviewView({ job }: { job: ForwardJob }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: spacing.md },
 });
