@@ -5,6 +5,7 @@ use std::sync::Arc;
 use fondmap_links::LinkFetcher;
 use sqlx::PgPool;
 
+use crate::assistant::FrequencyCounter;
 use crate::clients::link_fetcher::HttpLinkFetcher;
 use crate::clients::mailer::Mailer;
 use crate::clients::object_store::ObjectStore;
@@ -23,6 +24,7 @@ pub struct AppState {
     pub admission: AdmissionControl,
     pub link_fetcher: Arc<dyn LinkFetcher>,
     pub event_hub: EventHub,
+    pub frequency_counter: FrequencyCounter,
     pub mailer: Mailer,
     pub object_store: ObjectStore,
     pub signer: Signer,
@@ -39,6 +41,7 @@ impl AppState {
             admission: AdmissionControl::new(&config.admission),
             link_fetcher: Arc::new(HttpLinkFetcher::new()?),
             event_hub: EventHub::default(),
+            frequency_counter: FrequencyCounter::default(),
             mailer: Mailer::new(&config.mail)?,
             object_store: ObjectStore::new(&config.s3),
             signer: Signer::new(&config.secret_key)?,

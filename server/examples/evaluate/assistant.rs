@@ -7,7 +7,7 @@ use fondmap_dev::database::{
     connect_to_maintenance_database, create_and_migrate_database, get_database_url,
 };
 use fondmap_search::hebrew::contains_letter;
-use fondmap_server::assistant::find_matches;
+use fondmap_server::assistant::{FrequencyCounter, find_matches};
 use fondmap_server::db;
 use fondmap_server::geocoding::{ImportMode, import_gazetteer};
 use fondmap_server::models::viewer::Viewer;
@@ -101,8 +101,9 @@ async fn collect_cards<'a>(
     notes: &'a HashMap<Uuid, Note>,
 ) -> anyhow::Result<Vec<Card<'a>>> {
     let mut cards = Vec::new();
+    let counter = FrequencyCounter::default();
     for request in requests {
-        let matches = find_matches(pool, &Viewer::default(), &request.text, None).await?;
+        let matches = find_matches(pool, &counter, &Viewer::default(), &request.text, None).await?;
         let baseline_ids = sqlx::query_scalar(SEARCH_BASELINE_SQL)
             .bind(&request.text)
             .fetch_all(pool)

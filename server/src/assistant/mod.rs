@@ -1,6 +1,7 @@
 //! Answers a description of a place with creators' places. `docs/assistant.md` explains the steps.
 
 mod area;
+mod frequencies;
 mod ranking;
 
 use fondmap_assistant::{Request, list_corrections, select_reason};
@@ -14,10 +15,11 @@ use crate::models::place::Place;
 use crate::models::viewer::Viewer;
 use crate::state::AppState;
 use area::Area;
+pub use frequencies::FrequencyCounter;
 use ranking::Ranking;
 
 /// A word is a typo when its correction is in this many times more places than the word itself.
-const MIN_CORRECTION_RATIO: i64 = 50;
+const MIN_CORRECTION_RATIO: i32 = 50;
 
 pub struct Matches {
     pub ranking: Ranking,
@@ -27,6 +29,7 @@ pub struct Matches {
     text_without_destination: String,
 }
 
+/// Finds the cards and logs the request.
 pub async fn answer_request(
     state: &AppState,
     viewer: &Viewer,
@@ -37,16 +40,25 @@ pub async fn answer_request(
         lat: position.lat(),
         lng: position.lng(),
     });
-    let matches = find_matches(&state.pool, viewer, text, position).await?;
-    let mut cards = Vec::new();
-    if let Some(request) = &matches.request {
-        let places = db::places::load_places(state, viewer, &matches.ranking.place_ids).await?;
-        cards.extend(
-            places
-                .into_iter()
-                .map(|place| build_card(request, place, position)),
-        );
-    }
+    let AppState {
+        pool,
+        frequency_counter,
+        ..
+    } = state;
+    let matches = find_matches(pool, frequency_counter, viewer, text, position).await?;
+    let place_ids = &matches.ranking.place_ids;
+    // The results of a near-me request would reveal where its user was.
+    let logged_user_id = viewer.user_id().filter(|_| position.is_none());
+    let (places, ()) = tokio::try_join!(
+        db::places::load_places(state, viewer, place_ids),
+        db::assistant::insert_query(pool, logged_user_id, text, place_ids),
+    )?;
+    let cards = matches.request.map_or_else(Vec::new, |request| {
+        let places = places.into_iter();
+        places
+            .map(|place| build_card(&request, place, position))
+            .collect()
+    });
     Ok(AssistantReply {
         cards,
         is_partial: matches.ranking.is_partial,
@@ -58,6 +70,7 @@ pub async fn answer_request(
 /// A destination in `text` overrides `position` as the area to search.
 pub async fn find_matches(
     pool: &PgPool,
+    counter: &FrequencyCounter,
     viewer: &Viewer,
     text: &str,
     position: Option<Point>,
@@ -71,10 +84,12 @@ pub async fn find_matches(
                 text.to_owned(),
             ),
         };
-    let request = Request::parse(&correct_typos(pool, &text_without_destination).await?)
+    let request = Request::parse(&correct_typos(pool, counter, &text_without_destination).await?)
         .or_else(|| destination.is_some().then(Request::for_sightseeing));
     let ranking = match &request {
-        Some(request) => ranking::find_best_places(pool, viewer, request, &area, position).await?,
+        Some(request) => {
+            ranking::find_best_places(pool, counter, viewer, request, &area, position).await?
+        }
         None => Ranking::default(),
     };
     Ok(Matches {
@@ -85,14 +100,22 @@ pub async fn find_matches(
     })
 }
 
-async fn correct_typos(pool: &PgPool, text: &str) -> sqlx::Result<String> {
+async fn correct_typos(
+    pool: &PgPool,
+    counter: &FrequencyCounter,
+    text: &str,
+) -> sqlx::Result<String> {
+    let corrections = list_corrections(text);
+    let lexemes = corrections
+        .iter()
+        .flat_map(|correction| [&correction.typed_lexeme, &correction.replacement_lexeme]);
+    let frequencies = counter.count_places(pool, lexemes).await?;
     let mut corrected_text = text.to_owned();
     // From the last to the first, so that earlier ranges stay valid.
-    for correction in list_corrections(text).into_iter().rev() {
-        let conditions = [correction.typed_condition, correction.replacement_condition];
-        let counts = db::assistant::count_frequencies(pool, &conditions).await?;
-        if counts[0] * MIN_CORRECTION_RATIO <= counts[1] {
-            corrected_text.replace_range(correction.range, correction.replacement);
+    for correction in corrections.iter().rev() {
+        let min_frequency = frequencies[&correction.typed_lexeme] * MIN_CORRECTION_RATIO;
+        if frequencies[&correction.replacement_lexeme] >= min_frequency {
+            corrected_text.replace_range(correction.range.clone(), correction.replacement);
         }
     }
     Ok(corrected_text)

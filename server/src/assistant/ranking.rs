@@ -4,16 +4,19 @@
 use std::collections::HashSet;
 
 use fondmap_assistant::Request;
-use fondmap_search::{Point, normalize};
+use fondmap_search::{Point, TsQuery, normalize};
 use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::area::Area;
-use crate::db::assistant::{Candidate, count_frequencies, find_candidates};
+use super::frequencies::{FrequencyCounter, MAX_FREQUENCY};
+use crate::db::assistant::{Candidate, find_candidates};
 use crate::models::viewer::Viewer;
 
 const MAX_CARD_COUNT: usize = 5;
-/// How many matches of one tier are ranked. Ranking by distance needs more of them.
+/// About half of the places that meet only most of a request do not answer it.
+const MAX_PARTIAL_CARD_COUNT: usize = 2;
+/// How many matches are ranked. Ranking by distance needs more of them.
 const CANDIDATE_LIMIT: i32 = 60;
 const CANDIDATE_LIMIT_WITH_POSITION: i32 = 1000;
 /// Places this close, where one name contains the other, are one venue on two maps.
@@ -29,6 +32,7 @@ pub struct Ranking {
 
 pub async fn find_best_places(
     pool: &PgPool,
+    counter: &FrequencyCounter,
     viewer: &Viewer,
     request: &Request,
     area: &Area,
@@ -39,70 +43,81 @@ pub async fn find_best_places(
     } else {
         CANDIDATE_LIMIT
     };
-    let mut best: Vec<Candidate> = Vec::new();
-    // A place of one tier outranks every place that only a later tier matches.
-    let complete_tiers = request.list_tiers().into_iter().map(|tier| (tier, false));
-    let partial_tier = request.match_most_terms().map(|tier| (tier, true));
-    for (tier, is_partial) in complete_tiers.chain(partial_tier) {
-        // Beside a complete match, a partial one is a weak card.
-        if is_partial && !best.is_empty() {
-            break;
-        }
-        let condition = area.restrict_condition(tier);
-        let mut candidates = find_candidates(
-            pool,
-            viewer.user_id(),
-            request,
-            &condition,
-            area.get_center(),
-            limit,
-        )
-        .await?;
-        sort_candidates(pool, request, position, &mut candidates).await?;
-        for candidate in candidates {
-            if !best.iter().any(|chosen| is_same_venue(chosen, &candidate)) {
-                best.push(candidate);
-            }
-            if best.len() == MAX_CARD_COUNT {
-                return Ok(build_ranking(&best));
-            }
-        }
+    let find_in_area = async |tiers: Vec<TsQuery>| {
+        let tiers = Vec::from_iter(tiers.into_iter().map(|tier| area.restrict_condition(tier)));
+        let center = area.get_center();
+        find_candidates(pool, viewer.user_id(), request, &tiers, center, limit).await
+    };
+    let mut candidates = find_in_area(request.list_tiers()).await?;
+    // Beside a complete match, a partial one is a weak card.
+    let is_partial = candidates.is_empty();
+    if is_partial {
+        candidates = find_in_area(request.list_partial_tiers()).await?;
     }
-    Ok(build_ranking(&best))
+    let rarities = compute_rarities(pool, counter, request, &candidates).await?;
+    sort_candidates(request, &rarities, position, &mut candidates);
+
+    let card_count = if is_partial {
+        MAX_PARTIAL_CARD_COUNT
+    } else {
+        MAX_CARD_COUNT
+    };
+    let place_ids = select_distinct_venues(&candidates, card_count);
+    Ok(Ranking {
+        is_partial: is_partial && !place_ids.is_empty(),
+        place_ids,
+    })
 }
 
-fn build_ranking(candidates: &[Candidate]) -> Ranking {
-    Ranking {
-        place_ids: candidates.iter().map(|candidate| candidate.id).collect(),
-        is_partial: candidates
-            .iter()
-            .any(|candidate| candidate.matches.contains(&false)),
+/// The ids of the first `count` candidates that are different venues.
+fn select_distinct_venues(candidates: &[Candidate], count: usize) -> Vec<Uuid> {
+    let mut venues: Vec<&Candidate> = Vec::new();
+    for candidate in candidates {
+        if venues.len() < count && !venues.iter().any(|venue| is_same_venue(venue, candidate)) {
+            venues.push(candidate);
+        }
     }
+    venues.iter().map(|venue| venue.id).collect()
 }
 
-async fn sort_candidates(
+/// The rarity of each term. Empty when all candidates meet the same terms, since rarity cannot
+/// separate them.
+async fn compute_rarities(
     pool: &PgPool,
+    counter: &FrequencyCounter,
     request: &Request,
-    position: Option<Point>,
-    candidates: &mut [Candidate],
-) -> sqlx::Result<()> {
-    // Rarity can only separate candidates that meet different terms.
+    candidates: &[Candidate],
+) -> sqlx::Result<Vec<f64>> {
     let combinations: HashSet<_> = candidates
         .iter()
         .map(|candidate| &candidate.matches)
         .collect();
-    let frequencies = match combinations.len() {
-        0 | 1 => Vec::new(),
-        _ => count_frequencies(pool, &request.list_term_conditions()).await?,
-    };
+    if combinations.len() < 2 {
+        return Ok(Vec::new());
+    }
+    let terms = request.list_term_lexemes();
+    let frequencies = counter
+        .count_places(pool, terms.iter().copied().flatten())
+        .await?;
+    let rarities = terms.iter().map(|lexemes| {
+        let frequency: i32 = lexemes.iter().map(|lexeme| frequencies[lexeme]).sum();
+        1.0 / f64::from(frequency.min(MAX_FREQUENCY) + 1).ln_1p()
+    });
+    Ok(rarities.collect())
+}
+
+fn sort_candidates(
+    request: &Request,
+    rarities: &[f64],
+    position: Option<Point>,
+    candidates: &mut [Candidate],
+) {
     let to_thousandths = |value: f64| (value * 1000.0).round() as i64;
     candidates.sort_by_cached_key(|candidate| {
-        let matched_terms = frequencies
+        let rarity: f64 = rarities
             .iter()
             .zip(&candidate.matches)
-            .filter(|(_, is_match)| **is_match);
-        let rarity: f64 = matched_terms
-            .map(|(frequency, _)| 1.0 / (*frequency as f64 + 1.0).ln_1p())
+            .filter_map(|(rarity, is_match)| is_match.then_some(rarity))
             .sum();
         let distance =
             position.map(|position| position.measure_distance_meters(get_point(candidate)));
@@ -117,7 +132,6 @@ async fn sort_candidates(
             candidate.id,
         )
     });
-    Ok(())
 }
 
 fn get_point(candidate: &Candidate) -> Point {

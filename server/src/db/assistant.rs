@@ -7,9 +7,6 @@ use uuid::Uuid;
 
 use crate::models::geo::NEARBY_RADIUS_METERS;
 
-/// Frequencies are counted up to this many places. Beyond it, terms are equally common.
-const MAX_FREQUENCY: i32 = 200;
-
 pub async fn index_notes(connection: &mut PgConnection, place_ids: &[Uuid]) -> sqlx::Result<()> {
     let places = sqlx::query!(
         r#"SELECT id, name, note, category::text AS "category!", address, country_code, lat, lng
@@ -18,7 +15,7 @@ pub async fn index_notes(connection: &mut PgConnection, place_ids: &[Uuid]) -> s
     )
     .fetch_all(&mut *connection)
     .await?;
-    let (ids, terms): (Vec<Uuid>, Vec<String>) = places
+    let (ids, terms, pairs): (Vec<Uuid>, Vec<String>, Vec<String>) = places
         .iter()
         .map(|place| {
             let text = PlaceText {
@@ -32,16 +29,18 @@ pub async fn index_notes(connection: &mut PgConnection, place_ids: &[Uuid]) -> s
                     lng: place.lng,
                 },
             };
-            (place.id, index_place(&text).to_sql())
+            let lexemes = index_place(&text);
+            (place.id, lexemes.terms.to_sql(), lexemes.pairs.to_sql())
         })
-        .unzip();
+        .collect();
     sqlx::query!(
-        "INSERT INTO note_terms SELECT id, terms::tsvector
-         FROM unnest($1::uuid[], $2::text[]) input (id, terms)
-         ON CONFLICT (place_id) DO UPDATE SET terms = excluded.terms
-         WHERE note_terms.terms <> excluded.terms",
+        "INSERT INTO note_terms SELECT id, terms::tsvector, pairs::tsvector
+         FROM unnest($1::uuid[], $2::text[], $3::text[]) input (id, terms, pairs)
+         ON CONFLICT (place_id) DO UPDATE SET terms = excluded.terms, pairs = excluded.pairs
+         WHERE (note_terms.terms, note_terms.pairs) <> (excluded.terms, excluded.pairs)",
         &ids,
         &terms,
+        &pairs,
     )
     .execute(connection)
     .await?;
@@ -60,15 +59,19 @@ pub struct Candidate {
     pub matches: Vec<bool>,
 }
 
-/// Up to `limit` public places that meet `condition`, within 25 km of `center` if there is one.
+/// Up to `limit` public places that meet one of `tiers`, those of earlier tiers first, within 25 km
+/// of `center` if there is one.
 pub async fn find_candidates(
     pool: &PgPool,
     viewer_id: Option<Uuid>,
     request: &Request,
-    condition: &TsQuery,
+    tiers: &[TsQuery],
     center: Option<Point>,
     limit: i32,
 ) -> sqlx::Result<Vec<Candidate>> {
+    if tiers.is_empty() {
+        return Ok(Vec::new());
+    }
     let (exclusion, definite_kind) = (request.match_exclusions(), request.match_definite_kind());
     sqlx::query_as!(
         Candidate,
@@ -77,9 +80,9 @@ pub async fn find_candidates(
                length(terms) AS "lexeme_count!",
                ARRAY(SELECT terms @@ term FROM unnest((SELECT $9::text[]::tsquery[])) term)
                    AS "matches!"
-           FROM match_notes($1, $2::text::tsquery, $3::text::tsquery, point($4, $5), $6, $7)"#,
+           FROM match_notes($1, $2::text[]::tsquery[], $3::text::tsquery, point($4, $5), $6, $7)"#,
         viewer_id,
-        condition.as_sql(),
+        &to_sql_array(tiers),
         exclusion.as_sql(),
         center.map(|point| point.lng),
         center.map(|point| point.lat),
@@ -92,13 +95,18 @@ pub async fn find_candidates(
     .await
 }
 
-/// The number of public places that meet each condition, at most [`MAX_FREQUENCY`].
-pub async fn count_frequencies(pool: &PgPool, conditions: &[TsQuery]) -> sqlx::Result<Vec<i64>> {
+/// The number of public places that have each lexeme, at most `limit`.
+pub async fn count_frequencies(
+    pool: &PgPool,
+    lexemes: &[&String],
+    limit: i32,
+) -> sqlx::Result<Vec<i32>> {
+    let conditions = Vec::from_iter(lexemes.iter().map(|lexeme| TsQuery::exact(lexeme)));
     sqlx::query_scalar!(
-        r#"SELECT count_notes(condition::tsquery, $2) AS "count!"
+        r#"SELECT count_notes(condition::tsquery, $2)::integer AS "count!"
            FROM unnest($1::text[]) WITH ORDINALITY conditions (condition, index) ORDER BY index"#,
-        &to_sql_array(conditions),
-        MAX_FREQUENCY,
+        &to_sql_array(&conditions),
+        limit,
     )
     .fetch_all(pool)
     .await

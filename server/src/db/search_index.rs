@@ -20,21 +20,10 @@ pub async fn index_users(connection: &mut PgConnection, user_ids: &[Uuid]) -> sq
     )
     .fetch_all(&mut *connection)
     .await?;
-    let (ids, terms): (Vec<Uuid>, Vec<String>) = users
+    let rows = users
         .into_iter()
-        .map(|user| (user.id, build_title_terms(&[user.display_name])))
-        .unzip();
-    sqlx::query!(
-        "INSERT INTO user_terms SELECT id, terms::tsvector
-         FROM unnest($1::uuid[], $2::text[]) input (id, terms)
-         ON CONFLICT (user_id) DO UPDATE SET terms = excluded.terms
-         WHERE user_terms.terms <> excluded.terms",
-        &ids,
-        &terms,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
+        .map(|user| (user.id, build_title_terms(&[user.display_name])));
+    upsert_terms(connection, "user", rows.collect()).await
 }
 
 pub async fn index_maps(connection: &mut PgConnection, map_ids: &[Uuid]) -> sqlx::Result<()> {
@@ -45,29 +34,12 @@ pub async fn index_maps(connection: &mut PgConnection, map_ids: &[Uuid]) -> sqlx
     )
     .fetch_all(&mut *connection)
     .await?;
-    let (ids, terms): (Vec<Uuid>, Vec<String>) = maps
-        .into_iter()
-        .map(|map| {
-            let names = list_map_names(
-                map.title,
-                map.description,
-                &map.code,
-                [map.name, map.hebrew_name],
-            );
-            (map.id, build_title_terms(&names))
-        })
-        .unzip();
-    sqlx::query!(
-        "INSERT INTO map_terms SELECT id, terms::tsvector
-         FROM unnest($1::uuid[], $2::text[]) input (id, terms)
-         ON CONFLICT (map_id) DO UPDATE SET terms = excluded.terms
-         WHERE map_terms.terms <> excluded.terms",
-        &ids,
-        &terms,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
+    let rows = maps.into_iter().map(|map| {
+        let country_names = [map.name, map.hebrew_name];
+        let names = list_map_names(map.title, map.description, &map.code, country_names);
+        (map.id, build_title_terms(&names))
+    });
+    upsert_terms(connection, "map", rows.collect()).await
 }
 
 pub async fn index_places(connection: &mut PgConnection, place_ids: &[Uuid]) -> sqlx::Result<()> {
@@ -79,15 +51,15 @@ pub async fn index_places(connection: &mut PgConnection, place_ids: &[Uuid]) -> 
     .fetch_all(&mut *connection)
     .await?;
 
-    let (mut ids, mut terms) = (Vec::new(), Vec::new());
+    let mut rows = Vec::new();
     let (mut areas, mut area_map_ids, mut area_place_ids) = (Vec::new(), Vec::new(), Vec::new());
     for place in places {
         let point = Point {
             lat: place.lat,
             lng: place.lng,
         };
-        ids.push(place.id);
-        terms.push(index_place(&[place.name], place.address.as_deref(), point).to_sql());
+        let terms = index_place(&[place.name], place.address.as_deref(), point);
+        rows.push((place.id, terms));
 
         let locality_names = list_locality_names(&place.address.unwrap_or_default());
         let cell = Cell::from_point(point, CellSize::District).to_string();
@@ -99,24 +71,41 @@ pub async fn index_places(connection: &mut PgConnection, place_ids: &[Uuid]) -> 
     }
     // Normalisation can lengthen text, and a B-tree key must stay under 2,704 bytes.
     sqlx::query!(
-        "WITH inserted_areas AS (
-             INSERT INTO place_areas SELECT left(area, 200), map_id, place_id
-             FROM unnest($3::text[], $4::uuid[], $5::uuid[]) input (area, map_id, place_id)
-             ON CONFLICT DO NOTHING
-         )
-         INSERT INTO place_terms SELECT id, terms::tsvector
-         FROM unnest($1::uuid[], $2::text[]) input (id, terms)
-         ON CONFLICT (place_id) DO UPDATE SET terms = excluded.terms
-         WHERE place_terms.terms <> excluded.terms",
-        &ids,
-        &terms,
+        "INSERT INTO place_areas SELECT left(area, 200), map_id, place_id
+         FROM unnest($1::text[], $2::uuid[], $3::uuid[]) input (area, map_id, place_id)
+         ON CONFLICT DO NOTHING",
         &areas,
         &area_map_ids,
         &area_place_ids,
     )
     .execute(&mut *connection)
     .await?;
+    upsert_terms(connection, "place", rows).await?;
     index_notes(connection, place_ids).await
+}
+
+/// Writes the changed `rows` to the table `{entity}_terms`.
+async fn upsert_terms(
+    connection: &mut PgConnection,
+    entity: &'static str,
+    rows: Vec<(Uuid, Lexemes)>,
+) -> sqlx::Result<()> {
+    let (ids, terms): (Vec<Uuid>, Vec<String>) = rows
+        .into_iter()
+        .map(|(id, terms)| (id, terms.to_sql()))
+        .unzip();
+    let sql = format!(
+        "INSERT INTO {entity}_terms AS stored SELECT id, terms::tsvector
+         FROM unnest($1::uuid[], $2::text[]) input (id, terms)
+         ON CONFLICT ({entity}_id) DO UPDATE SET terms = excluded.terms
+         WHERE stored.terms <> excluded.terms"
+    );
+    sqlx::query(sqlx::AssertSqlSafe(sql))
+        .bind(ids)
+        .bind(terms)
+        .execute(connection)
+        .await?;
+    Ok(())
 }
 
 /// Indexes every user, map and place again, in short transactions while the server keeps running.
@@ -147,10 +136,10 @@ async fn rebuild_table(
     }
 }
 
-fn build_title_terms(names: &[String]) -> String {
+fn build_title_terms(names: &[String]) -> Lexemes {
     let mut lexemes = Lexemes::default();
     for name in names {
         index_name(&mut lexemes, name, &[Scope::Titles]);
     }
-    lexemes.to_sql()
+    lexemes
 }

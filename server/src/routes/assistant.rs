@@ -3,13 +3,13 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 
+use crate::assistant;
 use crate::error::ApiResult;
 use crate::http::input::ValidJson;
 use crate::models::assistant::{AssistantReply, AssistantText};
 use crate::models::geo::{Coordinates, Latitude, Longitude};
 use crate::models::viewer::Viewer;
 use crate::state::AppState;
-use crate::{assistant, db};
 
 pub fn configure(config: &mut ServiceConfig) {
     config.service(ask_assistant);
@@ -37,10 +37,5 @@ async fn ask_assistant(
     let position = Coordinates::from_optional_fields(request.lat, request.lng)?;
     let text = request.text.as_str();
     let reply = assistant::answer_request(&state, &viewer, text, position).await?;
-
-    // The results of a near-me request would reveal where its user was.
-    let user_id = viewer.user_id().filter(|_| position.is_none());
-    let place_ids: Vec<_> = reply.cards.iter().map(|card| card.place_id).collect();
-    db::assistant::insert_query(&state.pool, user_id, text, &place_ids).await?;
     Ok(web::Json(reply))
 }

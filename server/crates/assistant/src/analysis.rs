@@ -63,6 +63,10 @@ pub fn build_concept_lexeme(concept: &Concept) -> String {
     format!("#{}", concept.id)
 }
 
+pub fn is_concept_lexeme(lexeme: &str) -> bool {
+    lexeme.starts_with('#')
+}
+
 pub fn split_phrases(text: &str) -> Vec<Phrase> {
     let mut phrases: Vec<Phrase> = Vec::new();
     let tokens = tokenize(text);
@@ -85,7 +89,7 @@ pub fn split_phrases(text: &str) -> Vec<Phrase> {
                 is_negated: is_content && negation_distance > 0,
                 is_reference,
                 is_in_name: remaining_tokens.len() < clause.len()
-                    && text[first_token.range.clone()].starts_with(char::is_uppercase),
+                    && is_capitalised(&text[first_token.range.clone()]),
             });
             is_reference |= LEXICON.starts_with_reference(remaining_tokens);
             negation_distance = match meaning {
@@ -98,6 +102,11 @@ pub fn split_phrases(text: &str) -> Vec<Phrase> {
         }
     }
     phrases
+}
+
+/// An abbreviation such as "BBQ" is not capitalised.
+fn is_capitalised(word: &str) -> bool {
+    word.starts_with(char::is_uppercase) && word.contains(char::is_lowercase)
 }
 
 /// The meaning and token count of the longest lexicon phrase at the start of `tokens`. Of equal

@@ -2,7 +2,7 @@
 
 use std::ops::Range;
 
-use fondmap_search::{TsQuery, count_edits};
+use fondmap_search::count_edits;
 
 use crate::analysis::{Phrase, build_concept_lexeme, split_phrases};
 use crate::lexicon::{LEXICON, Meaning};
@@ -16,9 +16,9 @@ pub struct Correction {
     /// The byte range of the word in the request.
     pub range: Range<usize>,
     pub replacement: &'static str,
-    /// Matches places that use the word as it was typed, which suggests that it is no typo.
-    pub typed_condition: TsQuery,
-    pub replacement_condition: TsQuery,
+    /// If places use the word as it was typed, it is probably no typo.
+    pub typed_lexeme: String,
+    pub replacement_lexeme: String,
 }
 
 /// In order of position.
@@ -45,7 +45,7 @@ fn find_correction(phrase: &Phrase) -> Option<Correction> {
     Some(Correction {
         range: phrase.range.clone(),
         replacement,
-        typed_condition: TsQuery::exact(&phrase.list_stems()[0]),
-        replacement_condition: TsQuery::exact(&build_concept_lexeme(concept)),
+        typed_lexeme: phrase.list_stems().remove(0),
+        replacement_lexeme: build_concept_lexeme(concept),
     })
 }

@@ -8,6 +8,7 @@ mod analysis;
 mod correction;
 mod destination;
 mod document;
+mod kinds;
 mod lexicon;
 mod morphology;
 mod reason;
@@ -18,6 +19,6 @@ pub use correction::{Correction, list_corrections};
 pub use destination::{
     DestinationPhrase, find_known_city, list_destination_phrases, remove_destination,
 };
-pub use document::{PlaceText, build_country_lexeme, index_place};
+pub use document::{PlaceLexemes, PlaceText, build_country_lexeme, index_place};
 pub use reason::{Reason, select_reason};
 pub use request::Request;

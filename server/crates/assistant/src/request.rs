@@ -3,7 +3,8 @@
 use fondmap_search::{TsQuery, hebrew};
 
 use crate::analysis::{Phrase, build_concept_lexeme, split_phrases};
-use crate::document::build_definite_kind_lexeme;
+use crate::document::build_pair_lexeme;
+use crate::kinds::build_definite_kind_lexeme;
 use crate::lexicon::{Concept, LEXICON, Meaning, Role};
 
 /// The cost of a GIN scan grows with its terms, so a long request keeps its most important ones.
@@ -13,6 +14,7 @@ const MAX_EXCLUSION_COUNT: usize = 3;
 
 /// No request returns a place that has this concept.
 const CLOSED_CONCEPT_ID: &str = "closed";
+const LODGING_CONCEPT_ID: &str = "stay";
 const SIGHTSEEING_CATEGORIES: [&str; 6] = [
     "sight",
     "viewpoint",
@@ -51,6 +53,15 @@ impl Term {
 
     pub fn to_condition(&self) -> TsQuery {
         TsQuery::any(self.lexemes.iter().map(|lexeme| TsQuery::exact(lexeme)))
+    }
+
+    /// Matches places of a kind that have the quality. `None` for a word outside the lexicon.
+    pub fn to_pair_condition(&self, kind_lexeme: &str) -> Option<TsQuery> {
+        let pairs = self
+            .lexemes
+            .iter()
+            .map(|lexeme| build_pair_lexeme(kind_lexeme, lexeme).map(|pair| TsQuery::exact(&pair)));
+        Some(TsQuery::any(pairs.collect::<Option<Vec<_>>>()?))
     }
 }
 
@@ -110,7 +121,12 @@ impl Request {
             FEATURE_WEIGHT
         };
         for word in &words {
-            let weight = words_weight / words.len() as f64;
+            // A proper name, as in "near Death Valley", is never incidental.
+            let weight = if word.is_in_name {
+                FEATURE_WEIGHT
+            } else {
+                words_weight / words.len() as f64
+            };
             push_term(
                 &mut terms,
                 Term {
@@ -137,6 +153,8 @@ impl Request {
         terms.sort_by(|first, second| second.weight.total_cmp(&first.weight));
         terms.truncate(MAX_TERM_COUNT);
 
+        // Hotel notes list pools, views and sunsets, but a request for a hotel names the kind.
+        let excludes_lodging = is_only_qualities(&groups);
         let excluded_lexemes = negated_phrases
             .iter()
             .take(MAX_EXCLUSION_COUNT)
@@ -145,6 +163,7 @@ impl Request {
                 _ => phrase.list_stems(),
             })
             .chain(build_closed_lexeme())
+            .chain(build_lodging_lexeme().filter(|_| excludes_lodging))
             .collect();
         (kind.is_some() || !terms.is_empty()).then_some(Self {
             kind,
@@ -158,6 +177,16 @@ fn build_closed_lexeme() -> Option<String> {
     LEXICON
         .get_concept(CLOSED_CONCEPT_ID)
         .map(build_concept_lexeme)
+}
+
+fn build_lodging_lexeme() -> Option<String> {
+    LEXICON
+        .get_concept(LODGING_CONCEPT_ID)
+        .map(build_definite_kind_lexeme)
+}
+
+fn is_only_qualities(groups: &[Vec<&Concept>]) -> bool {
+    !groups.is_empty() && !groups.iter().flatten().any(|concept| concept.is_kind())
 }
 
 /// The concepts that are not negated. Those joined by "or" share a group.

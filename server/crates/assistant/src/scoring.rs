@@ -2,7 +2,7 @@
 
 use fondmap_search::TsQuery;
 
-use crate::document::{build_definite_kind_lexeme, build_kind_lexeme};
+use crate::kinds::{build_definite_kind_lexeme, build_mentioned_kind_lexeme};
 use crate::request::{Request, Term};
 
 const KIND_WEIGHT: f64 = 1.0;
@@ -16,6 +16,11 @@ impl Request {
     /// One condition for each term. `matches` arguments have one element for each.
     pub fn list_term_conditions(&self) -> Vec<TsQuery> {
         self.terms.iter().map(Term::to_condition).collect()
+    }
+
+    /// The alternative lexemes of each term.
+    pub fn list_term_lexemes(&self) -> Vec<&[String]> {
+        self.terms.iter().map(|term| &term.lexemes[..]).collect()
     }
 
     /// Matches places whose name or category, and not only their note, gives the kind.
@@ -35,30 +40,40 @@ impl Request {
         )
     }
 
-    /// Conditions for places that meet the whole request, from the strictest to the loosest.
+    /// Conditions for places that meet the whole request, the best first. No place meets two.
     pub fn list_tiers(&self) -> Vec<TsQuery> {
-        let all_terms = self.match_terms(&vec![true; self.terms.len()]);
-        let definite_kind = self
-            .kind
-            .map(|_| TsQuery::all([self.match_definite_kind(), all_terms.clone()]));
-        definite_kind.into_iter().chain([all_terms]).collect()
+        self.match_combinations(&[vec![true; self.terms.len()]])
     }
 
-    /// Matches places that meet enough of the request to be shown when none meets all of it.
-    /// `None` when no term can be left out.
-    pub fn match_most_terms(&self) -> Option<TsQuery> {
-        let combinations = self.list_minimal_matches();
-        let conditions = combinations.iter().map(|matches| self.match_terms(matches));
-        Some(TsQuery::any(conditions)).filter(|condition| !self.list_tiers().contains(condition))
+    /// Conditions for places that meet enough of the request to be shown when none meets all of it.
+    /// Empty when no term can be left out.
+    pub fn list_partial_tiers(&self) -> Vec<TsQuery> {
+        let mut combinations = self.list_minimal_matches();
+        combinations.retain(|matches| matches.contains(&false));
+        if combinations.is_empty() {
+            return Vec::new();
+        }
+        self.match_combinations(&combinations)
     }
 
-    /// Matches places of the request's kind that have each term whose element of `matches` is true.
-    fn match_terms(&self, matches: &[bool]) -> TsQuery {
-        let kind = self
-            .kind
-            .map(|kind| TsQuery::exact(&build_kind_lexeme(kind)));
-        let terms = self.select_terms(matches).map(Term::to_condition);
-        TsQuery::all(kind.into_iter().chain(terms))
+    /// Matches places that have the terms of any combination: one condition for a definite kind
+    /// and one for a mentioned kind, or a single one when the request has no kind.
+    fn match_combinations(&self, combinations: &[Vec<bool>]) -> Vec<TsQuery> {
+        let kind_lexemes = match self.kind {
+            Some(kind) => vec![
+                Some(build_definite_kind_lexeme(kind)),
+                Some(build_mentioned_kind_lexeme(kind)),
+            ],
+            None => vec![None],
+        };
+        let match_kind = |kind_lexeme: Option<String>| {
+            let match_combination = |matches: &Vec<bool>| match &kind_lexeme {
+                Some(kind_lexeme) => match_kind_with_terms(kind_lexeme, self.select_terms(matches)),
+                None => TsQuery::all(self.select_terms(matches).map(Term::to_condition)),
+            };
+            TsQuery::any(combinations.iter().map(match_combination))
+        };
+        kind_lexemes.into_iter().map(match_kind).collect()
     }
 
     /// The share of the request's weight that a place of the right kind meets, from 0 to 1.
@@ -109,4 +124,19 @@ impl Request {
     fn sum_weights<'a>(&self, terms: impl Iterator<Item = &'a Term>) -> f64 {
         self.kind.map_or(0.0, |_| KIND_WEIGHT) + terms.map(|term| term.weight).sum::<f64>()
     }
+}
+
+/// Uses pairs where it can. A pair implies the kind, whose own long list is then not read.
+fn match_kind_with_terms<'a>(kind_lexeme: &str, terms: impl Iterator<Item = &'a Term>) -> TsQuery {
+    let mut has_pair = false;
+    let mut conditions = Vec::new();
+    for term in terms {
+        let pair_condition = term.to_pair_condition(kind_lexeme);
+        has_pair |= pair_condition.is_some();
+        conditions.push(pair_condition.unwrap_or_else(|| term.to_condition()));
+    }
+    if !has_pair {
+        conditions.push(TsQuery::exact(kind_lexeme));
+    }
+    TsQuery::all(conditions)
 }

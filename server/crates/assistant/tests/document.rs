@@ -2,15 +2,41 @@ use fondmap_assistant::{PlaceText, index_place};
 use fondmap_search::Point;
 
 fn has_lexeme(category: &str, note: &str, lexeme: &str) -> bool {
+    has_named_lexeme("Untitled", category, note, lexeme)
+}
+
+fn has_named_lexeme(name: &str, category: &str, note: &str, lexeme: &str) -> bool {
     let lexemes = index_place(&PlaceText {
-        name: "Untitled",
+        name,
         note,
         category,
         address: None,
         country_code: None,
         point: Point { lat: 0.0, lng: 0.0 },
     });
-    lexemes.to_sql().contains(&format!("'{lexeme}'"))
+    [lexemes.terms, lexemes.pairs]
+        .iter()
+        .any(|lexemes| lexemes.to_sql().contains(&format!("'{lexeme}'")))
+}
+
+#[test]
+fn each_kind_is_paired_with_each_concept() {
+    for pair in ["=bar#quiet", "=bar#rooftop", "~pub#quiet", "~pub#rooftop"] {
+        assert!(has_lexeme("bar", "A quiet rooftop pub.", pair), "{pair}");
+    }
+}
+
+#[test]
+fn a_definite_kind_is_not_also_a_mentioned_kind() {
+    assert!(!has_lexeme("bar", "A quiet bar.", "~bar"));
+}
+
+#[test]
+fn a_place_has_at_most_sixteen_kinds() {
+    let note = "Museum, gallery, theatre, opera, cinema, library, church, mosque, temple, castle, \
+        palace, tower, bridge, lighthouse, fountain, mill, cave.";
+    assert!(has_lexeme("other", note, "~mill"));
+    assert!(!has_lexeme("other", note, "~cave"));
 }
 
 #[test]
@@ -119,4 +145,35 @@ fn a_general_dish_is_not_a_specific_one() {
 fn a_restaurant_is_a_market_only_as_a_food_market() {
     assert!(!has_lexeme("food", "Market prices.", "~market"));
     assert!(has_lexeme("food", "A street food market.", "~food_market"));
+}
+
+#[test]
+fn a_proper_name_in_a_note_does_not_give_the_kind() {
+    assert!(!has_lexeme(
+        "sight",
+        "Below the Maritime Museum.",
+        "~museum"
+    ));
+}
+
+#[test]
+fn an_abbreviation_is_not_a_proper_name() {
+    assert!(has_lexeme("food", "Korean BBQ.", "~barbecue"));
+}
+
+#[test]
+fn a_note_does_not_give_a_named_sight_another_kind() {
+    let note = "It has a ruined castle.";
+    assert!(!has_named_lexeme("Mill Park", "sight", note, "~castle"));
+}
+
+#[test]
+fn a_note_can_refine_the_kind_of_a_named_sight() {
+    let note = "A small botanical garden.";
+    assert!(has_named_lexeme(
+        "Rose Garden",
+        "sight",
+        note,
+        "~botanical_garden"
+    ));
 }

@@ -30,7 +30,7 @@ proptest! {
             corrected_text.replace_range(correction.range, correction.replacement);
         }
         if let Some(request) = Request::parse(&corrected_text) {
-            request.match_most_terms();
+            request.list_partial_tiers();
             prop_assert!(!request.list_tiers().is_empty());
         }
     }

@@ -29,6 +29,16 @@ impl Lexemes {
     }
 }
 
+impl<Lexeme: AsRef<str>> FromIterator<Lexeme> for Lexemes {
+    fn from_iter<Input: IntoIterator<Item = Lexeme>>(input: Input) -> Self {
+        let mut lexemes = Self::default();
+        for lexeme in input {
+            lexemes.insert(lexeme.as_ref());
+        }
+        lexemes
+    }
+}
+
 /// A text search condition. Bind [`TsQuery::as_sql`] as `$1::text::tsquery`.
 ///
 /// Every lexeme is quoted, so text cannot be read as an operator.
