@@ -6,6 +6,8 @@ use fondmap_server::geocoding::{ImportMode, import_gazetteer};
 use fondmap_server::moderation_commands::ModerationCommand;
 use fondmap_server::state::AppState;
 use fondmap_server::{db, openapi, startup, telemetry};
+use sqlx::ConnectOptions;
+use sqlx::postgres::PgConnectOptions;
 
 /// The Fondmap API server. It is configured through environment variables.
 #[derive(Parser)]
@@ -78,7 +80,9 @@ async fn main() -> anyhow::Result<()> {
     }
 }
 
-/// Operator commands need the database and no other configuration.
+/// Operator commands need the database and no other configuration. Their bulk statements are
+/// expected to be slow, so SQLx does not warn of them.
 async fn connect_database(variables: &Variables) -> anyhow::Result<sqlx::PgPool> {
-    db::connect(variables.require("DATABASE_URL")?, 4).await
+    let options: PgConnectOptions = variables.require("DATABASE_URL")?;
+    db::connect(options.disable_statement_logging(), 4).await
 }
