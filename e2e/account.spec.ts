@@ -1,19 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-
-import { expect, generateEmail, listMessages, test, waitForSignInCode } from './support';
+import { expect, generateEmail, getStack, listMessages, test, waitForSignInCode } from './support';
+import { confirmDialog, pressButton } from './support/authoring';
 import { enterMailedCode } from './support/signIn';
 
 const path = '/profile';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-function confirmDialog(page: Page, name: string) {
-  return page.getByRole('alertdialog').getByRole('button', { name }).click();
-}
 
 test('a mailed code creates an account that lasts across a restart', async ({ openApp }) => {
   const page = await openApp({ path });
@@ -113,4 +104,17 @@ test('the dark appearance lasts across a restart', async ({ openApp }) => {
     'color',
     'rgb(241, 238, 233)',
   );
+});
+
+test('the web page deletes an account with a mailed code', async ({ page, user }) => {
+  const knownMessageCount = (await listMessages(user.email)).length;
+  await page.goto(`${getStack().apiUrl}/account/delete`);
+
+  await page.getByLabel('The email you sign in with').fill(user.email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByLabel('Code').fill(await waitForSignInCode(user.email, knownMessageCount));
+  await page.getByRole('button', { name: 'Delete my account for good' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Your account was deleted' })).toBeVisible();
+  await expect(user.api.get('/me')).rejects.toThrow('401');
 });

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildAccount, buildMapDetail } from '../../../test/builders';
+import { createFakeLocation } from '../../../test/fakeServices';
+import { pressButton } from '../../../test/interactions';
 import { openTestLibrary } from '../../../test/libraryFixtures';
 import { createErrorReply, getRequests, mockApi, networkFailure } from '../../../test/mockApi';
 import { renderScreen, TEST_TOKEN } from '../../../test/render';
@@ -18,10 +20,6 @@ const screens = {
   Password: PasswordScreen,
   DeleteAccount: DeleteAccountScreen,
 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function confirmDialog(name) {
   fireEvent.press(
@@ -46,6 +44,15 @@ test('the chosen appearance is stored', async () => {
   renderScreen(ProfileScreen);
   fireEvent.press(await screen.findByRole('tab', { name: 'Dark' }));
   await waitFor(async () => expect(await loadAppearancePreference()).toBe('dark'));
+});
+
+test('the Location row explains the permission and turns it on', async () => {
+  renderScreen(ProfileScreen, { services: { location: createFakeLocation('undetermined') } });
+
+  await pressButton(/^Location, .*Off$/);
+  await confirmDialog('Use my location');
+
+  expect(await screen.findByRole('button', { name: /^Location, .*On$/ })).toBeOnTheScreen();
 });
 
 test('the export is offered as a file', async () => {
