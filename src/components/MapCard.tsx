@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { MapSummary } from '../api';
 import { getCountryName, joinDetails } from '../i18n';
 import { fillGradients, selectFillName, spacing } from '../styles';
-import { Card, Flag, Photo, Text, Touchable } from './ui';
+import { Card, CompactText, Flag, Photo, Text, Touchable } from './ui';
 
 export const MAP_CARD_HEIGHT = 204;
 
@@ -81,7 +81,11 @@ export function MapCard({ map, onPress, byline = 'owner', trailing, footer }: Ma
             </Text>
           </View>
         </Touchable>
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        {trailing && (
+          <View style={styles.trailing}>
+            <CompactText>{trailing}</CompactText>
+          </View>
+        )}
       </View>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Card>

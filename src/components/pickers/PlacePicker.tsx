@@ -11,7 +11,7 @@ import { createThemedStyles, SCREEN_MARGIN, spacing } from '../../styles';
 import type { Camera } from '../../utils/geo/camera';
 import type { Coordinates } from '../../utils/geo/coordinates';
 import { PLACE_ZOOM, PlaceMap, WORLD_CAMERA, type MapPin, type PlaceMapHandle } from '../map';
-import { Button, Header, IconButton, Overlay, SearchField, Text } from '../ui';
+import { Button, CompactText, Header, IconButton, Overlay, SearchField, Text } from '../ui';
 import { GeocodeResults } from './GeocodeResults';
 
 /** `name`, `address` and `category` are null for a dropped pin with no suggestion. */
@@ -52,7 +52,9 @@ function getCountryCamera(countryCode = ''): Camera {
 export function PlacePicker(props: PlacePickerProps) {
   return (
     <Overlay>
-      <PlacePickerContent {...props} />
+      <CompactText>
+        <PlacePickerContent {...props} />
+      </CompactText>
     </Overlay>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Continent, ContinentSummary } from '../../../api';
-import { Card, Icon, Photo, Text } from '../../../components/ui';
+import { Card, Icon, Photo, Text, useIsLargeText } from '../../../components/ui';
 import { joinDetails } from '../../../i18n';
 import {
   fillGradients,
@@ -12,6 +12,7 @@ import {
   radii,
   scrimGradient,
   spacing,
+  textScrim,
   type FillName,
 } from '../../../styles';
 
@@ -35,6 +36,8 @@ export function ContinentCard({
   onPress: () => void;
 }) {
   const { t } = useTranslation();
+  // Large text reaches the top of the card, where the usual scrim is clear.
+  const scrim = useIsLargeText() ? ([textScrim, scrimGradient[1]] as const) : scrimGradient;
   const fillName = continentFills[continent.code];
   const name = t(`common.continents.${continent.code}`);
   const details =
@@ -53,7 +56,7 @@ export function ContinentCard({
         fallback={{ gradient: fillGradients[fillName] }}
         style={StyleSheet.absoluteFill}
       />
-      <LinearGradient colors={scrimGradient} style={styles.content}>
+      <LinearGradient colors={scrim} style={styles.content}>
         <View style={styles.text}>
           <Text variant="title" color="onMedia">
             {name}

@@ -7,7 +7,7 @@ import type { MapDetail } from '../../../api';
 import { OfflineBanner } from '../../../components/feedback';
 import { MapProgress, SaveMapButton } from '../../../components/library';
 import { OwnerActions, OwnerVisibilityBadge } from '../../../components/sharing/OwnerActions';
-import { Avatar, Flag, Text, Touchable } from '../../../components/ui';
+import { Avatar, Flag, Text, Touchable, useIsLargeText } from '../../../components/ui';
 import { getCountryName, joinDetails } from '../../../i18n';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../../styles';
 
@@ -23,6 +23,7 @@ interface MapHeaderProps {
 export const MapHeader = memo(function MapHeader({ map, shareToken }: MapHeaderProps) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const isStacked = useIsLargeText();
   return (
     <View style={styles.header}>
       <View>
@@ -44,7 +45,7 @@ export const MapHeader = memo(function MapHeader({ map, shareToken }: MapHeaderP
           {map.title}
         </Text>
       </View>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.column : styles.row}>
         <OwnerLink map={map} />
         <OwnerVisibilityBadge map={map} />
         <SaveMapButton map={map} shareToken={shareToken} />
@@ -99,9 +100,12 @@ function OwnerLink({ map }: { map: MapDetail }) {
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { alignItems: 'flex-start', gap: spacing.sm },
   title: { marginTop: spacing.xs },
   owner: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
