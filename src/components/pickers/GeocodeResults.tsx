@@ -3,6 +3,7 @@ import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useGeocode, type GeocodeResult } from '../../hooks/useGeocode';
+import { isolateValue } from '../../i18n';
 import { getCategoryStyle, spacing, useTheme } from '../../styles';
 import type { Coordinates } from '../../utils/geo/coordinates';
 import { ErrorNotice, Notice } from '../feedback';
@@ -34,7 +35,7 @@ export function GeocodeResults({ query, near, countryCode, onSelect }: GeocodeRe
               key={index}
               icon={getCategoryStyle(result.category).icon}
               title={result.name}
-              subtitle={result.address ?? undefined}
+              subtitle={isolateValue(result.address ?? '')}
               trailing={null}
               onPress={() => onSelect(result)}
             />
