@@ -1,7 +1,4 @@
-use crate::{
-    MAX_FULL_SIZE_MEGAPIXELS, MAX_PHOTO_BYTES, MAX_PHOTO_MEGAPIXELS, MAX_VIDEO_BYTES,
-    MAX_VIDEO_SECONDS, MEGABYTE,
-};
+use crate::{MAX_PHOTO_BYTES, MAX_PHOTO_MEGAPIXELS, MAX_VIDEO_BYTES, MAX_VIDEO_SECONDS, MEGABYTE};
 
 #[derive(Debug, thiserror::Error)]
 pub enum MediaError {
@@ -20,10 +17,6 @@ pub enum MediaError {
         u16::MAX
     )]
     EdgeTooLong { width: u32, height: u32 },
-    #[error(
-        "photo over {MAX_FULL_SIZE_MEGAPIXELS} megapixels must be a baseline JPEG or a non-interlaced PNG"
-    )]
-    TooManyPixelsForEncoding,
     #[error("video must be at most {} MB", MAX_VIDEO_BYTES / MEGABYTE)]
     VideoTooLarge,
     #[error("video must be at most {MAX_VIDEO_SECONDS} seconds, got {duration_seconds:.1}")]

@@ -10,18 +10,18 @@ use zune_jpeg::{JpegDecoder, ScanlineReadStatus};
 
 use crate::MediaError;
 
-/// Refuses WebP, progressive JPEG and interlaced PNG, whose decoders need the whole image.
-pub fn decode_half_size(mut file: &File) -> Result<RgbaImage, MediaError> {
+/// `None` for WebP, progressive JPEG and interlaced PNG, whose decoders need the whole image.
+pub fn decode_half_size(mut file: &File) -> Result<Option<RgbaImage>, MediaError> {
     file.rewind()?;
     let reader = ImageReader::new(BufReader::new(file)).with_guessed_format()?;
     match reader.format() {
         Some(ImageFormat::Jpeg) => decode_jpeg(reader.into_inner()),
         Some(ImageFormat::Png) => decode_png(reader.into_inner()),
-        _ => Err(MediaError::TooManyPixelsForEncoding),
+        _ => Ok(None),
     }
 }
 
-fn decode_jpeg(reader: BufReader<&File>) -> Result<RgbaImage, MediaError> {
+fn decode_jpeg(reader: BufReader<&File>) -> Result<Option<RgbaImage>, MediaError> {
     let options = DecoderOptions::default()
         .set_strict_mode(false)
         .set_max_width(u16::MAX.into())
@@ -29,7 +29,7 @@ fn decode_jpeg(reader: BufReader<&File>) -> Result<RgbaImage, MediaError> {
     let mut decoder = JpegDecoder::new_with_options(reader, options);
     decoder.decode_headers().map_err(MediaError::corrupt)?;
     if decoder.buffers_all_coefficients() != Some(false) {
-        return Err(MediaError::TooManyPixelsForEncoding);
+        return Ok(None);
     }
     let (Some(info), Some(color_space)) = (decoder.info(), decoder.output_colorspace()) else {
         unreachable!("decode_headers has succeeded");
@@ -45,20 +45,22 @@ fn decode_jpeg(reader: BufReader<&File>) -> Result<RgbaImage, MediaError> {
             _ => Err(MediaError::corrupt("the JPEG ends before its last row")),
         }
     })
+    .map(Some)
 }
 
-fn decode_png(reader: BufReader<&File>) -> Result<RgbaImage, MediaError> {
+fn decode_png(reader: BufReader<&File>) -> Result<Option<RgbaImage>, MediaError> {
     let mut decoder = png::Decoder::new(reader);
     decoder.set_transformations(Transformations::normalize_to_color8());
     let mut rows = decoder.read_info().map_err(MediaError::corrupt)?;
     if rows.info().interlaced {
-        return Err(MediaError::TooManyPixelsForEncoding);
+        return Ok(None);
     }
     halve_rows(
         rows.info().size(),
         rows.output_color_type().0.samples(),
         |row| rows.read_row(row).map(drop).map_err(MediaError::corrupt),
     )
+    .map(Some)
 }
 
 /// Averages each block of 2 by 2 pixels, and drops an odd last row or column.

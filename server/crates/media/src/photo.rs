@@ -22,7 +22,7 @@ const PLACEHOLDER_EDGE_PIXELS: u32 = 32;
 
 /// A "64 MP" sensor writes 9248x6936 pixels, so a megapixel is counted as 2^20 pixels.
 const MAX_PIXEL_COUNT: u64 = MAX_PHOTO_MEGAPIXELS << 20;
-/// The most pixels that one photo has in memory.
+/// A photo of more pixels is halved while it is decoded, if its encoding allows that.
 pub const MAX_DECODED_PIXELS: u64 = MAX_FULL_SIZE_MEGAPIXELS << 20;
 
 /// WhatsApp ignores a larger link preview image.
@@ -125,12 +125,13 @@ fn decode_source(file: &File) -> Result<Source, MediaError> {
     let mut decoder = open_decoder(file)?;
     let orientation = decoder.orientation().map_err(MediaError::corrupt)?;
     let icc_profile = decoder.icc_profile().map_err(MediaError::corrupt)?;
-    let mut image = if get_weighted_pixel_count(&decoder) <= MAX_DECODED_PIXELS {
-        DynamicImage::from_decoder(decoder).map_err(MediaError::corrupt)?
-    } else {
+    let is_large = get_weighted_pixel_count(&decoder) > MAX_DECODED_PIXELS;
+    let mut image = if is_large {
         // The JPEG decoder holds a copy of the file.
         drop(decoder);
-        decode_half_size(file)?.into()
+        decode_large_photo(file)?
+    } else {
+        DynamicImage::from_decoder(decoder).map_err(MediaError::corrupt)?
     };
     // The resizer would do this on a second copy of the pixels.
     if image.has_alpha() {
@@ -143,6 +144,14 @@ fn decode_source(file: &File) -> Result<Source, MediaError> {
         orientation,
         icc_profile,
     })
+}
+
+/// Decodes at half size if the encoding allows it, and otherwise whole.
+fn decode_large_photo(file: &File) -> Result<DynamicImage, MediaError> {
+    match decode_half_size(file)? {
+        Some(image) => Ok(image.into()),
+        None => DynamicImage::from_decoder(open_decoder(file)?).map_err(MediaError::corrupt),
+    }
 }
 
 /// Scales `image` so that its long edge is at most `max_edge`; never enlarges it.
