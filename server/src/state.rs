@@ -14,6 +14,7 @@ use crate::db;
 use crate::event_hub::EventHub;
 use crate::http::admission::AdmissionControl;
 use crate::signing::Signer;
+use crate::uploads::UploadPermits;
 use crate::urls::UrlBuilder;
 
 /// Handlers receive it as `web::Data<AppState>`. The dev server and the tests replace clients
@@ -28,6 +29,7 @@ pub struct AppState {
     pub mailer: Mailer,
     pub object_store: ObjectStore,
     pub signer: Signer,
+    pub upload_permits: UploadPermits,
     pub urls: UrlBuilder,
 }
 
@@ -45,6 +47,7 @@ impl AppState {
             mailer: Mailer::new(&config.mail)?,
             object_store: ObjectStore::new(&config.s3),
             signer: Signer::new(&config.secret_key)?,
+            upload_permits: UploadPermits::default(),
             urls: UrlBuilder::new(&config.public_url),
             config,
         })

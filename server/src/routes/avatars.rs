@@ -30,11 +30,7 @@ async fn upload_avatar(
     user: CurrentUser,
     multipart: Multipart,
 ) -> ApiResult<web::Json<Creator>> {
-    state
-        .config
-        .upload_limit
-        .count_user_attempt(&state, user)
-        .await?;
+    let _permit = uploads::admit_upload(&state, user).await?;
     let form = receive_upload_form(multipart, AcceptedFiles::Photos).await?;
     uploads::store_avatar(&state, user.id, form.file).await?;
     db::users::load_creator(&state, &user.into(), user.id)

@@ -15,6 +15,7 @@ use crate::http::upload_form::describe_multipart_error;
 use crate::models::forward::ForwardJob;
 use crate::models::viewer::CurrentUser;
 use crate::state::AppState;
+use crate::uploads;
 
 const UPLOAD_TIMEOUT: Duration = Duration::from_secs(180);
 
@@ -46,11 +47,7 @@ async fn create_import(
     user: CurrentUser,
     multipart: Multipart,
 ) -> ApiResult<web::Json<ForwardJob>> {
-    state
-        .config
-        .upload_limit
-        .count_user_attempt(&state, user)
-        .await?;
+    let _permit = uploads::admit_upload(&state, user).await?;
     let form = tokio::time::timeout(UPLOAD_TIMEOUT, receive_form(multipart))
         .await
         .map_err(|_| {

@@ -42,11 +42,7 @@ async fn upload_media(
         media_id,
     };
     media_writes::check_upload(&state.pool, target).await?;
-    state
-        .config
-        .upload_limit
-        .count_user_attempt(&state, user)
-        .await?;
+    let _permit = uploads::admit_upload(&state, user).await?;
     // A repeat is read to its end too, because HTTP clients can miss an earlier reply.
     let form = receive_upload_form(multipart, AcceptedFiles::PhotosAndVideos).await?;
     if media_writes::check_upload(&state.pool, target).await? == UploadStatus::Allowed {

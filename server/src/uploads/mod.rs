@@ -2,6 +2,7 @@
 //! is committed, so a reply never names a missing file.
 
 mod memory_budget;
+mod user_permits;
 
 use actix_web::http::StatusCode;
 use fondmap_media::{FileKind, MediaError, Photo, Video};
@@ -15,13 +16,27 @@ use crate::db::orphans::{self, ObjectKind};
 use crate::db::{avatars, media_writes};
 use crate::error::{ApiError, ApiResult};
 use crate::models::media::{MediaKind, MediaVariant};
+use crate::models::viewer::CurrentUser;
 use crate::state::AppState;
 use memory_budget::{measure_photos, run_processing};
+use user_permits::UploadPermit;
+pub use user_permits::UploadPermits;
 
 struct ProcessedMedia {
     /// The photo, or the poster of the video.
     image: Photo,
     video: Option<(Video, NamedTempFile)>,
+}
+
+/// Applies the user's upload limits. Hold the permit until the upload ends.
+pub async fn admit_upload(state: &AppState, user: CurrentUser) -> ApiResult<UploadPermit<'_>> {
+    let permit = state.upload_permits.acquire_permit(user.id)?;
+    state
+        .config
+        .upload_limit
+        .count_user_attempt(state, user)
+        .await?;
+    Ok(permit)
 }
 
 /// Appends a photo, or a video with its poster, to a place.
@@ -157,9 +172,7 @@ pub fn describe_media_error(field: &str, error: MediaError) -> ApiError {
         }
         MediaError::PhotoTooLarge => (StatusCode::PAYLOAD_TOO_LARGE, "photo_too_large"),
         MediaError::VideoTooLarge => (StatusCode::PAYLOAD_TOO_LARGE, "video_too_large"),
-        MediaError::TooManyPixels { .. }
-        | MediaError::EdgeTooLong { .. }
-        | MediaError::TooManyPixelsForEncoding => {
+        MediaError::TooManyPixels { .. } | MediaError::EdgeTooLong { .. } => {
             (StatusCode::UNPROCESSABLE_ENTITY, "too_many_pixels")
         }
         MediaError::VideoTooLong { .. } => (StatusCode::UNPROCESSABLE_ENTITY, "video_too_long"),
