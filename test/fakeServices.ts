@@ -67,6 +67,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     languageTags: ['en-US'],
     tokenStore: createMemoryTokenStore(),
     shareFile: jest.fn(async () => undefined),
+    deleteSharedFiles: jest.fn(),
     shareLink: jest.fn(async () => undefined),
     incomingShares: { subscribe: () => () => {} },
     pickDocument: async () => null,

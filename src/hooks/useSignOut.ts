@@ -9,9 +9,11 @@ import { useServices } from '../services/ServicesContext';
 /** Returns a function that removes the session and all of its account's data from the phone. */
 function useForgetAccount(): () => Promise<void> {
   const { account, endSession } = useSession();
+  const { deleteSharedFiles } = useServices();
   return async () => {
     await endSession();
     if (account) await destroyLibrary(account.id);
+    deleteSharedFiles();
   };
 }
 

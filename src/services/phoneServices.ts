@@ -8,7 +8,7 @@ import { deviceMedia } from './media/deviceMedia';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { NativePager } from './pager/NativePager';
 import { secureTokenStore } from './secureTokenStore';
-import { shareDeviceFile } from './shareDeviceFile';
+import { deleteDeviceSharedFiles, shareDeviceFile } from './deviceSharedFiles';
 import { shareDeviceLink } from './shareDeviceLink';
 import type { Services } from './types';
 
@@ -22,6 +22,7 @@ export function createPhoneServices({ apiUrl, contactEmail }: PhoneSettings): Se
     languageTags: getLocales().map((locale) => locale.languageTag),
     tokenStore: secureTokenStore,
     shareFile: shareDeviceFile,
+    deleteSharedFiles: deleteDeviceSharedFiles,
     shareLink: shareDeviceLink,
     connectivity: createNetInfoConnectivity(apiUrl),
     incomingShares: systemIncomingShares,

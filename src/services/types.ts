@@ -39,6 +39,8 @@ export interface Services {
   connectivity: ConnectivityMonitor;
   /** Offers `file` in the system share sheet. */
   shareFile: (file: TextFile) => Promise<void>;
+  /** Deletes the copies that `shareFile` has left on the phone. */
+  deleteSharedFiles: () => void;
   /** Offers a link in the system share sheet. */
   shareLink: (link: { title: string; url: string }) => Promise<void>;
   incomingShares: IncomingShares;

@@ -34,6 +34,8 @@ export function createPreviewServices(apiUrl: string): Services {
     languageTags: [getSettings().lang],
     tokenStore: localStorageTokenStore,
     shareFile: downloadFile,
+    // A download leaves no copy with the page.
+    deleteSharedFiles: () => undefined,
     shareLink: async ({ title, url }) => void window.prompt(`Share sheet: ${title}`, url),
     connectivity: createFakeConnectivity(),
     incomingShares: fakeIncomingShares,

@@ -155,6 +155,11 @@ describe('signing out', () => {
     expect(await loadSession(services.tokenStore)).toEqual({ account: null, token: null });
   });
 
+  test('exported files are deleted', async () => {
+    const { services } = await signOut();
+    await waitFor(() => expect(services.deleteSharedFiles).toHaveBeenCalled());
+  });
+
   async function queueSave() {
     const { library } = await openTestLibrary(AsyncStorage, user.id);
     await library.saveMap(buildMapDetail(), null);
