@@ -8,7 +8,8 @@ use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
 
-const MAX_UPLOADS_PER_USER: usize = 8;
+/// More than the media of one place, and half of the default `MAX_CONCURRENT_UPLOADS`.
+const MAX_UPLOADS_PER_USER: usize = 16;
 
 /// The number of uploads in progress, by user.
 #[derive(Default)]
