@@ -17,7 +17,7 @@ const MAX_CARD_COUNT: usize = 5;
 /// About half of the places that meet only most of a request do not answer it.
 const MAX_PARTIAL_CARD_COUNT: usize = 2;
 /// How many matches are ranked. Ranking by distance needs more of them.
-const CANDIDATE_LIMIT: i32 = 60;
+const CANDIDATE_LIMIT: i32 = 30;
 const CANDIDATE_LIMIT_WITH_POSITION: i32 = 1000;
 /// Places this close, where one name contains the other, are one venue on two maps.
 const SAME_VENUE_METERS: f64 = 150.0;

@@ -13,6 +13,7 @@ pub static MIGRATOR: Migrator = sqlx::migrate!();
 /// A request fails with 503 after waiting this long for a connection.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
 const PING_TIMEOUT: Duration = Duration::from_secs(5);
+const MAX_UNCHECKED_IDLE_TIME: Duration = Duration::from_secs(1);
 /// Compiling a query, or planning it again for each set of parameters, takes longer than running
 /// it. Every query must therefore have one plan that suits all of its parameters.
 const SESSION_SETTINGS: [(&str, &str); 2] =
@@ -28,7 +29,11 @@ pub async fn connect(options: PgConnectOptions, pool_size: u32) -> anyhow::Resul
     let pool = PgPoolOptions::new()
         .max_connections(pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
-        .after_release(|connection, _| Box::pin(check_released_connection(connection)))
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(check_idle_connection(connection, metadata.idle_for))
+        })
+        .after_release(|connection, _| Box::pin(check_connection(connection)))
         .connect_with(options.options(SESSION_SETTINGS))
         .await
         .context("cannot connect to the database at DATABASE_URL")?;
@@ -42,9 +47,20 @@ pub async fn connect(options: PgConnectOptions, pool_size: u32) -> anyhow::Resul
     Ok(pool)
 }
 
+/// Saves a round trip for a connection that passed its check on release a moment ago.
+async fn check_idle_connection(
+    connection: &mut PgConnection,
+    idle_time: Duration,
+) -> sqlx::Result<bool> {
+    if idle_time < MAX_UNCHECKED_IDLE_TIME {
+        return Ok(true);
+    }
+    check_connection(connection).await
+}
+
 /// An error closes the connection. Without the timeout, one whose query was cancelled during a
 /// silent failover would occupy the pool until the kernel closes its socket.
-async fn check_released_connection(connection: &mut PgConnection) -> sqlx::Result<bool> {
+async fn check_connection(connection: &mut PgConnection) -> sqlx::Result<bool> {
     tokio::time::timeout(PING_TIMEOUT, connection.ping())
         .await
         .map_err(std::io::Error::from)??;
