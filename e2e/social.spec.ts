@@ -117,7 +117,7 @@ test('a followed creator gains a follower and joins the list', async ({ openApp,
   await page
     .getByRole('button', { name: t('social.follow.followUser', { name: creator.name }) })
     .click();
-  await expect(page.getByLabel('Followers: 1')).toBeVisible();
+  await expect(page.getByLabel('1 Follower')).toBeVisible();
   await expect.poll(() => user.api.get(`/users/${creator.id}`)).toMatchObject({ isFollowed: true });
 
   const secondPage = await openApp({ user, path: '/following' });

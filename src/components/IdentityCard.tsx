@@ -6,8 +6,9 @@ import { createThemedStyles, spacing } from '../styles';
 import { Card, Text, useIsLargeText } from './ui';
 
 interface Statistic {
+  /** In the plural form for `count`. */
   label: string;
-  value: number;
+  count: number;
 }
 
 interface IdentityCardProps {
@@ -50,11 +51,11 @@ export function IdentityCard({
         </Text>
       ) : null}
       <View style={[styles.statistics, !isStacked && styles.columns]}>
-        {statistics.map(({ label, value }, index) => (
+        {statistics.map(({ label, count }, index) => (
           <View
             key={label}
             accessible
-            accessibilityLabel={`${label}: ${value}`}
+            accessibilityLabel={`${count} ${label}`}
             style={
               isStacked
                 ? styles.stackedStatistic
@@ -62,7 +63,7 @@ export function IdentityCard({
             }
           >
             <Text variant="heading" color="primary" align="center">
-              {formatNumber(value)}
+              {formatNumber(count)}
             </Text>
             <Text
               variant="caption"

@@ -19,7 +19,7 @@ test('the profile shows the bio, the country count and the public maps', async (
 
   expect(await screen.findByText('Slow mornings in Porto')).toBeOnTheScreen();
   expect(screen.getByText('Slow mornings and long lunches.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Countries: 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('2 Countries')).toBeOnTheScreen();
 });
 
 test('a covered country opens its maps', async () => {

@@ -78,6 +78,14 @@ export function CreatorScreen({ route, navigation }: RootScreenProps<'Creator'>)
 function CreatorHeader({ creator }: { creator: CreatorProfile }) {
   const { t } = useTranslation();
   const { followerCountDelta } = useFollow(creator.id, creator.isFollowed, creator.requestedAt);
+  const statistics = (
+    [
+      ['browse.creator.maps', creator.mapCount],
+      ['browse.creator.countries', creator.countryCodes.length],
+      ['social.follow.followers', creator.followerCount + followerCountDelta],
+    ] as const
+  ).map(([key, count]) => ({ label: t(key, { count }), count }));
+
   return (
     <View style={styles.header}>
       <IdentityCard
@@ -89,14 +97,7 @@ function CreatorHeader({ creator }: { creator: CreatorProfile }) {
           )
         }
         bio={creator.bio}
-        statistics={[
-          { label: t('browse.creator.maps'), value: creator.mapCount },
-          { label: t('browse.creator.countries'), value: creator.countryCodes.length },
-          {
-            label: t('social.follow.followers'),
-            value: creator.followerCount + followerCountDelta,
-          },
-        ]}
+        statistics={statistics}
       >
         {creator.isCreator && (
           <FollowButton

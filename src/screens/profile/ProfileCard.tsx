@@ -15,11 +15,13 @@ export function ProfileCard() {
   const navigation = useNavigation();
   const { status, account } = useSession();
   const summary = useLibrarySummary();
-  const statistics = [
-    { label: t('account.profile.visitedPlaces'), value: summary.visitedPlaceCount },
-    { label: t('account.profile.visitedCountries'), value: summary.visitedCountryCount },
-    { label: t('account.profile.savedMaps'), value: summary.savedMapCount },
-  ];
+  const statistics = (
+    [
+      ['visitedPlaces', summary.visitedPlaceCount],
+      ['visitedCountries', summary.visitedCountryCount],
+      ['savedMaps', summary.savedMapCount],
+    ] as const
+  ).map(([name, count]) => ({ label: t(`account.profile.${name}`, { count }), count }));
   const signInButton = <Button {...useSignInAction()} />;
 
   if (!account) {

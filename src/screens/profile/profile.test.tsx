@@ -169,7 +169,7 @@ describe('signing out', () => {
   test('a change that has not synced is named in the warning', async () => {
     await queueSave();
     renderProfile();
-    await screen.findByLabelText('Saved maps: 1');
+    await screen.findByLabelText('1 Saved map');
 
     await pressButton('Sign out');
 
@@ -179,7 +179,7 @@ describe('signing out', () => {
   test('no stored key of the account remains', async () => {
     await queueSave();
     renderProfile();
-    await screen.findByLabelText('Saved maps: 1');
+    await screen.findByLabelText('1 Saved map');
 
     await pressButton('Sign out');
     await confirmDialog('Sign out anyway');
