@@ -9,6 +9,7 @@ export const BILLING_OUTCOMES = {
   'Paid, but the reply is lost': 'interrupted',
   'Invalid receipt': 'invalid',
   'Store unavailable': 'unavailable',
+  'Store does not answer': 'unresponsive',
 } as const;
 
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[keyof typeof BILLING_OUTCOMES];
@@ -33,6 +34,7 @@ export class FakeBilling implements Billing {
 
   async products(): Promise<Product[]> {
     this.checkAvailability();
+    if (this.getOutcome() === 'unresponsive') return new Promise(() => undefined);
     return PRODUCTS;
   }
 

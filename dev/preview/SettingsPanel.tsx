@@ -23,6 +23,7 @@ const FIELDS: { name: keyof PreviewSettings; label: string; options: Record<stri
       'Permanently denied': 'blocked',
     },
   },
+  { name: 'camera', label: 'Camera', options: { Granted: 'granted', Denied: 'denied' } },
   { name: 'lang', label: 'System language', options: { English: 'en', עברית: 'he' } },
   { name: 'fontScale', label: 'Text size', options: { Default: '1', '135%': '1.35', '200%': '2' } },
   { name: 'offline', label: 'Network', options: { Online: '0', 'Airplane mode': '1' } },

@@ -12,6 +12,7 @@ export interface PreviewSettings {
   /** `LAT,LNG`, or `unavailable` for a phone that gets no fix. */
   location: string;
   permission: LocationPermission;
+  camera: 'granted' | 'denied';
   /** `1` cuts the app off from the API. */
   offline: string;
   /** What the next purchase does. `none` passes no billing, like the release app. */
@@ -34,6 +35,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   fontScale: '1',
   location: LOCATION_PRESETS.Porto,
   permission: 'granted',
+  camera: 'granted',
   offline: '0',
   billing: 'purchased',
 };

@@ -16,6 +16,15 @@ defineScene('assistant-picks', async ({ openApp, t }) => {
   return page;
 });
 
+defineScene('assistant-loading', async ({ openApp, t }) => {
+  const page = await openApp({ path });
+  await page.getByRole('textbox').waitFor();
+  await page.route('**/assistant', () => undefined);
+  await askAssistant(page, t, t('assistant.examples.rooftop'));
+  await page.getByText(t('assistant.searching')).waitFor();
+  return page;
+});
+
 defineScene('assistant-no-match', async ({ openApp, t, language }) => {
   const page = await openApp({ path });
   await askAssistant(page, t, language === 'he' ? 'קרחון בליסבון' : 'A glacier in Lisbon');

@@ -14,6 +14,8 @@ interface RequestScreen {
   request: RegExp;
   /** Starts the request, when opening `path` does not. */
   start?: (page: Page) => Promise<void>;
+  /** The role of what shows while it waits. The default is `progressbar`. */
+  loadingRole?: 'status';
 }
 
 /** Its requests never reach the server, so no row needs it. */
@@ -36,6 +38,11 @@ const screens: Record<string, RequestScreen> = {
   'my-maps': { path: '/my-maps', request: /^\/(me\/maps|library)/ },
   editor: { path: `/maps/${ID}/edit`, request: /^\/maps/ },
   'forward-history': { path: '/forwards', request: /^\/forwards$/ },
+  'forward-review': {
+    path: `/forwards/${ID}/review`,
+    request: new RegExp(`^/forwards/${ID}`),
+    loadingRole: 'status',
+  },
   'social-activity': { path: '/activity', request: /^\/me\/activity$/ },
   'social-following': { path: '/following', request: /^\/me\/following/ },
   'social-statistics': { path: '/statistics', request: /^\/me\/map-statistics/ },
@@ -73,7 +80,10 @@ function waitForRetryButton(page: Page, t: Fixtures['t']): Promise<void> {
 for (const [name, screen] of Object.entries(screens)) {
   defineScene(`${name}-loading`, async (fixtures) => {
     const page = await openScreen(fixtures, screen, () => undefined);
-    await page.getByRole('progressbar').last().waitFor();
+    await page
+      .getByRole(screen.loadingRole ?? 'progressbar')
+      .last()
+      .waitFor();
     return page;
   });
 

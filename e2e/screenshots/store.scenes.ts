@@ -18,6 +18,16 @@ for (const outcome of ['purchased', 'pending', 'refused'] as const) {
   });
 }
 
+defineScene('store-loading', async ({ openApp }) => {
+  const page = await openApp({
+    path: '/store?billing=unresponsive',
+    user: await signInUser(),
+    prepare: (newPage) => newPage.route('**/forwards/quota', () => undefined),
+  });
+  await page.getByRole('progressbar').last().waitFor();
+  return page;
+});
+
 defineScene('store-unavailable', async ({ openApp, t }) => {
   const page = await openApp({ path: '/store?billing=unavailable', user: await signInUser() });
   await page.getByText(t('store.unavailable')).waitFor();

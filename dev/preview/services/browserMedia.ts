@@ -1,5 +1,6 @@
 import { JPEG_QUALITY, MAX_PHOTO_EDGE_PIXELS } from '../../../src/constants/media';
 import type { LocalFile, MediaService, PickedMedia } from '../../../src/services/media/types';
+import { getSettings } from '../settings';
 
 async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
@@ -31,8 +32,9 @@ async function describeFile(file: File): Promise<PickedMedia> {
 
 /** A file chooser stands in for both the photo library and the camera. */
 export const browserMedia: MediaService = {
-  pickMedia: ({ kinds, maxCount }) =>
+  pickMedia: ({ source, kinds, maxCount }) =>
     new Promise((resolve) => {
+      if (source === 'camera' && getSettings().camera === 'denied') return resolve('camera_denied');
       const input = Object.assign(document.createElement('input'), {
         type: 'file',
         accept: kinds.map((kind) => (kind === 'photo' ? 'image/*' : 'video/*')).join(),
