@@ -14,6 +14,7 @@ import {
   TAB_BAR_HEIGHT,
 } from '../../styles';
 import { createRequiredContext } from '../../utils/createRequiredContext';
+import { useIsLargeText } from '../ui/fontScale';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -56,6 +57,7 @@ interface SnackbarProps {
 function Snackbar({ options, keyboardHeight, onDismiss }: SnackbarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   const insets = useSafeAreaInsets();
   const bottom = keyboardHeight + insets.bottom + TAB_BAR_HEIGHT + spacing.xl;
   const action = options.onUndo
@@ -71,14 +73,22 @@ function Snackbar({ options, keyboardHeight, onDismiss }: SnackbarProps) {
 
   return (
     <View style={[styles.container, { bottom }]} testID="snackbar">
-      <Animated.View role="status" entering={FadeInDown.duration(180)} style={styles.snackbar}>
-        <Text variant="label" color="onInverseSurface" style={styles.message}>
+      <Animated.View
+        role="status"
+        entering={FadeInDown.duration(180)}
+        style={[styles.snackbar, !isStacked && styles.row]}
+      >
+        <Text
+          variant="label"
+          color="onInverseSurface"
+          style={[styles.message, !isStacked && styles.fill]}
+        >
           {options.message}
         </Text>
         {action && (
           <Touchable
             accessibilityLabel={action.label}
-            style={styles.action}
+            style={[styles.action, isStacked && styles.stackedAction]}
             onPress={() => {
               onDismiss();
               action.onPress();
@@ -102,12 +112,13 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     end: SCREEN_MARGIN,
   },
   snackbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
     borderRadius: radii.button,
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, padding: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  message: { padding: spacing.lg },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  stackedAction: { alignSelf: 'flex-end', marginBottom: spacing.sm },
 }));
