@@ -129,7 +129,7 @@ describe("the server's association files", () => {
   });
 
   test('list the paths of the verified intent filters', () => {
-    const components = readServerSource('routes/page_assets.rs').matchAll(/\{ "\/": "(.+?)" \}/g);
+    const components = readServerSource('routes/app_links.rs').matchAll(/\{ "\/": "(.+?)" \}/g);
     const expectedUrls = [...components].map(([, pattern]) => `https://${HOST}${pattern}`);
 
     const verifiedUrls = getIntentData('VIEW')
